@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+
+/** One route's contract. The server validates with it and the app's client is typed by it. */
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Path parameters are written `:name`. */
+  url: string;
+  schema: {
+    summary: string;
+    params?: z.ZodType;
+    querystring?: z.ZodType;
+    body?: z.ZodType;
+    response: { 200: z.ZodType } | { 201: z.ZodType } | { 204: z.ZodType };
+  };
+}
+
+type RequestPart = 'params' | 'querystring' | 'body';
+
+export type EndpointInput<E extends Endpoint> = {
+  [Part in keyof E['schema'] & RequestPart]: z.input<E['schema'][Part]>;
+};
+
+export type EndpointResponse<E extends Endpoint> = z.output<
+  E['schema']['response'][keyof E['schema']['response']]
+>;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { METALS } from '../metals';
+import { RANGES } from '../ranges';
+import type { Endpoint, EndpointResponse } from './endpoint';
+import { createListSchema, dailyValuesSchema, idSchema, pricingQuerySchema } from './fields';
+
+export const MAX_CHARTED_CATALYSTS = 3;
+
+const datedValueSchema = z.object({ day: z.string(), value: z.string() });
+
+const rangeSummarySchema = z.object({
+  range: z.literal(RANGES),
+  first: datedValueSchema,
+  last: datedValueSchema,
+  high: datedValueSchema,
+  low: datedValueSchema,
+  average: z.string().nullable(),
+  quotedDays: z.number(),
+  moved: z
+    .object({
+      Pt: z.string(),
+      Pd: z.string(),
+      Rh: z.string(),
+      floor: z.string(),
+      exchangeRate: z.string(),
+    })
+    .nullable(),
+});
+
+const revisionSchema = z.object({
+  revisedAt: z.string(),
+  lastPublished: z.object({ day: z.string(), netUsd: z.string() }).nullable(),
+});
+
+const historySeriesSchema = z.object({
+  key: z.string(),
+  kind: z.enum(['metal', 'catalyst', 'priceList']),
+  label: z.string(),
+  values: dailyValuesSchema,
+  current: z.object({ value: z.string(), quotedAt: z.string().nullable() }).nullable(),
+  summaries: z.array(rangeSummarySchema),
+  revision: revisionSchema.nullable(),
+});
+
+export const getHistoryEndpoint = {
+  method: 'GET',
+  url: '/history',
+  schema: {
+    summary: 'Daily values of metals, catalysts and a price list; by default the three metals',
+    querystring: pricingQuerySchema.extend({
+      metal: createListSchema(z.enum(METALS), METALS.length).optional(),
+      catalystId: createListSchema(idSchema, MAX_CHARTED_CATALYSTS).optional(),
+      priceListId: createListSchema(idSchema, 1).optional(),
+      range: z.coerce.number<number>().pipe(z.literal(RANGES)).default(30),
+    }),
+    response: {
+      200: z.object({
+        currency: z.string(),
+        days: z.array(z.string()),
+        series: z.array(historySeriesSchema),
+        lastDayWithoutRate: z.string().nullable(),
+      }),
+    },
+  },
+} satisfies Endpoint;
+
+export type Revision = z.infer<typeof revisionSchema>;
+export type HistorySeries = z.infer<typeof historySeriesSchema>;
+export type History = EndpointResponse<typeof getHistoryEndpoint>;

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { MAX_KEY_LENGTH, MIN_KEY_LENGTH, isSearchable, toQueryGroups } from '../search/keys';
+import { MATCH_KINDS } from '../search/matchCode';
+import { catalystSummarySchema } from './catalog';
+import type { Endpoint, EndpointResponse } from './endpoint';
+import { pricingQuerySchema } from './fields';
+
+export const SEARCH_MODES = ['code', 'model'] as const;
+export const SEARCH_PAGE_SIZE = 20;
+export const MAX_SEARCH_PAGE = 500;
+
+const TOO_LONG_MESSAGE = `must have at most ${MAX_KEY_LENGTH} letters or digits`;
+
+const searchTextSchema = z
+  .string()
+  .max(4 * MAX_KEY_LENGTH, { error: TOO_LONG_MESSAGE, abort: true })
+  .refine(isSearchable, `must have at least ${MIN_KEY_LENGTH} letters or digits`)
+  .refine((text) => toQueryGroups(text).join('').length <= MAX_KEY_LENGTH, TOO_LONG_MESSAGE);
+
+const searchResultSchema = catalystSummarySchema.extend({
+  /** `null` in car-model mode. */
+  match: z.enum(MATCH_KINDS).nullable(),
+  matchedAlias: z.string().nullable(),
+});
+
+export const searchCatalystsEndpoint = {
+  method: 'GET',
+  url: '/catalysts',
+  schema: {
+    summary: 'Search by code, serial number or car model',
+    querystring: pricingQuerySchema.extend({
+      q: searchTextSchema,
+      mode: z.enum(SEARCH_MODES).default('code'),
+      page: z.coerce.number<number>().int().min(1).max(MAX_SEARCH_PAGE).default(1),
+    }),
+    response: {
+      200: z.object({ items: z.array(searchResultSchema), nextPage: z.number().nullable() }),
+    },
+  },
+} satisfies Endpoint;
+
+export type SearchMode = (typeof SEARCH_MODES)[number];
+export type SearchResult = z.infer<typeof searchResultSchema>;
+export type SearchPage = EndpointResponse<typeof searchCatalystsEndpoint>;

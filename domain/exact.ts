@@ -1,0 +1,54 @@
+/**
+ * Fixed-point arithmetic for valuing metal. An `ExactAmount` keeps the factor 31.1035 (grams per
+ * troy ounce) in its denominator, so sums and differences are exact and the only division happens
+ * in `toAmount`.
+ */
+import type { DecimalString } from './decimal';
+
+/** Money in units of 1 / (31.1035 × 10^50). Amounts in one currency add with the `+` operator. */
+export type ExactAmount = bigint;
+
+export const GRAMS_PER_TROY_OUNCE = '31.1035';
+export const RATE_DECIMALS = 12;
+export const PRICE_DECIMALS = 8;
+const GRAM_DECIMALS = 30;
+const AMOUNT_DECIMALS = 4;
+const PERCENT_DECIMALS = 6;
+
+/** Digits past `decimals` are truncated. */
+function toScaledInteger(value: DecimalString, decimals: number): bigint {
+  const [integerPart = '', fractionPart = ''] = value.split('.');
+  return BigInt(integerPart + fractionPart.padEnd(decimals, '0').slice(0, decimals));
+}
+
+export const scaleGrams = (grams: DecimalString) => toScaledInteger(grams, GRAM_DECIMALS);
+export const scalePrice = (usdPerOz: DecimalString) => toScaledInteger(usdPerOz, PRICE_DECIMALS);
+export const scaleRate = (perUsd: DecimalString) => toScaledInteger(perUsd, RATE_DECIMALS);
+
+const OUNCE_DECIMALS = 4;
+const SCALED_OUNCE = toScaledInteger(GRAMS_PER_TROY_OUNCE, OUNCE_DECIMALS);
+
+/** Returns `usd` in the same unit as a product of scaled grams and a scaled price. */
+export function scaleCost(usd: DecimalString): bigint {
+  return toScaledInteger(usd, GRAM_DECIMALS + PRICE_DECIMALS - OUNCE_DECIMALS) * SCALED_OUNCE;
+}
+
+const SMALLEST_AMOUNT: ExactAmount =
+  (scaleCost('1') * scaleRate('1')) / toScaledInteger('1', AMOUNT_DECIMALS);
+
+/** Rounds toward minus infinity, to the four decimals that the API carries. */
+export function toAmount(exact: ExactAmount): DecimalString {
+  const isNegative = exact < 0n;
+  const magnitude = (isNegative ? SMALLEST_AMOUNT - 1n - exact : exact) / SMALLEST_AMOUNT;
+  const digits = magnitude.toString().padStart(AMOUNT_DECIMALS + 1, '0');
+  const sign = isNegative ? '-' : '';
+  return `${sign}${digits.slice(0, -AMOUNT_DECIMALS)}.${digits.slice(-AMOUNT_DECIMALS)}`;
+}
+
+const HUNDRED_PERCENT = toScaledInteger('100', PERCENT_DECIMALS);
+
+/** Applies a buyer's discount or a price list's markdown. */
+export function applyDiscount(exact: ExactAmount, discountPct: DecimalString): ExactAmount {
+  const remainingPct = HUNDRED_PERCENT - toScaledInteger(discountPct, PERCENT_DECIMALS);
+  return (exact * remainingPct) / HUNDRED_PERCENT;
+}

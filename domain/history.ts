@@ -1,0 +1,128 @@
+import { attributeChange, type Attribution } from './attribution';
+import type { Day } from './days';
+import type { DecimalString } from './decimal';
+import { toAmount, type ExactAmount } from './exact';
+import type { Market, MarketDay } from './market';
+import type { Metal } from './metals';
+import { findOldestTimestamp, scalePrices } from './prices';
+import { RANGES, SPARKLINE_RANGE, sliceRange, type Range } from './ranges';
+import { computeNetValue, createOuncePayable, type Payable, type ScaledPrices } from './value';
+
+/** One amount a day; `null` is a gap. */
+export type DailyValues = (DecimalString | null)[];
+
+/** Anything whose value follows metal prices: a metal, a catalyst or a price list. */
+export interface Asset {
+  metals: Metal[];
+  computeValue(prices: ScaledPrices): ExactAmount | null;
+  attributeChange?(first: ScaledPrices, last: ScaledPrices): Attribution;
+}
+
+export interface DatedValue {
+  day: Day;
+  value: DecimalString;
+}
+
+export interface RangeSummary {
+  range: Range;
+  first: DatedValue;
+  last: DatedValue;
+  high: DatedValue;
+  low: DatedValue;
+  /** Over the days on which a contained metal was quoted; `null` if there are none. */
+  average: DecimalString | null;
+  quotedDays: number;
+  moved: Attribution | null;
+}
+
+export interface AssetHistory {
+  values: DailyValues;
+  /** The value at the latest quotes. It equals the last point unless that point is a gap. */
+  current: { value: DecimalString; quotedAt: string | null } | null;
+  /** One for the requested range and each shorter one, except ranges without any value. */
+  summaries: RangeSummary[];
+}
+
+interface ValuedDay {
+  marketDay: MarketDay;
+  value: ExactAmount;
+}
+
+export function createMetalAsset(metal: Metal): Asset {
+  const payable = createOuncePayable(metal);
+  return { metals: [metal], computeValue: (prices) => computeNetValue(payable, prices) };
+}
+
+export function createCatalystAsset(payable: Payable): Asset {
+  return {
+    metals: payable.metals.map(({ metal }) => metal),
+    computeValue: (prices) => computeNetValue(payable, prices),
+    attributeChange: (first, last) => attributeChange(payable, first, last),
+  };
+}
+
+function toDailyValue(value: ExactAmount | null): DecimalString | null {
+  return value === null ? null : toAmount(value);
+}
+
+function toDatedValue({ marketDay, value }: ValuedDay): DatedValue {
+  return { day: marketDay.day, value: toAmount(value) };
+}
+
+function summarizeRange(asset: Asset, range: Range, points: ValuedDay[]): RangeSummary | null {
+  const first = points[0];
+  const last = points.at(-1);
+  if (!first || !last) return null;
+
+  const quotedPoints = points.filter(({ marketDay }) =>
+    asset.metals.some((metal) => marketDay.quotedMetals.includes(metal)),
+  );
+  const quotedSum = quotedPoints.reduce((sum, point) => sum + point.value, 0n);
+  return {
+    range,
+    first: toDatedValue(first),
+    last: toDatedValue(last),
+    high: toDatedValue(points.reduce((high, point) => (point.value > high.value ? point : high))),
+    low: toDatedValue(points.reduce((low, point) => (point.value < low.value ? point : low))),
+    average: quotedPoints.length > 0 ? toAmount(quotedSum / BigInt(quotedPoints.length)) : null,
+    quotedDays: quotedPoints.length,
+    moved: asset.attributeChange?.(first.marketDay, last.marketDay) ?? null,
+  };
+}
+
+export function computeSparkline(asset: Asset, market: Market): DailyValues {
+  return sliceRange(market.days, SPARKLINE_RANGE).map((marketDay) =>
+    toDailyValue(asset.computeValue(marketDay)),
+  );
+}
+
+export function computeHistory(asset: Asset, market: Market, range: Range): AssetHistory {
+  const points = sliceRange(market.days, range).map((marketDay) => ({
+    marketDay,
+    value: asset.computeValue(marketDay),
+  }));
+  const summaries = RANGES.filter((subrange) => subrange <= range).map((subrange) => {
+    const valuedPoints = sliceRange(points, subrange).filter(
+      (point): point is ValuedDay => point.value !== null,
+    );
+    return summarizeRange(asset, subrange, valuedPoints);
+  });
+  const currentValue = asset.computeValue(scalePrices(market.current));
+  const quotedAt = findOldestTimestamp(
+    asset.metals.map((metal) => market.current.quotes[metal]?.quotedAt),
+  );
+  return {
+    values: points.map(({ value }) => toDailyValue(value)),
+    current: currentValue === null ? null : { value: toAmount(currentValue), quotedAt },
+    summaries: summaries.filter((summary) => summary !== null),
+  };
+}
+
+/** The latest day of `range` that has a metal price but no exchange rate. */
+export function findLastDayWithoutRate(market: Market, range: Range): Day | null {
+  const marketDay = sliceRange(market.days, range).findLast(
+    ({ perUsd, usdPerOz }) =>
+      perUsd === null && Object.values(usdPerOz).some((price) => price !== null),
+  );
+  return marketDay?.day ?? null;
+}

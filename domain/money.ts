@@ -1,0 +1,41 @@
+import { Decimal, type DecimalString } from './decimal';
+import { toAmount, type ExactAmount } from './exact';
+
+export type Direction = 'up' | 'down' | 'flat';
+
+export interface Change {
+  amount: DecimalString;
+  /** `null` when the start is zero. */
+  percent: DecimalString | null;
+  direction: Direction;
+}
+
+/** Rounds toward minus infinity, so a displayed value is never more than the real one. */
+export function roundToCents(amount: DecimalString): DecimalString {
+  return new Decimal(amount).toFixed(2, Decimal.ROUND_FLOOR);
+}
+
+export function computePercent(part: Decimal, whole: Decimal): DecimalString {
+  return part.times(100).dividedBy(whole).toDecimalPlaces(2, Decimal.ROUND_HALF_UP).toFixed(2);
+}
+
+function getDirection(difference: Decimal): Direction {
+  if (difference.isZero()) return 'flat';
+  return difference.isPositive() ? 'up' : 'down';
+}
+
+/** A change is the difference of the two displayed amounts, so a reader can check it. */
+export function computeChange(from: DecimalString, to: DecimalString): Change {
+  const start = new Decimal(roundToCents(from));
+  const difference = new Decimal(roundToCents(to)).minus(start);
+  return {
+    amount: difference.toFixed(2),
+    percent: start.isZero() ? null : computePercent(difference, start),
+    direction: getDirection(difference),
+  };
+}
+
+/** One line of a column. Lines between consecutive running totals add up to the cent. */
+export function computeLine(totalBefore: ExactAmount, totalAfter: ExactAmount): DecimalString {
+  return computeChange(toAmount(totalBefore), toAmount(totalAfter)).amount;
+}

@@ -1,0 +1,50 @@
+import { removeAccents } from '../text';
+
+export const MIN_KEY_LENGTH = 2;
+export const MAX_KEY_LENGTH = 100;
+
+/** Stands for one illegible character in a query. */
+export const WILDCARD = '?';
+
+/** `from[i]` is read as `to[i]`, as in SQL's `translate`. */
+interface CharacterMap {
+  from: string;
+  to: string;
+}
+
+const CYRILLIC_TO_LATIN: CharacterMap = { from: 'АВЕКМНОРСТУХІЈЅ', to: 'ABEKMHOPCTYXIJS' };
+
+/** Letters and digits that are confused on stamped steel. */
+export const LOOK_ALIKES: CharacterMap = { from: 'OIBSZG', to: '018526' };
+
+function translateCharacters(text: string, { from, to }: CharacterMap): string {
+  let translated = '';
+  for (const character of text) translated += to[from.indexOf(character)] ?? character;
+  return translated;
+}
+
+function normalizeCode(text: string): string {
+  return translateCharacters(removeAccents(text).toUpperCase(), CYRILLIC_TO_LATIN);
+}
+
+/** The runs of letters and digits in a code: `4s71-5e211` has the groups `4S71` and `5E211`. */
+export function toCodeGroups(code: string): string[] {
+  return normalizeCode(code).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+export function toQueryGroups(query: string): string[] {
+  return normalizeCode(query).match(/[\p{L}\p{N}?]+/gu) ?? [];
+}
+
+/** A code's letters and digits in upper case, with Cyrillic look-alikes read as Latin. */
+export function toSearchKey(code: string): string {
+  return toCodeGroups(code).join('');
+}
+
+export function foldLookAlikes(key: string): string {
+  return translateCharacters(key, LOOK_ALIKES);
+}
+
+export function isSearchable(query: string): boolean {
+  return toSearchKey(query).length >= MIN_KEY_LENGTH;
+}
