@@ -1,0 +1,29 @@
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Database } from './connect';
+import { catalogMigration } from './migrations/0001_catalog';
+import { marketMigration } from './migrations/0002_market';
+import { accountsMigration } from './migrations/0003_accounts';
+import { buyersMigration } from './migrations/0004_buyers';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+/** Append only: a released migration is never edited. */
+const MIGRATIONS = {
+  '0001_catalog': createMigration(catalogMigration),
+  '0002_market': createMigration(marketMigration),
+  '0003_accounts': createMigration(accountsMigration),
+  '0004_buyers': createMigration(buyersMigration),
+};
+
+/** Safe to run from several processes at once; the migrator holds a lock. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error instanceof Error) throw error;
+}

@@ -1,0 +1,58 @@
+import type { Timestamp } from '@troyline/domain/days';
+import { Decimal, type DecimalString } from '@troyline/domain/decimal';
+import { RATE_DECIMALS } from '@troyline/domain/exact';
+import { BASE_CURRENCY } from '@troyline/domain/market';
+import type { Metal } from '@troyline/domain/metals';
+import { isCurrencyCode } from '@troyline/domain/regions';
+import { z } from 'zod';
+
+const METALS_BY_FEED_CODE = new Map<string, Metal>([
+  ['XPT', 'Pt'],
+  ['XPD', 'Pd'],
+  ['XRH', 'Rh'],
+]);
+const FEED_PRICE_DECIMALS = 4;
+
+/** A metal with its USD price per ounce, or a currency with its units per USD. */
+export interface FeedPrice {
+  symbol: string;
+  value: DecimalString;
+}
+
+const feedBodySchema = z.object({
+  success: z.literal(true, 'the feed reported an error').optional(),
+  error: z.literal([false, null], 'the feed reported an error').optional(),
+  timestamp: z.number('timestamp must be a number of seconds').positive(),
+  base: z.literal(BASE_CURRENCY, `base must be ${BASE_CURRENCY}`),
+  rates: z.record(z.string(), z.unknown(), 'rates must be an object'),
+});
+
+const rateSchema = z.union([z.number(), z.string().regex(/^\d+(\.\d+)?([eE][+-]?\d{1,2})?$/)]);
+
+function toFeedPrice(code: string, perUsd: Decimal): FeedPrice | null {
+  const metal = METALS_BY_FEED_CODE.get(code);
+  if (!metal && (code === BASE_CURRENCY || !isCurrencyCode(code))) return null;
+  if (perUsd.lessThanOrEqualTo(0)) return null;
+  const value = metal
+    ? Decimal.div(1, perUsd).toDecimalPlaces(FEED_PRICE_DECIMALS)
+    : perUsd.toDecimalPlaces(RATE_DECIMALS);
+  return value.isZero() ? null : { symbol: metal ?? code, value: value.toFixed() };
+}
+
+/** Throws if nothing in `body` may be stored. Unusable single rates are dropped. */
+export function parseFeedBody(
+  body: unknown,
+  now: Date,
+): { quotedAt: Timestamp; prices: FeedPrice[] } {
+  const parsed = feedBodySchema.safeParse(body);
+  if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
+
+  const { timestamp, rates } = parsed.data;
+  if (timestamp * 1000 > now.getTime()) throw new Error(`timestamp ${timestamp} is in the future`);
+
+  const prices = Object.entries(rates)
+    .map(([code, rate]) => toFeedPrice(code, new Decimal(rateSchema.safeParse(rate).data ?? 0)))
+    .filter((price) => price !== null);
+  if (prices.length === 0) throw new Error('rates holds no usable metal or currency');
+  return { quotedAt: new Date(timestamp * 1000).toISOString(), prices };
+}
