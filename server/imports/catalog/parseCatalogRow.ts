@@ -1,0 +1,119 @@
+import type { MonolithType } from '@troyline/domain/api/catalog';
+import { idSchema } from '@troyline/domain/api/fields';
+import { MAX_KEY_LENGTH, MIN_KEY_LENGTH, toSearchKey } from '@troyline/domain/search/keys';
+import { CellError } from '../errors';
+import type { Columns } from '../table/fields';
+import { resolveUnitFactor } from '../table/numbers';
+import { getCellText, type Cell } from '../table/sheet';
+import type { TableRow } from '../table/tableRow';
+import { isUnitWord, splitWords } from '../table/units';
+import { CATALOG_FIELDS, WEIGHT_UNIT_FIELD } from './catalogFields';
+
+const MAX_TEXT_LENGTH = 200;
+const MAX_LIST_LENGTH = 2000;
+
+/** The apostrophe with which an export keeps a cell from being run as a formula. */
+const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
+const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
+const CODE_AS_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d+\.0)$/i;
+const MAX_EXACT_DIGITS = 15;
+const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
+
+function parseText(cell: Cell, maxLength = MAX_TEXT_LENGTH): string {
+  if (typeof cell !== 'string' && cell.type === 'date') {
+    throw new CellError('was turned into a date; format the column as text and type it again');
+  }
+  const text = getCellText(cell).replace(FORMULA_ESCAPE, '');
+  if (SPREADSHEET_ERROR.test(text)) throw new CellError('is a spreadsheet error');
+  if (text.length > maxLength) throw new CellError(`is longer than ${maxLength} characters`);
+  return text;
+}
+
+function parseList(cell: Cell): string[] {
+  const items = parseText(cell, MAX_LIST_LENGTH).split('|');
+  return [...new Set(items.map((item) => item.trim()).filter(Boolean))];
+}
+
+function assertNotConvertedToNumber(cell: Cell): void {
+  const isRounded =
+    typeof cell !== 'string' && cell.type === 'number' && cell.value.length > MAX_EXACT_DIGITS;
+  if (isRounded || CODE_AS_NUMBER.test(getCellText(cell))) {
+    throw new CellError('was turned into a number; format the column as text and type it again');
+  }
+}
+
+function assertSearchable(code: string): void {
+  const { length } = toSearchKey(code);
+  if (length < MIN_KEY_LENGTH || length > MAX_KEY_LENGTH) {
+    throw new CellError(`needs ${MIN_KEY_LENGTH} to ${MAX_KEY_LENGTH} letters or digits in a code`);
+  }
+}
+
+function parseCode(cell: Cell): string {
+  assertNotConvertedToNumber(cell);
+  const code = parseText(cell);
+  if (SUMMARY_LABEL.test(code)) throw new CellError('marks a summary row, not a catalyst');
+  assertSearchable(code);
+  return code;
+}
+
+function parseAliases(cell: Cell): string[] {
+  assertNotConvertedToNumber(cell);
+  const aliases = parseList(cell);
+  aliases.forEach(assertSearchable);
+  return aliases;
+}
+
+function parseRef(cell: Cell): string | null {
+  assertNotConvertedToNumber(cell);
+  return parseText(cell) || null;
+}
+
+function parseId(cell: Cell): string {
+  const id = idSchema.safeParse(getCellText(cell)).data;
+  if (id) return id;
+  throw new CellError('is not an id from an export; for your own numbers use --column ref=HEADER');
+}
+
+function parseMonolithType(cell: Cell): MonolithType {
+  const text = getCellText(cell);
+  if (/^ceramic$/i.test(text)) return 'ceramic';
+  if (/^(metal(lic)?|foil)$/i.test(text)) return 'metallic';
+  throw new CellError('must be ceramic or metallic');
+}
+
+function readWeight(row: TableRow, columns: Columns) {
+  const field = CATALOG_FIELDS.monolithWeightKg;
+  // A "Unit" column can also hold a unit of sale, such as "pcs".
+  const unitText = row.getText(WEIGHT_UNIT_FIELD);
+  if (unitText === '' || !splitWords(unitText).some(isUnitWord)) return row.readQuantity(field);
+  const factor = row.readCell(WEIGHT_UNIT_FIELD, () =>
+    resolveUnitFactor(unitText, field.quantity, columns.get(field)?.factor),
+  );
+  return row.readQuantity(field, factor);
+}
+
+/** Returns `null` for a row with a fault. Optional values are empty where the file has none. */
+export function parseCatalogRow(row: TableRow, columns: Columns) {
+  const fields = CATALOG_FIELDS;
+  const catalyst = {
+    id: row.hasValue(fields.id) ? row.readCell(fields.id, parseId) : null,
+    ref: row.hasValue(fields.ref) ? row.readCell(fields.ref, parseRef) : null,
+    code: row.readCell(fields.code, parseCode) ?? '',
+    serialAliases: row.hasValue(fields.serialAliases)
+      ? (row.readCell(fields.serialAliases, parseAliases) ?? [])
+      : [],
+    brand: row.readCell(fields.brand, parseText) ?? '',
+    carModels: row.readCell(fields.carModels, parseList) ?? [],
+    manufacturer: row.readCell(fields.manufacturer, parseText) ?? '',
+    monolithType: row.hasValue(fields.monolithType)
+      ? row.readCell(fields.monolithType, parseMonolithType)
+      : null,
+    bodyMetal: row.readCell(fields.bodyMetal, parseText) ?? '',
+    monolithWeightKg: readWeight(row, columns),
+    ptGpt: row.readQuantity(fields.ptGpt),
+    pdGpt: row.readQuantity(fields.pdGpt),
+    rhGpt: row.readQuantity(fields.rhGpt),
+  };
+  return row.isValid ? catalyst : null;
+}

@@ -1,0 +1,149 @@
+import { Decimal } from '@troyline/domain/decimal';
+import { METAL_NAMES, type Metal } from '@troyline/domain/metals';
+import { DEFAULT_REGION, isRegionCode } from '@troyline/domain/regions';
+import type { Deductions } from '@troyline/domain/value';
+import mapValues from 'lodash/mapValues.js';
+import { runExclusively } from '../../database/locks';
+import { CellError } from '../errors';
+import {
+  shouldWrite,
+  type ImportReport,
+  type ImportServices,
+  type WriteOptions,
+} from '../importRun';
+import type { Field, QuantityField } from '../table/fields';
+import { openTable, type Table, type TableOptions } from '../table/openTable';
+import { getCellText, type Cell } from '../table/sheet';
+import type { TableRow } from '../table/tableRow';
+import {
+  COST_PER_KG_UNITS,
+  COST_PER_UNIT_UNITS,
+  FRACTION_UNITS,
+  PERCENT_UNITS,
+} from '../table/units';
+
+const LIMITS = { min: '0', decimals: 6 };
+
+/** A fraction under a header that says %, such as 0.95%, is at most this. */
+const MISREAD_RECOVERY = '0.01';
+
+function createRecoveryField(metal: Metal): QuantityField {
+  const metalName = METAL_NAMES[metal];
+  return {
+    name: `recovery_${metal.toLowerCase()}`,
+    synonyms: [`${metal} recovery`, `recovery ${metalName}`, `${metalName} recovery`],
+    isRequired: true,
+    quantity: { ...LIMITS, max: '1', units: FRACTION_UNITS, storedUnit: '(1 is 100%)' },
+  };
+}
+
+const REGION_FIELD: Field = {
+  name: 'region',
+  synonyms: ['region code', 'country code', 'country'],
+  isRequired: true,
+};
+
+const DEDUCTION_FIELDS: Record<keyof Deductions, QuantityField> = {
+  recyclingCostPerKg: {
+    name: 'recycling_per_kg',
+    synonyms: ['recycling cost', 'recycling'],
+    isRequired: true,
+    quantity: { ...LIMITS, max: '1000', units: COST_PER_KG_UNITS, storedUnit: 'USD per kg' },
+  },
+  moisturePct: {
+    name: 'moisture_pct',
+    synonyms: ['moisture'],
+    isRequired: true,
+    quantity: { ...LIMITS, max: '100', units: PERCENT_UNITS, storedUnit: '%' },
+  },
+  recoveryPt: createRecoveryField('Pt'),
+  recoveryPd: createRecoveryField('Pd'),
+  recoveryRh: createRecoveryField('Rh'),
+  logisticsPerUnit: {
+    name: 'logistics_per_unit',
+    synonyms: ['logistics cost', 'logistics'],
+    isRequired: true,
+    quantity: { ...LIMITS, max: '100000', units: COST_PER_UNIT_UNITS, storedUnit: 'USD per unit' },
+  },
+};
+
+const DEDUCTION_KEYS = Object.keys(DEDUCTION_FIELDS) as (keyof Deductions)[];
+
+function parseRegion(cell: Cell): string {
+  const text = getCellText(cell);
+  if (text.toLowerCase() === DEFAULT_REGION) return DEFAULT_REGION;
+  if (isRegionCode(text.toUpperCase())) return text.toUpperCase();
+  throw new CellError(`must be an ISO 3166 country code, such as ZA, or "${DEFAULT_REGION}"`);
+}
+
+function readDeductions(row: TableRow): Deductions | null {
+  const deductions = mapValues(DEDUCTION_FIELDS, (field) => {
+    const value = row.readQuantity(field);
+    const isRecovery = field.quantity.units === FRACTION_UNITS;
+    if (isRecovery && value && value !== '0' && new Decimal(value).lte(MISREAD_RECOVERY)) {
+      row.rejectCell(field, 'reads as a recovery of 1% or less; check the unit');
+    }
+    return value;
+  });
+  return row.isValid ? (deductions as Deductions) : null;
+}
+
+function findDifferentKey(first: Deductions, second: Deductions): keyof Deductions | undefined {
+  return DEDUCTION_KEYS.find((key) => !new Decimal(first[key]).equals(second[key]));
+}
+
+async function readRegions(table: Table) {
+  const regions = new Map<string, { line: number; deductions: Deductions }>();
+  let repeatCount = 0;
+  for await (const row of table.readRows()) {
+    const regionCode = row.readCell(REGION_FIELD, parseRegion);
+    const deductions = readDeductions(row);
+    if (!regionCode || !deductions) continue;
+
+    const earlier = regions.get(regionCode);
+    if (!earlier) {
+      regions.set(regionCode, { line: row.line, deductions });
+      continue;
+    }
+    const differentKey = findDifferentKey(earlier.deductions, deductions);
+    if (differentKey) {
+      row.rejectCell(
+        DEDUCTION_FIELDS[differentKey],
+        `differs from line ${earlier.line}, which is also for ${regionCode}`,
+      );
+    } else {
+      repeatCount++;
+    }
+  }
+  return { regions, repeatCount };
+}
+
+export async function importDeductions(
+  { db, reportProgress }: ImportServices,
+  filePath: string,
+  options: TableOptions & WriteOptions,
+): Promise<ImportReport> {
+  const fields = [REGION_FIELD, ...Object.values(DEDUCTION_FIELDS)];
+  const table = await openTable(filePath, fields, options, reportProgress);
+  const { regions, repeatCount } = await readRegions(table);
+
+  return runExclusively(db, 'market', async (transaction) => {
+    const storedRows = await transaction.selectFrom('deductionSettings').selectAll().execute();
+    const counts = { added: 0, changed: 0, unchanged: repeatCount };
+    for (const [regionCode, { deductions }] of regions) {
+      const stored = storedRows.find((row) => row.regionCode === regionCode);
+      if (stored && !findDifferentKey(stored, deductions)) {
+        counts.unchanged++;
+        continue;
+      }
+      counts[stored ? 'changed' : 'added']++;
+      if (!shouldWrite(table.faults, options)) continue;
+      await transaction
+        .insertInto('deductionSettings')
+        .values({ regionCode, ...deductions })
+        .onConflict((conflict) => conflict.column('regionCode').doUpdateSet(deductions))
+        .execute();
+    }
+    return { counts, faults: table.faults, notes: table.notes };
+  });
+}

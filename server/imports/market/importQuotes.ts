@@ -1,0 +1,151 @@
+import { PRICE_DECIMALS } from '@troyline/domain/exact';
+import { mapMetals, METALS, type Metal } from '@troyline/domain/metals';
+import { ImportError } from '../errors';
+import type { ImportReport, ImportServices } from '../importRun';
+import type { Field, Quantity, QuantityField } from '../table/fields';
+import { resolveUnitFactor } from '../table/numbers';
+import { openTable, type Table } from '../table/openTable';
+import type { TableRow } from '../table/tableRow';
+import { findForeignCurrency, PRICE_UNITS, splitWords } from '../table/units';
+import {
+  importPrices,
+  type PriceOptions,
+  type RowPrice,
+  type RowPriceReader,
+} from './importPrices';
+import { findMetal, listMetalNames } from './metalNames';
+import { QUOTE_SERIES } from './priceSeries';
+import { createDateField } from './priceTime';
+
+export interface QuoteOptions extends PriceOptions {
+  metal?: Metal;
+}
+
+const NEUTRAL_WORDS = ['price', 'spot', 'close', 'closing', 'last'];
+
+const PRICE: Quantity = {
+  units: PRICE_UNITS,
+  storedUnit: 'USD per ounce',
+  min: '1',
+  max: '100000',
+  decimals: PRICE_DECIMALS,
+  neutralWords: NEUTRAL_WORDS,
+};
+
+const DATE_FIELD = createDateField('quotedAt');
+const METAL_FIELD: Field = { name: 'metal', synonyms: ['symbol', 'commodity'] };
+const PRICE_FIELD: QuantityField = {
+  name: 'usdPerOz',
+  synonyms: ['price', 'close'],
+  quantity: PRICE,
+};
+const METAL_PRICE_FIELDS = mapMetals<QuantityField>((metal) => ({
+  name: metal,
+  synonyms: listMetalNames(metal),
+  quantity: { ...PRICE, neutralWords: [...NEUTRAL_WORDS, ...listMetalNames(metal)] },
+}));
+
+/** For files that give the currency or the unit in each row instead of in the header. */
+const UNIT_FIELDS: Field[] = [
+  { name: 'currency', synonyms: ['ccy'] },
+  { name: 'unit', synonyms: ['units', 'uom'] },
+];
+
+const FIELDS = [
+  DATE_FIELD,
+  METAL_FIELD,
+  ...Object.values(METAL_PRICE_FIELDS),
+  PRICE_FIELD,
+  ...UNIT_FIELDS,
+];
+
+/** A title such as "Prices in EUR per gram" gives the unit of every column that names none. */
+function assertTitleHasNoOtherUnit({ title, columns }: Table): void {
+  const priceColumns = [...columns].filter(([field]) => field.quantity).map(([, column]) => column);
+  // Several currency codes are also English words.
+  const words = splitWords(title.replace(/\b(all|top|try|cup|pen|mad|bob)\b/gi, ''));
+
+  const currency = words.map(findForeignCurrency).find(Boolean);
+  if (currency && !priceColumns.every(({ header }) => /usd|\$/i.test(header))) {
+    throw new ImportError(
+      `The title names the currency ${currency}, but prices must be in USD. ` +
+        'If they are, say so in each header, such as "Platinum USD".',
+    );
+  }
+  const weightUnit = /\bper (g|gram(me)?|kg|kilo\w*|ton(ne)?|lb)\b/.exec(words.join(' '))?.[0];
+  if (weightUnit && priceColumns.some(({ factor }) => factor === undefined)) {
+    throw new ImportError(
+      `The title says "${weightUnit}". Name the unit in each header, such as "Platinum ${weightUnit}".`,
+    );
+  }
+}
+
+function readQuote(table: Table, row: TableRow, metal: Metal, field: QuantityField): RowPrice[] {
+  if (!row.hasValue(field)) return [];
+  let factor = table.columns.get(field)?.factor;
+  for (const unitField of UNIT_FIELDS.filter((candidate) => row.hasValue(candidate))) {
+    const unit = row.readCell(unitField, () => ({
+      factor: resolveUnitFactor(row.getText(unitField), PRICE, factor),
+    }));
+    if (!unit) return [];
+    factor = unit.factor;
+  }
+  const value = row.readQuantity(field, factor);
+  return value === undefined ? [] : [{ symbol: metal, value, field }];
+}
+
+function chooseLayout(table: Table, chosenMetal?: Metal): RowPriceReader {
+  const { columns } = table;
+  const metals = METALS.filter((metal) => columns.has(METAL_PRICE_FIELDS[metal]));
+  const priceHeader = columns.get(PRICE_FIELD)?.header;
+
+  if (priceHeader === undefined) {
+    const chosenMetals = metals.filter((metal) => !chosenMetal || metal === chosenMetal);
+    if (chosenMetals.length === 0) {
+      throw new ImportError(
+        `The file has no column of ${chosenMetal ?? 'Pt, Pd or Rh'} prices, and none named usdPerOz, ` +
+          `Price or Close. Map one with --column NAME=HEADER. ${table.notes.join('. ')}`,
+      );
+    }
+    return (row) =>
+      chosenMetals.flatMap((metal) => readQuote(table, row, metal, METAL_PRICE_FIELDS[metal]));
+  }
+
+  if (metals.length > 0) {
+    throw new ImportError(
+      `The file has both a "${priceHeader}" column and a column for ${metals.join(', ')}. Keep one layout.`,
+    );
+  }
+
+  if (columns.has(METAL_FIELD)) {
+    return (row) => {
+      const metal = findMetal(row.getText(METAL_FIELD));
+      if (metal && (!chosenMetal || metal === chosenMetal))
+        return readQuote(table, row, metal, PRICE_FIELD);
+      row.rejectCell(METAL_FIELD, `must be ${chosenMetal ?? 'Pt, Pd or Rh'}`);
+      return [];
+    };
+  }
+
+  if (!chosenMetal) {
+    throw new ImportError(
+      `The file does not say which metal "${priceHeader}" is for. Add --metal Pt|Pd|Rh.`,
+    );
+  }
+  return (row) => readQuote(table, row, chosenMetal, PRICE_FIELD);
+}
+
+export async function importQuotes(
+  services: ImportServices,
+  filePath: string,
+  options: QuoteOptions,
+): Promise<ImportReport> {
+  const table = await openTable(filePath, FIELDS, options, services.reportProgress);
+  const readRowPrices = chooseLayout(table, options.metal);
+  assertTitleHasNoOtherUnit(table);
+  return importPrices(
+    services,
+    { table, series: QUOTE_SERIES, dateField: DATE_FIELD, readRowPrices },
+    options,
+  );
+}

@@ -1,0 +1,69 @@
+import { CsvError, parse } from 'csv-parse';
+import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
+import { ImportError } from '../errors';
+import type { Sheet, SheetRow } from './sheet';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const LINE_BREAKS = ['\r\n', '\n', '\r'];
+const LINE_BREAK_PATTERN = new RegExp(LINE_BREAKS.join('|'), 'g');
+const MAX_RECORD_BYTES = 1_000_000;
+
+async function* decodeUtf8(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
+  yield decoder.decode();
+}
+
+function explainReadError(error: unknown): unknown {
+  if (error instanceof CsvError) {
+    const recordNumber = Number(error.records) + 1;
+    return new ImportError(
+      `Row ${recordNumber} is not valid CSV; check its quotation marks. ${error.message}`,
+    );
+  }
+  if ((error as NodeJS.ErrnoException).code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
+    return new ImportError(
+      'The file is not UTF-8 text. In your spreadsheet, save it as "CSV UTF-8" or as .xlsx.',
+    );
+  }
+  return error;
+}
+
+async function* readCsvRows(
+  filePath: string,
+  delimiter: string,
+  previewCount?: number,
+): AsyncGenerator<SheetRow> {
+  const parser = parse({
+    delimiter,
+    record_delimiter: LINE_BREAKS,
+    ltrim: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    rtrim: true,
+    max_record_size: MAX_RECORD_BYTES,
+    to: previewCount,
+    skip_records_with_error: previewCount !== undefined,
+  });
+  // An error at any stage destroys the parser, so the loop below throws it.
+  pipeline(createReadStream(filePath), decodeUtf8, parser, () => {});
+
+  let line = 1;
+  try {
+    for await (const cells of parser as AsyncIterable<string[]>) {
+      yield { line, cells };
+      line += 1 + (cells.join().match(LINE_BREAK_PATTERN)?.length ?? 0);
+    }
+  } catch (error) {
+    throw explainReadError(error);
+  }
+}
+
+/** One sheet for each delimiter. The right one is the one in which the header is found. */
+export function listCsvSheets(filePath: string): Sheet[] {
+  return DELIMITERS.map((delimiter) => ({
+    delimiter,
+    readRows: (previewCount) => readCsvRows(filePath, delimiter, previewCount),
+  }));
+}

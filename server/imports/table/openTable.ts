@@ -1,0 +1,158 @@
+import { formatNumber } from '@troyline/domain/format';
+import { stat } from 'node:fs/promises';
+import { ImportError } from '../errors';
+import type { Fault } from '../importRun';
+import { MAX_FILE_BYTES, MAX_FILE_MB, MAX_ROW_COUNT } from '../limits';
+import { listCsvSheets } from './csvSheets';
+import { DATE_ORDERS, listDayReadings, type DateOrder } from './dates';
+import type { Columns, Field } from './fields';
+import { findHeader, type Header } from './findHeader';
+import { matchColumns, parseColumnMappings, quoteAll } from './matchColumns';
+import { Notation } from './notation';
+import { DECIMAL_MARKS, splitNumber, type DecimalMark } from './numbers';
+import {
+  getCellText,
+  isBlankCell,
+  isWorkbookPath,
+  type Cell,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
+import { TableRow, type TableFormat } from './tableRow';
+import { listWorkbookSheets } from './workbookSheets';
+
+const PROGRESS_INTERVAL_ROWS = 5000;
+
+export interface TableOptions {
+  /** Mappings of the form `code=Description`. */
+  column?: string[];
+  decimal?: DecimalMark;
+  dates?: DateOrder;
+}
+
+export interface Table {
+  columns: Columns;
+  /** The text above the header. */
+  title: string;
+  /** Ignored columns and sheets. */
+  notes: string[];
+  /** Grows while rows are read. */
+  faults: Fault[];
+  readRows(): AsyncGenerator<TableRow>;
+  /** Reports a step of the import, if the file is long enough for anyone to wait. */
+  reportStep(message: string): void;
+}
+
+const formatInteger = (count: number) => formatNumber(String(count));
+
+async function listSheets(filePath: string): Promise<Sheet[]> {
+  const stats = await stat(filePath);
+  if (!stats.isFile()) throw new ImportError(`${filePath} is not a file.`);
+  if (stats.size > MAX_FILE_BYTES) {
+    throw new ImportError(`The file is larger than the limit of ${MAX_FILE_MB} MB. Split it.`);
+  }
+  return isWorkbookPath(filePath) ? listWorkbookSheets(filePath) : listCsvSheets(filePath);
+}
+
+function isDataRow({ line, cells }: SheetRow, header: Header): boolean {
+  return line > header.lastLine && !cells.every(isBlankCell);
+}
+
+/** The first pass: counts the rows, and shows `format` every number and date. */
+async function scanRows(header: Header, format: TableFormat) {
+  let rowCount = 0;
+  let minCellCount = Infinity;
+  for await (const row of header.sheet.readRows()) {
+    if (!isDataRow(row, header)) continue;
+    if (++rowCount > MAX_ROW_COUNT) {
+      throw new ImportError(
+        `The file has more than the limit of ${formatInteger(MAX_ROW_COUNT)} rows. Split it.`,
+      );
+    }
+    minCellCount = Math.min(minCellCount, row.cells.length);
+    for (const [field, { index }] of format.columns) {
+      const cell = row.cells[index] ?? '';
+      if (field.quantity) format.decimalMark.observeReadings(splitNumber(cell).readings);
+      if (field.isDate) format.dateOrder.observeReadings(listDayReadings(getCellText(cell)));
+    }
+  }
+  if (rowCount === 0) throw new ImportError('The file has a header but no rows.');
+  return { rowCount, minCellCount };
+}
+
+/** A lost or unquoted delimiter shifts numbers into the wrong columns, where they look valid. */
+function createAlignmentCheck({ sheet, headers }: Header, columns: Columns, minCellCount: number) {
+  const lastNumericIndex = Math.max(
+    ...[...columns].filter(([field]) => field.quantity).map(([, { index }]) => index),
+  );
+  const namedColumnCount = headers.findLastIndex(Boolean) + 1;
+  return (cells: Cell[]): boolean => {
+    if (sheet.delimiter === undefined) return true;
+    if (cells.length <= headers.length) return cells.length > lastNumericIndex;
+    return cells.length === minCellCount && cells.slice(namedColumnCount).every(isBlankCell);
+  };
+}
+
+function listIgnoredParts(header: Header, columns: Columns, sheets: Sheet[]): string[] {
+  const usedIndexes = new Set([...columns.values()].map(({ index }) => index));
+  const headers = header.headers.filter((text, index) => text && !usedIndexes.has(index));
+  const sheetNames = sheets.flatMap((sheet) =>
+    sheet.name && sheet !== header.sheet ? [sheet.name] : [],
+  );
+  return [
+    ...(headers.length > 0 ? [`Ignored columns: ${quoteAll(headers)}`] : []),
+    ...(sheetNames.length > 0 ? [`Ignored sheets: ${quoteAll(sheetNames)}`] : []),
+  ];
+}
+
+/** Opens a CSV or XLSX file, finds the columns of `fields`, and decides the file's notation. */
+export async function openTable(
+  filePath: string,
+  fields: Field[],
+  options: TableOptions,
+  reportProgress: (message: string) => void,
+): Promise<Table> {
+  const mappedHeaders = parseColumnMappings(options.column ?? [], fields);
+  const sheets = await listSheets(filePath);
+  const header = await findHeader(sheets, fields, mappedHeaders);
+  const columns = matchColumns(header.headers, fields, mappedHeaders);
+  const format: TableFormat = {
+    columns,
+    decimalMark: new Notation('--decimal', DECIMAL_MARKS, options.decimal),
+    dateOrder: new Notation('--dates', DATE_ORDERS, options.dates),
+    isCommaSeparated: header.sheet.delimiter === ',',
+  };
+  const { rowCount, minCellCount } = await scanRows(header, format);
+  const isAligned = createAlignmentCheck(header, columns, minCellCount);
+  const faults: Fault[] = [];
+
+  async function* readRows(): AsyncGenerator<TableRow> {
+    let readCount = 0;
+    for await (const row of header.sheet.readRows()) {
+      if (!isDataRow(row, header)) continue;
+      const { line, cells } = row;
+      if (isAligned(cells)) {
+        yield new TableRow(line, cells, format, faults);
+      } else {
+        const message =
+          `line ${line}: the header has ${header.headers.length} columns, but this row has ` +
+          `${cells.length}; look for a missing separator, or one inside a value without quotation marks`;
+        faults.push({ line, message });
+      }
+      if (++readCount % PROGRESS_INTERVAL_ROWS === 0) {
+        reportProgress(`Read ${formatInteger(readCount)} of ${formatInteger(rowCount)} rows`);
+      }
+    }
+  }
+
+  return {
+    columns,
+    title: header.title,
+    notes: listIgnoredParts(header, columns, sheets),
+    faults,
+    readRows,
+    reportStep(message) {
+      if (rowCount >= PROGRESS_INTERVAL_ROWS) reportProgress(message);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type { DecimalString } from '@troyline/domain/decimal';
+import path from 'node:path';
+
+/** CSV cells are text. A workbook also has typed cells, whose notation is never ambiguous. */
+export type Cell =
+  | string
+  | { type: 'number'; text: string; value: DecimalString; unit: string }
+  | { type: 'date'; text: string };
+
+export interface SheetRow {
+  line: number;
+  cells: Cell[];
+}
+
+/** A worksheet, or a CSV file as split by one delimiter. */
+export interface Sheet {
+  name?: string;
+  delimiter?: string;
+  /** With `previewCount`, reads only that many rows and tolerates malformed ones. */
+  readRows(previewCount?: number): AsyncIterable<SheetRow> | Iterable<SheetRow>;
+}
+
+export function isWorkbookPath(filePath: string): boolean {
+  return path.extname(filePath).toLowerCase() === '.xlsx';
+}
+
+const NEEDS_CLEANING = /[^ -~]| {2}/;
+
+/** The cell's text on one line, without invisible characters or surrounding spaces. */
+export function getCellText(cell: Cell = ''): string {
+  if (typeof cell !== 'string') return cell.text;
+  if (!NEEDS_CLEANING.test(cell)) return cell.trim();
+  return cell
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u200e\u200f]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+export function isBlankCell(cell?: Cell): boolean {
+  return getCellText(cell) === '';
+}
