@@ -1,6 +1,6 @@
 import { toValueFigures, type ValueFigures } from './catalogValue';
 import { Decimal, type DecimalString } from './decimal';
-import { toAmount } from './exact';
+import { toAmount, toOptionalAmount } from './exact';
 import { mapMetals, type Metal } from './metals';
 import { computeLine } from './money';
 import {
@@ -67,15 +67,12 @@ export function buildCalculationTable(
   return {
     ...toValueFigures(afterLogistics),
     gross: toAmount(gross),
-    metals: mapMetals((metal) => {
-      const perOz = computeNetValue(createOuncePayable(metal), prices);
-      return {
-        contentGpt: assay[CONTENT_FIELDS[metal]],
-        grams: computeGrams(assay, metal).toFixed(),
-        perOz: perOz === null ? null : toAmount(perOz),
-        refiningLossPct: Decimal.sub(1, deductions[RECOVERY_FIELDS[metal]]).times(100).toFixed(),
-      };
-    }),
+    metals: mapMetals((metal) => ({
+      contentGpt: assay[CONTENT_FIELDS[metal]],
+      grams: computeGrams(assay, metal).toFixed(),
+      perOz: toOptionalAmount(computeNetValue(createOuncePayable(metal), prices)),
+      refiningLossPct: Decimal.sub(1, deductions[RECOVERY_FIELDS[metal]]).times(100).toFixed(),
+    })),
     lines: {
       Pt: computeLine(0n, afterPt),
       Pd: computeLine(afterPt, afterPd),

@@ -45,10 +45,17 @@ export function toAmount(exact: ExactAmount): DecimalString {
   return `${sign}${digits.slice(0, -AMOUNT_DECIMALS)}.${digits.slice(-AMOUNT_DECIMALS)}`;
 }
 
-const HUNDRED_PERCENT = toScaledInteger('100', PERCENT_DECIMALS);
+export function toOptionalAmount(exact: ExactAmount | null): DecimalString | null {
+  return exact === null ? null : toAmount(exact);
+}
 
-/** Applies a buyer's discount or a price list's markdown. */
+export const HUNDRED_PERCENT = toScaledInteger('100', PERCENT_DECIMALS);
+
+/** What is left of `HUNDRED_PERCENT` after a buyer's discount or a price list's markdown. */
+export function scaleRemainder(discountPct: DecimalString): bigint {
+  return HUNDRED_PERCENT - toScaledInteger(discountPct, PERCENT_DECIMALS);
+}
+
 export function applyDiscount(exact: ExactAmount, discountPct: DecimalString): ExactAmount {
-  const remainingPct = HUNDRED_PERCENT - toScaledInteger(discountPct, PERCENT_DECIMALS);
-  return (exact * remainingPct) / HUNDRED_PERCENT;
+  return (exact * scaleRemainder(discountPct)) / HUNDRED_PERCENT;
 }

@@ -1,10 +1,10 @@
 import { attributeChange, type Attribution } from './attribution';
 import type { Day } from './days';
 import type { DecimalString } from './decimal';
-import { toAmount, type ExactAmount } from './exact';
+import { toAmount, toOptionalAmount, type ExactAmount } from './exact';
 import type { Market, MarketDay } from './market';
 import type { Metal } from './metals';
-import { findOldestTimestamp, scalePrices } from './prices';
+import { findOldestTimestamp, scalePrices, type CurrentPrices } from './prices';
 import { RANGES, SPARKLINE_RANGE, sliceRange, type Range } from './ranges';
 import { computeNetValue, createOuncePayable, type Payable, type ScaledPrices } from './value';
 
@@ -61,10 +61,6 @@ export function createCatalystAsset(payable: Payable): Asset {
   };
 }
 
-function toDailyValue(value: ExactAmount | null): DecimalString | null {
-  return value === null ? null : toAmount(value);
-}
-
 function toDatedValue({ marketDay, value }: ValuedDay): DatedValue {
   return { day: marketDay.day, value: toAmount(value) };
 }
@@ -90,9 +86,16 @@ function summarizeRange(asset: Asset, range: Range, points: ValuedDay[]): RangeS
   };
 }
 
+export function computeCurrentValue(asset: Asset, prices: CurrentPrices): AssetHistory['current'] {
+  const value = asset.computeValue(scalePrices(prices));
+  if (value === null) return null;
+  const quoteTimes = asset.metals.map((metal) => prices.quotes[metal]?.quotedAt);
+  return { value: toAmount(value), quotedAt: findOldestTimestamp(quoteTimes) };
+}
+
 export function computeSparkline(asset: Asset, market: Market): DailyValues {
   return sliceRange(market.days, SPARKLINE_RANGE).map((marketDay) =>
-    toDailyValue(asset.computeValue(marketDay)),
+    toOptionalAmount(asset.computeValue(marketDay)),
   );
 }
 
@@ -107,13 +110,9 @@ export function computeHistory(asset: Asset, market: Market, range: Range): Asse
     );
     return summarizeRange(asset, subrange, valuedPoints);
   });
-  const currentValue = asset.computeValue(scalePrices(market.current));
-  const quotedAt = findOldestTimestamp(
-    asset.metals.map((metal) => market.current.quotes[metal]?.quotedAt),
-  );
   return {
-    values: points.map(({ value }) => toDailyValue(value)),
-    current: currentValue === null ? null : { value: toAmount(currentValue), quotedAt },
+    values: points.map(({ value }) => toOptionalAmount(value)),
+    current: computeCurrentValue(asset, market.current),
     summaries: summaries.filter((summary) => summary !== null),
   };
 }

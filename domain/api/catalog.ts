@@ -58,6 +58,7 @@ export const catalystDetailSchema = z.object({
 });
 
 export type MonolithType = (typeof MONOLITH_TYPES)[number];
+export type Catalyst = z.infer<typeof catalystSchema>;
 export type CatalystSummary = z.infer<typeof catalystSummarySchema>;
 export type CatalystDetail = z.infer<typeof catalystDetailSchema>;
 

@@ -1,4 +1,9 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+
+/** As an endpoint's `security`, makes the server require an access token. */
+export const SIGNED_IN_ONLY = [{ accessToken: [] }];
+
+export const NO_CONTENT = { 204: z.undefined() };
 
 /** One route's contract. The server validates with it and the app's client is typed by it. */
 export interface Endpoint {
@@ -7,10 +12,11 @@ export interface Endpoint {
   url: string;
   schema: {
     summary: string;
+    security?: typeof SIGNED_IN_ONLY;
     params?: z.ZodType;
     querystring?: z.ZodType;
     body?: z.ZodType;
-    response: { 200: z.ZodType } | { 201: z.ZodType } | { 204: z.ZodType };
+    response: { 200: z.ZodType } | { 204: z.ZodType };
   };
 }
 

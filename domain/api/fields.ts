@@ -59,3 +59,39 @@ export function createDecimalSchema(limits: {
     .refine(isWithinLimits, message)
     .transform((value): DecimalString => value.toFixed());
 }
+
+/** Control characters other than tab and line breaks. PostgreSQL cannot store NUL. */
+const CONTROL_CHARACTER = /[^\P{Cc}\t\r\n]/u;
+
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => [...text].length <= maxLength, `must have at most ${maxLength} characters`)
+    .refine((text) => !CONTROL_CHARACTER.test(text), 'must not contain control characters');
+}
+
+export function createRequiredTextSchema(maxLength: number) {
+  return createTextSchema(maxLength).min(1, 'must not be empty');
+}
+
+export const MAX_QUANTITY = 9999;
+
+export const quantitySchema = z
+  .int(`must be a whole number from 1 to ${MAX_QUANTITY}`)
+  .min(1)
+  .max(MAX_QUANTITY);
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true, error: 'must be an ISO 8601 date and time' })
+  .refine((text) => text >= '1900' && text < '9999-12-31T', 'must be between 1900 and 9999')
+  .transform((text) => new Date(text).toISOString());
+
+export const MAX_PAGE = 500;
+
+export const pageSchema = z.coerce
+  .number<number>(`must be a whole number from 1 to ${MAX_PAGE}`)
+  .int()
+  .min(1)
+  .max(MAX_PAGE)
+  .default(1);

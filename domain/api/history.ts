@@ -6,6 +6,8 @@ import { createListSchema, dailyValuesSchema, idSchema, pricingQuerySchema } fro
 
 export const MAX_CHARTED_CATALYSTS = 3;
 
+const RANGE_MESSAGE = `must be one of ${RANGES.join(', ')}`;
+
 const datedValueSchema = z.object({ day: z.string(), value: z.string() });
 
 const rangeSummarySchema = z.object({
@@ -48,10 +50,13 @@ export const getHistoryEndpoint = {
   schema: {
     summary: 'Daily values of metals, catalysts and a price list; by default the three metals',
     querystring: pricingQuerySchema.extend({
-      metal: createListSchema(z.enum(METALS), METALS.length).optional(),
+      metal: createListSchema(z.enum(METALS, 'must be Pt, Pd or Rh'), METALS.length).optional(),
       catalystId: createListSchema(idSchema, MAX_CHARTED_CATALYSTS).optional(),
       priceListId: createListSchema(idSchema, 1).optional(),
-      range: z.coerce.number<number>().pipe(z.literal(RANGES)).default(30),
+      range: z.coerce
+        .number<number>(RANGE_MESSAGE)
+        .pipe(z.literal(RANGES, RANGE_MESSAGE))
+        .default(30),
     }),
     response: {
       200: z.object({

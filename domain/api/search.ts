@@ -3,11 +3,10 @@ import { MAX_KEY_LENGTH, MIN_KEY_LENGTH, isSearchable, toQueryGroups } from '../
 import { MATCH_KINDS } from '../search/matchCode';
 import { catalystSummarySchema } from './catalog';
 import type { Endpoint, EndpointResponse } from './endpoint';
-import { pricingQuerySchema } from './fields';
+import { pageSchema, pricingQuerySchema } from './fields';
 
 export const SEARCH_MODES = ['code', 'model'] as const;
 export const SEARCH_PAGE_SIZE = 20;
-export const MAX_SEARCH_PAGE = 500;
 
 const TOO_LONG_MESSAGE = `must have at most ${MAX_KEY_LENGTH} letters or digits`;
 
@@ -30,8 +29,8 @@ export const searchCatalystsEndpoint = {
     summary: 'Search by code, serial number or car model',
     querystring: pricingQuerySchema.extend({
       q: searchTextSchema,
-      mode: z.enum(SEARCH_MODES).default('code'),
-      page: z.coerce.number<number>().int().min(1).max(MAX_SEARCH_PAGE).default(1),
+      mode: z.enum(SEARCH_MODES, 'must be code or model').default('code'),
+      page: pageSchema,
     }),
     response: {
       200: z.object({ items: z.array(searchResultSchema), nextPage: z.number().nullable() }),

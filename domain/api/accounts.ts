@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { normalizePhone } from '../phone';
+import { NO_CONTENT, SIGNED_IN_ONLY, type Endpoint } from './endpoint';
+import { currencyCodeSchema, regionCodeSchema } from './fields';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+
+const PHONE_MESSAGE = 'must be a full number with its country code, like +27 82 123 4567';
+
+export const phoneSchema = z
+  .string()
+  .max(40, PHONE_MESSAGE)
+  .transform(normalizePhone)
+  .pipe(z.string(PHONE_MESSAGE));
+
+const userSchema = z.object({
+  id: z.string(),
+  phone: z.string(),
+  /** `default` until the user has chosen one. */
+  regionCode: z.string(),
+  currency: z.string(),
+  createdAt: z.string(),
+});
+
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: userSchema,
+});
+
+const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(200) });
+
+export type User = z.infer<typeof userSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+
+export const requestSignInCodeEndpoint = {
+  method: 'POST',
+  url: '/auth/sms/request',
+  schema: {
+    summary: 'Send a sign-in code by SMS',
+    body: z.object({ phone: phoneSchema }),
+    response: { 200: z.object({ phone: z.string() }) },
+  },
+} satisfies Endpoint;
+
+export const verifySignInCodeEndpoint = {
+  method: 'POST',
+  url: '/auth/sms/verify',
+  schema: {
+    summary: 'Exchange a sign-in code for tokens, creating the user if needed',
+    body: z.object({
+      phone: phoneSchema,
+      code: z
+        .string(`must be ${SIGN_IN_CODE_LENGTH} digits`)
+        .length(SIGN_IN_CODE_LENGTH)
+        .regex(/^\d+$/),
+    }),
+    response: { 200: sessionSchema },
+  },
+} satisfies Endpoint;
+
+export const refreshSessionEndpoint = {
+  method: 'POST',
+  url: '/auth/refresh',
+  schema: {
+    summary: 'Exchange a refresh token for new tokens',
+    body: refreshTokenBodySchema,
+    response: { 200: sessionSchema },
+  },
+} satisfies Endpoint;
+
+export const signOutEndpoint = {
+  method: 'POST',
+  url: '/auth/logout',
+  schema: { summary: 'End a session', body: refreshTokenBodySchema, response: NO_CONTENT },
+} satisfies Endpoint;
+
+export const getUserEndpoint = {
+  method: 'GET',
+  url: '/me',
+  schema: {
+    summary: 'The signed-in user',
+    security: SIGNED_IN_ONLY,
+    response: { 200: userSchema },
+  },
+} satisfies Endpoint;
+
+export const updateUserEndpoint = {
+  method: 'PATCH',
+  url: '/me',
+  schema: {
+    summary: "Change the user's region or currency",
+    security: SIGNED_IN_ONLY,
+    body: z
+      .object({ regionCode: regionCodeSchema, currency: currencyCodeSchema })
+      .partial()
+      .refine((body) => body.regionCode ?? body.currency, 'must have regionCode or currency'),
+    response: { 200: userSchema },
+  },
+} satisfies Endpoint;
+
+export const deleteUserEndpoint = {
+  method: 'DELETE',
+  url: '/me',
+  schema: {
+    summary: 'Delete the user with their sessions, lists, requests, buyer profile and uploads',
+    security: SIGNED_IN_ONLY,
+    response: NO_CONTENT,
+  },
+} satisfies Endpoint;

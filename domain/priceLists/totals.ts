@@ -1,0 +1,80 @@
+import type { PricingInputs } from '../api/market';
+import type { PricedItem, PriceListItem } from '../api/priceLists';
+import type { SharedList } from '../api/sharing';
+import type { Timestamp } from '../days';
+import type { DecimalString } from '../decimal';
+import { HUNDRED_PERCENT, applyDiscount, scaleRemainder, toAmount } from '../exact';
+import { computeCurrentValue, type Asset } from '../history';
+import { METALS } from '../metals';
+import { scalePrices, type CurrentPrices } from '../prices';
+import { describeVehicle } from '../search/vehicleWords';
+import { computeNetValue, computePayable, type Deductions } from '../value';
+
+export const TOTAL_FOOTNOTE =
+  'The total is added up before rounding, so it can be a few cents more than the lines.';
+
+export interface ListTotal {
+  /** `null` if an item contains a metal that has no quote. */
+  total: DecimalString | null;
+  currency: string;
+  quotedAt: Timestamp | null;
+}
+
+/** A list's total comes from unrounded values, and leaves out withdrawn catalysts. */
+export function createPriceListAsset(items: PriceListItem[], deductions: Deductions): Asset {
+  const holdings = items
+    .filter((item) => !item.catalyst.isWithdrawn)
+    .map((item) => ({
+      payable: computePayable(item.catalyst, deductions),
+      multiplier: BigInt(item.quantity) * scaleRemainder(item.markdownPct),
+    }));
+  return {
+    metals: METALS.filter((metal) =>
+      holdings.some(({ payable }) => payable.metals.some((part) => part.metal === metal)),
+    ),
+    computeValue(prices) {
+      let sum = 0n;
+      for (const { payable, multiplier } of holdings) {
+        const net = computeNetValue(payable, prices);
+        if (net === null) return null;
+        sum += net * multiplier;
+      }
+      return sum / HUNDRED_PERCENT;
+    },
+  };
+}
+
+export function computeListTotal(listAsset: Asset, prices: CurrentPrices): ListTotal {
+  const current = computeCurrentValue(listAsset, prices);
+  return {
+    total: current?.value ?? null,
+    currency: prices.currency,
+    quotedAt: current?.quotedAt ?? null,
+  };
+}
+
+export function priceItem(item: PriceListItem, { deductions, prices }: PricingInputs): PricedItem {
+  const net = computeNetValue(computePayable(item.catalyst, deductions), scalePrices(prices));
+  if (net === null || item.catalyst.isWithdrawn) return { ...item, unitPrice: null, total: null };
+  return {
+    ...item,
+    unitPrice: toAmount(applyDiscount(net, item.markdownPct)),
+    total: toAmount(applyDiscount(net * BigInt(item.quantity), item.markdownPct)),
+  };
+}
+
+/** Leaves out the markdown and the value before it. */
+export function buildSharedList(
+  list: { title: string; items: PriceListItem[] },
+  inputs: PricingInputs,
+): SharedList {
+  return {
+    title: list.title,
+    items: list.items.map((item) => {
+      const { catalyst, quantity, unitPrice, total } = priceItem(item, inputs);
+      const { code, isWithdrawn } = catalyst;
+      return { code, vehicle: describeVehicle(catalyst), isWithdrawn, quantity, unitPrice, total };
+    }),
+    ...computeListTotal(createPriceListAsset(list.items, inputs.deductions), inputs.prices),
+  };
+}

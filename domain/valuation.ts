@@ -1,0 +1,83 @@
+/** Builds the API's valued replies from stored records. */
+import type { CatalystSummary } from './api/catalog';
+import type { HistorySeries } from './api/history';
+import type { LatestQuote, LatestQuotes, PricingInputs } from './api/market';
+import type { PriceListItem } from './api/priceLists';
+import { computeCatalogValue } from './catalogValue';
+import { toOptionalAmount } from './exact';
+import {
+  computeCurrentValue,
+  computeHistory,
+  computeSparkline,
+  createCatalystAsset,
+  createMetalAsset,
+} from './history';
+import type { Market } from './market';
+import { METAL_NAMES, METALS, type Metal } from './metals';
+import { computeListTotal, createPriceListAsset } from './priceLists/totals';
+import type { Range } from './ranges';
+import { computePayable, type Assay } from './value';
+
+/** A viewer's currency and region, resolved to prices and deductions. */
+export interface Valuation {
+  market: Market;
+  deductions: PricingInputs['deductions'];
+}
+
+export function getPricingInputs({ market, deductions }: Valuation): PricingInputs {
+  return { prices: market.current, deductions };
+}
+
+export function valueCatalyst(
+  assay: Assay,
+  { market, deductions }: Valuation,
+): Pick<CatalystSummary, 'value' | 'sparkline'> {
+  const payable = computePayable(assay, deductions);
+  return {
+    value: computeCatalogValue(payable, market.current),
+    sparkline: computeSparkline(createCatalystAsset(payable), market),
+  };
+}
+
+export function valuePriceList(items: PriceListItem[], { market, deductions }: Valuation) {
+  const asset = createPriceListAsset(items, deductions);
+  return {
+    itemCount: items.length,
+    sparkline: computeSparkline(asset, market),
+    ...computeListTotal(asset, market.current),
+  };
+}
+
+function buildLatestQuote(metal: Metal, market: Market): LatestQuote | null {
+  const asset = createMetalAsset(metal);
+  const current = computeCurrentValue(asset, market.current);
+  if (!current?.quotedAt) return null;
+  const previousClose = market.previousCloses[metal];
+  return {
+    metal,
+    perOz: current.value,
+    quotedAt: current.quotedAt,
+    previousPerOz: previousClose && toOptionalAmount(asset.computeValue(previousClose)),
+    previousDay: previousClose?.day ?? null,
+    sparkline: computeSparkline(asset, market),
+  };
+}
+
+export function buildLatestQuotes(valuation: Valuation): LatestQuotes {
+  const quotes = METALS.map((metal) => buildLatestQuote(metal, valuation.market));
+  return {
+    currency: valuation.market.current.currency,
+    quotes: quotes.filter((quote) => quote !== null),
+    ...getPricingInputs(valuation),
+  };
+}
+
+export function buildMetalSeries(metal: Metal, market: Market, range: Range): HistorySeries {
+  return {
+    key: metal,
+    kind: 'metal',
+    label: METAL_NAMES[metal],
+    revision: null,
+    ...computeHistory(createMetalAsset(metal), market, range),
+  };
+}
