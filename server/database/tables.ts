@@ -55,6 +55,7 @@ export interface Tables {
     key: string;
     message: string;
     openedAt: TimestampColumn;
+    isLogged: Generated<boolean>;
     mailedAt: TimestampColumn | null;
   };
   users: {

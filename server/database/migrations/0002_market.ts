@@ -59,6 +59,7 @@ create table incidents (
   key text primary key,
   message text not null,
   opened_at timestamptz not null,
+  is_logged boolean not null default false,
   mailed_at timestamptz
 );
 `;

@@ -1,0 +1,32 @@
+import {
+  deleteUserEndpoint,
+  getUserEndpoint,
+  updateUserEndpoint,
+} from '@troyline/domain/api/accounts';
+import { requireUser } from '../auth/authentication';
+import { createUnauthorizedError } from '../auth/sessions';
+import type { RouteContext, Server } from '../http/server';
+
+export function registerAccountRoutes(server: Server, { db }: RouteContext): void {
+  server.route({ ...getUserEndpoint, handler: (request) => requireUser(request) });
+
+  server.route({
+    ...updateUserEndpoint,
+    handler: (request) =>
+      db
+        .updateTable('users')
+        .set(request.body)
+        .where('id', '=', requireUser(request).id)
+        .returningAll()
+        .executeTakeFirstOrThrow(createUnauthorizedError),
+  });
+
+  server.route({
+    ...deleteUserEndpoint,
+    async handler(request, reply) {
+      // Foreign keys cascade to everything that the user owns.
+      await db.deleteFrom('users').where('id', '=', requireUser(request).id).execute();
+      return reply.status(204).send();
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import {
+  refreshSessionEndpoint,
+  requestSignInCodeEndpoint,
+  signOutEndpoint,
+  verifySignInCodeEndpoint,
+} from '@troyline/domain/api/accounts';
+import { findOrCreateUser } from '../accounts/findOrCreateUser';
+import type { RouteContext, Server } from '../http/server';
+import { createSessions } from './sessions';
+import { consumeSignInCode, sendSignInCode } from './signInCodes';
+
+export function registerAuthRoutes(server: Server, context: RouteContext): void {
+  const sessions = createSessions(context);
+
+  server.route({
+    ...requestSignInCodeEndpoint,
+    async handler({ body: { phone }, ip, log }) {
+      await sendSignInCode(context, { phone, address: normalizeIP(ip), log });
+      return { phone };
+    },
+  });
+
+  server.route({
+    ...verifySignInCodeEndpoint,
+    async handler({ body }) {
+      await consumeSignInCode(context, body);
+      const user = await findOrCreateUser(context.db, body.phone, context.clock.now());
+      return sessions.startSession(user);
+    },
+  });
+
+  server.route({
+    ...refreshSessionEndpoint,
+    handler: ({ body }) => sessions.rotateTokens(body.refreshToken),
+  });
+
+  server.route({
+    ...signOutEndpoint,
+    async handler({ body }, reply) {
+      await sessions.endSession(body.refreshToken);
+      return reply.status(204).send();
+    },
+  });
+}

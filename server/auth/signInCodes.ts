@@ -1,0 +1,103 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/accounts';
+import { ApiError } from '@troyline/domain/api/errors';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from '../database/connect';
+import { runExclusively } from '../database/locks';
+import { describeError } from '../describeError';
+import type { RouteContext } from '../http/server';
+import { computeKeyedHash } from './keyedHash';
+import {
+  MAX_MISSES_PER_CODE,
+  assertNotLockedOut,
+  assertSendAllowed,
+  type SignInCode,
+} from './signInLimits';
+
+const CODE_LIFETIME_MINUTES = 5;
+
+function selectSentCodes(db: Database, phoneHash: string): Promise<SignInCode[]> {
+  return db
+    .selectFrom('signInCodes')
+    .selectAll()
+    .where('phoneHash', '=', phoneHash)
+    .where('isSent', '=', true)
+    .orderBy('sequence', 'desc')
+    .execute();
+}
+
+function isUsable(code: SignInCode, now: Date): boolean {
+  const ageMs = now.getTime() - Date.parse(code.requestedAt);
+  return (
+    code.codeHash !== null &&
+    code.missedAt.length < MAX_MISSES_PER_CODE &&
+    ageMs < CODE_LIFETIME_MINUTES * 60_000
+  );
+}
+
+export async function sendSignInCode(
+  { db, clock, settings, smsSender }: RouteContext,
+  { phone, address, log }: { phone: string; address: string; log: FastifyBaseLogger },
+): Promise<void> {
+  const id = randomUUID();
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const phoneHash = computeKeyedHash(settings.AUTH_SECRET, 'phone', phone);
+  const addressHash = computeKeyedHash(settings.AUTH_SECRET, 'address', address);
+  const codeHash = computeKeyedHash(settings.AUTH_SECRET, 'sign-in-code', id + code);
+
+  // The row reserves this send against the limits; the lock is released before the slow gateway.
+  await runExclusively(db, 'send-sign-in-code', async (transaction) => {
+    const now = clock.now();
+    assertNotLockedOut(await selectSentCodes(transaction, phoneHash), now);
+    await assertSendAllowed(transaction, settings, { phoneHash, addressHash, now });
+    await transaction
+      .insertInto('signInCodes')
+      .values({ id, phoneHash, addressHash, codeHash, isSent: false, requestedAt: now })
+      .execute();
+  });
+
+  try {
+    const text = `${code} is your Troyline code. It is good for ${CODE_LIFETIME_MINUTES} minutes.`;
+    await smsSender.sendSms({ to: phone, text });
+  } catch (error) {
+    log.error(`SMS not sent: ${describeError(error)}`);
+    await db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    const message = "We couldn't send the text message. Check the number and try again.";
+    throw new ApiError(502, { code: 'sms_failed', message });
+  }
+  await db.updateTable('signInCodes').set({ isSent: true }).where('id', '=', id).execute();
+}
+
+/** Uses up the phone's latest code if `code` matches it; otherwise records a miss and throws. */
+export async function consumeSignInCode(
+  { db, clock, settings }: RouteContext,
+  { phone, code }: { phone: string; code: string },
+): Promise<void> {
+  const phoneHash = computeKeyedHash(settings.AUTH_SECRET, 'phone', phone);
+
+  // A miss is returned, not thrown, so that the transaction that records it commits.
+  const miss = await runExclusively(db, `sign-in:${phoneHash}`, async (transaction) => {
+    const now = clock.now();
+    const codes = await selectSentCodes(transaction, phoneHash);
+    assertNotLockedOut(codes, now);
+    const [latest] = codes;
+    if (!latest || !isUsable(latest, now)) {
+      const message = 'This code is no longer good. Ask for a new one.';
+      throw new ApiError(400, { code: 'code_expired', message });
+    }
+
+    const updateLatest = transaction.updateTable('signInCodes').where('id', '=', latest.id);
+    const codeHash = computeKeyedHash(settings.AUTH_SECRET, 'sign-in-code', latest.id + code);
+    if (codeHash === latest.codeHash) {
+      await updateLatest.set({ codeHash: null }).execute();
+      return null;
+    }
+    await updateLatest.set({ missedAt: [...latest.missedAt, now] }).execute();
+    return { now, codes: await selectSentCodes(transaction, phoneHash) };
+  });
+
+  if (!miss) return;
+  assertNotLockedOut(miss.codes, miss.now);
+  const message = "That code isn't right. Check the text message and try again.";
+  throw new ApiError(400, { code: 'wrong_code', message });
+}

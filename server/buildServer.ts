@@ -1,0 +1,113 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { createNotFoundError } from '@troyline/domain/api/errors';
+import Fastify from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { registerAccountRoutes } from './accounts/routes';
+import { registerAuthentication } from './auth/authentication';
+import { registerAuthRoutes } from './auth/routes';
+import { registerBuyerPage } from './buyers/page';
+import { registerBuyerRoutes } from './buyers/routes';
+import { registerCatalogRoutes } from './catalog/routes';
+import { registerContactRequestRoutes } from './contactRequests/routes';
+import { createPreparedPool } from './database/preparedPool';
+import { registerHistoryRoutes } from './history/routes';
+import { handleError } from './http/errorHandler';
+import { createLoggerOptions, registerRequestLog, type LogStream } from './http/logging';
+import type { RouteContext, Server } from './http/server';
+import { registerServiceRoutes } from './http/serviceRoutes';
+import { createRateLimitError } from './http/slidingWindow';
+import { createMarketCache } from './market/marketCache';
+import { registerMarketRoutes } from './market/routes';
+import { registerMediaRoutes } from './media/routes';
+import { registerPriceListRoutes } from './priceLists/routes';
+import { registerSearchRoutes } from './search/routes';
+import { registerAppLinkRoutes } from './sharing/appLinks';
+import { registerSharingRoutes } from './sharing/routes';
+
+const MAX_JSON_BODY_BYTES = 64 * 1024;
+
+export interface ServerDependencies extends Pick<
+  RouteContext,
+  'settings' | 'clock' | 'smsSender' | 'db'
+> {
+  logStream: LogStream;
+}
+
+async function registerPlugins(server: Server, { settings }: RouteContext): Promise<void> {
+  // Tokens travel in a header, never in a cookie, so any origin may call the API.
+  await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await server.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: { directives: { scriptSrc: "'none'", upgradeInsecureRequests: null } },
+  });
+  await server.register(rateLimit, {
+    max: settings.REQUESTS_PER_MINUTE,
+    timeWindow: 60_000,
+    errorResponseBuilder: (_request, { ttl }) =>
+      createRateLimitError('Too many requests from this network. Try again in a minute.', ttl),
+  });
+  await server.register(multipart);
+  await server.register(swagger, {
+    openapi: {
+      info: { title: 'Troyline API', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+}
+
+export async function buildServer({ logStream, ...services }: ServerDependencies): Promise<Server> {
+  const context: RouteContext = {
+    ...services,
+    preparedPool: createPreparedPool(services.settings.DATABASE_URL),
+    marketCache: createMarketCache(services.db, services.clock),
+  };
+
+  const server = Fastify({
+    logger: createLoggerOptions(logStream),
+    disableRequestLogging: true,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: services.settings.TRUST_PROXY ?? false,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.addHook('onClose', () => context.preparedPool.end());
+  server.addHook('onRequest', (_request, reply, done) => {
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
+  await registerPlugins(server, context);
+  server.setNotFoundHandler({ preHandler: server.rateLimit() }, () => {
+    throw createNotFoundError('No route matches this method and path.');
+  });
+  registerRequestLog(server);
+  registerAuthentication(server, context);
+
+  registerServiceRoutes(server, context);
+  registerSearchRoutes(server, context);
+  registerCatalogRoutes(server, context);
+  registerMarketRoutes(server, context);
+  registerHistoryRoutes(server, context);
+  registerMediaRoutes(server, context);
+  registerAuthRoutes(server, context);
+  registerAccountRoutes(server, context);
+  registerPriceListRoutes(server, context);
+  registerSharingRoutes(server, context);
+  registerAppLinkRoutes(server, context);
+  registerBuyerRoutes(server, context);
+  registerBuyerPage(server, context);
+  registerContactRequestRoutes(server, context);
+  return server;
+}

@@ -1,0 +1,72 @@
+import {
+  getBuyerEndpoint,
+  getBuyerProfileEndpoint,
+  listBuyersEndpoint,
+  putBuyerProfileEndpoint,
+  type BuyerProfile,
+} from '@troyline/domain/api/buyers';
+import { ApiError, createNotFoundError } from '@troyline/domain/api/errors';
+import { sortByDistance } from '@troyline/domain/distance';
+import { getSubscriptionStatus } from '@troyline/domain/subscription';
+import { requireUser } from '../auth/authentication';
+import type { RouteContext, Server } from '../http/server';
+import { getBuyerPageUrl } from './page';
+import { createBuyerNotFoundError, selectListedBuyers } from './queries';
+import { saveBuyerProfile } from './saveBuyerProfile';
+
+export function registerBuyerRoutes(server: Server, { db, clock, settings }: RouteContext): void {
+  function toProfile(row: Omit<BuyerProfile, 'pageUrl'>): BuyerProfile {
+    return {
+      ...row,
+      pageUrl: getBuyerPageUrl(settings.PUBLIC_URL, row.pageSlug),
+      subscriptionStatus: getSubscriptionStatus(row, clock.now()),
+    };
+  }
+
+  server.route({
+    ...listBuyersEndpoint,
+    async handler({ query, user }) {
+      const { region = user?.regionCode, lat, lng, limit } = query;
+      if (!region) {
+        throw new ApiError(400, { code: 'invalid_request', message: 'region: is required' });
+      }
+      const buyers = await selectListedBuyers(db, clock.now())
+        .select(['id', 'companyName', 'discountPct', 'lat', 'lng'])
+        .where('regionCode', '=', region)
+        .orderBy('sortName')
+        .orderBy('id')
+        .execute();
+      const origin = lat === undefined || lng === undefined ? null : { lat, lng };
+      return { items: sortByDistance(buyers, origin).slice(0, limit) };
+    },
+  });
+
+  server.route({
+    ...getBuyerEndpoint,
+    async handler({ params }) {
+      const row = await selectListedBuyers(db, clock.now())
+        .selectAll()
+        .where('id', '=', params.id)
+        .executeTakeFirstOrThrow(createBuyerNotFoundError);
+      return toProfile(row);
+    },
+  });
+
+  server.route({
+    ...getBuyerProfileEndpoint,
+    async handler(request) {
+      const row = await db
+        .selectFrom('buyerProfiles')
+        .selectAll()
+        .where('ownerId', '=', requireUser(request).id)
+        .executeTakeFirstOrThrow(() => createNotFoundError('You have no buyer profile.'));
+      return toProfile(row);
+    },
+  });
+
+  server.route({
+    ...putBuyerProfileEndpoint,
+    handler: async (request) =>
+      toProfile(await saveBuyerProfile(db, requireUser(request).id, request.body)),
+  });
+}

@@ -1,0 +1,78 @@
+import type { Clock } from '@troyline/domain/clock';
+import type { FastifyBaseLogger } from 'fastify';
+import PgBoss from 'pg-boss';
+import type { Database } from '../database/connect';
+import { checkQuoteAges } from '../feed/checkQuoteAges';
+import type { Mailer } from '../feed/mailer';
+import type { RatesFeed } from '../feed/ratesFeed';
+import { refreshRates } from '../feed/refreshRates';
+import { reportIncidents } from '../feed/reportIncidents';
+import type { Settings } from '../settings';
+import { takeSnapshots } from '../snapshots/takeSnapshots';
+import { deleteExpiredRows } from './deleteExpiredRows';
+
+export interface JobDependencies {
+  settings: Settings;
+  db: Database;
+  clock: Clock;
+  ratesFeed: RatesFeed | null;
+  mailer: Mailer | null;
+  log: FastifyBaseLogger;
+}
+
+interface Trigger {
+  isStartup: boolean;
+}
+
+/** A scheduled job starts up to this much earlier or later than a minute after the last one. */
+const SCHEDULE_JITTER_MS = 30_000;
+const STOP_TIMEOUT_MS = 5000;
+
+async function isRefreshDue({ db, clock, settings }: JobDependencies): Promise<boolean> {
+  const { lastAttemptAt } = await db.selectFrom('feedState').selectAll().executeTakeFirstOrThrow();
+  const elapsedMs = clock.now().getTime() - new Date(lastAttemptAt ?? 0).getTime();
+  return Math.abs(elapsedMs) >= settings.RATES_REFRESH_MINUTES * 60_000 - SCHEDULE_JITTER_MS;
+}
+
+async function runMarketJob(dependencies: JobDependencies, { isStartup }: Trigger): Promise<void> {
+  const { db, clock, ratesFeed } = dependencies;
+  if (ratesFeed && (isStartup || (await isRefreshDue(dependencies)))) {
+    await refreshRates({ db, clock, ratesFeed });
+  }
+  await checkQuoteAges(db, clock.now());
+  await reportIncidents(dependencies, clock.now());
+}
+
+async function runMaintenanceJob({ db, clock }: JobDependencies): Promise<void> {
+  await takeSnapshots(db, clock.now());
+  await deleteExpiredRows(db, clock.now());
+}
+
+/** `expireInSeconds` frees a job whose server died while running it. */
+const JOBS = [
+  { name: 'market', cron: '* * * * *', expireInSeconds: 120, run: runMarketJob },
+  { name: 'maintenance', cron: '5 * * * *', expireInSeconds: 1800, run: runMaintenanceJob },
+];
+
+/** Runs each job at start and on its schedule, on one of the servers that share the database. */
+export async function startJobs(dependencies: JobDependencies): Promise<{ stop(): Promise<void> }> {
+  const { settings, log } = dependencies;
+  const boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 2 });
+  boss.on('error', (error) => log.error({ err: error }, 'job queue error'));
+  await boss.start();
+
+  for (const { name, cron, expireInSeconds, run } of JOBS) {
+    // A stately queue holds at most one waiting and one running job.
+    await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0, expireInSeconds });
+    await boss.schedule(name, cron, { isStartup: false } satisfies Trigger);
+    await boss.send(name, { isStartup: true } satisfies Trigger);
+    await boss.work<Trigger>(name, async (jobs) => {
+      for (const { data: trigger } of jobs) {
+        await run(dependencies, trigger).catch((error: unknown) => {
+          log.error({ err: error }, `job "${name}" failed`);
+        });
+      }
+    });
+  }
+  return { stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }) };
+}

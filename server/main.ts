@@ -1,0 +1,31 @@
+import { systemClock } from '@troyline/domain/clock';
+import { createHttpSmsSender } from './auth/smsSender';
+import { buildServer } from './buildServer';
+import { connectDatabase } from './database/connect';
+import { migrateDatabase } from './database/migrate';
+import { describeError } from './describeError';
+import { createSmtpMailer } from './feed/mailer';
+import { createHttpRatesFeed } from './feed/ratesFeed';
+import { runServer } from './runServer';
+import { readSettings, serverSettingsSchema } from './settings';
+
+try {
+  const settings = readSettings(serverSettingsSchema, process.env);
+  const db = connectDatabase(settings.DATABASE_URL);
+  await migrateDatabase(db);
+
+  const services = {
+    settings,
+    db,
+    clock: systemClock,
+    logStream: process.stdout,
+    smsSender: createHttpSmsSender(settings.SMS_GATEWAY_URL),
+    ratesFeed: settings.RATES_FEED_URL ? createHttpRatesFeed(settings.RATES_FEED_URL) : null,
+    mailer: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings.OPERATOR_EMAIL) : null,
+  };
+  await runServer(await buildServer(services), services);
+  process.exit(0);
+} catch (error) {
+  console.error(`Troyline cannot run:\n${describeError(error)}`);
+  process.exit(1);
+}

@@ -1,0 +1,119 @@
+/** The statements here only fetch candidates from indexes; `rankCandidates` holds the rules. */
+import type { CodeQuery } from '@troyline/domain/search/codeQuery';
+import { MIN_KEY_LENGTH, WILDCARD } from '@troyline/domain/search/keys';
+import { rankCandidates, type Candidate, type CodeMatch } from '@troyline/domain/search/matchCode';
+import type { PreparedPool } from '../database/preparedPool';
+
+/** Sorts after every key that starts with the text before it. */
+const LAST_CHARACTER = 'chr(1114111)';
+
+/** Bounds on the index entries that one search reads for close matches. */
+const MAX_PREFIX_CANDIDATES = 20;
+const MAX_VARIANT_CANDIDATES = 200;
+const MAX_WILDCARD_SCAN = 5000;
+
+const SELECT_CANDIDATES = {
+  name: 'select_code_candidates',
+  text: `
+    with direct as materialized (
+      (select catalyst_id, key as code from search_keys
+        where key >= $1 and key < $1 || ${LAST_CHARACTER}
+        order by key, catalyst_id limit $4)
+      union all
+      (select catalyst_id, null from search_suffixes
+        where suffix >= $1 and suffix < $1 || ${LAST_CHARACTER}
+        order by suffix, catalyst_id limit $4)
+      limit $4
+    )
+    select catalyst_id as id, code, true as "isDirect" from direct
+    union all
+    select *, false from (
+      (select catalyst_id, code from search_keys
+        where folded_key >= $2 and folded_key < $2 || ${LAST_CHARACTER} and not starts_with(key, $1)
+        order by folded_key, catalyst_id limit ${MAX_PREFIX_CANDIDATES})
+      union all
+      (select catalyst_id, code from search_keys
+        where folded_key = any($3) limit ${MAX_VARIANT_CANDIDATES})
+      union all
+      (select catalyst_id, code from search_keys
+        where list_key_variants(folded_code) && list_key_variants($2) and strpos(key, $1) = 0
+        limit ${MAX_VARIANT_CANDIDATES})
+      order by code, catalyst_id
+    ) close
+    where (select count(*) from direct) < $4`,
+};
+
+const SELECT_WILDCARD_CANDIDATES = {
+  name: 'select_wildcard_candidates',
+  text: `
+    select catalyst_id as id, code from (
+      (select catalyst_id, code, folded_key from search_keys
+        where folded_key >= $1 and folded_key < $1 || ${LAST_CHARACTER} and $1 <> ''
+        order by folded_key limit ${MAX_WILDCARD_SCAN})
+      union all
+      (select catalyst_id, code, folded_key from (
+        select catalyst_id from search_suffixes
+        where suffix >= $2 and suffix < $2 || ${LAST_CHARACTER}
+        order by suffix limit ${MAX_WILDCARD_SCAN}
+      ) suffixes join search_keys using (catalyst_id))
+      union all
+      (select catalyst_id, code, folded_key from search_keys
+        where list_key_variants(folded_code) && array[hashtext(replace($3, '_', ''))])
+    ) scanned
+    where folded_key like '%' || $3 || '%'
+    order by folded_key not like $3 || '%', length(folded_key), code, catalyst_id
+    limit ${MAX_VARIANT_CANDIDATES}`,
+};
+
+export type Hit = Pick<CodeMatch, 'id' | 'kind'>;
+
+interface CandidateRow {
+  id: string;
+  /** `null` for a partial match, which is found by a suffix of its key. */
+  code: string | null;
+  isDirect: boolean;
+}
+
+async function findByWildcard(pool: PreparedPool, query: CodeQuery): Promise<Hit[]> {
+  const [foldedPrefix] = query.foldedKey.split(WILDCARD);
+  const [longestLiteral = ''] = query.key.split(WILDCARD).sort((a, b) => b.length - a.length);
+  const suffixPrefix = longestLiteral.length >= MIN_KEY_LENGTH ? longestLiteral : null;
+  const likePattern = query.foldedKey.replaceAll(WILDCARD, '_');
+  const { rows } = await pool.query<Candidate>({
+    ...SELECT_WILDCARD_CANDIDATES,
+    values: [foldedPrefix, suffixPrefix, likePattern],
+  });
+  return rankCandidates(query, rows);
+}
+
+function toHits(query: CodeQuery, rows: CandidateRow[]): Hit[] {
+  const directHits = new Map<string, Hit>();
+  const closeCandidates: Candidate[] = [];
+  for (const { id, code, isDirect } of rows) {
+    if (directHits.has(id)) continue;
+    if (code === null) directHits.set(id, { id, kind: 'partial' });
+    else if (isDirect) directHits.set(id, { id, kind: code === query.key ? 'exact' : 'prefix' });
+    else closeCandidates.push({ id, code });
+  }
+  return [...directHits.values(), ...rankCandidates(query, closeCandidates)];
+}
+
+/** Returns the best matches in order: at least `count` of them, or all that exist. */
+export async function findByCode(
+  pool: PreparedPool,
+  query: CodeQuery,
+  count: number,
+): Promise<Hit[]> {
+  if (query.hasWildcard) return findByWildcard(pool, query);
+
+  // One catalyst can fill several rows, through its aliases, so `count` rows may be too few.
+  for (let rowLimit = count + 2; ; rowLimit *= 2) {
+    const { rows } = await pool.query<CandidateRow>({
+      ...SELECT_CANDIDATES,
+      values: [query.key, query.foldedKey, query.foldedPhrases, rowLimit],
+    });
+    const hits = toHits(query, rows);
+    const isTruncated = rows[rowLimit - 1]?.isDirect ?? false;
+    if (hits.length >= count || !isTruncated) return hits;
+  }
+}

@@ -1,0 +1,37 @@
+import type { SharedList } from '@troyline/domain/api/sharing';
+import { describeItemPrice, formatTotal } from '@troyline/domain/priceLists/describeItem';
+import { TOTAL_FOOTNOTE } from '@troyline/domain/priceLists/totals';
+import { isStale } from '@troyline/domain/prices';
+import { compileTemplate } from '../http/page';
+import { SHARE_PATH } from './shareUrl';
+
+const renderContent = compileTemplate(`
+<h1><%= it.title %></h1>
+<% if (it.isStale) { %><p><strong>Stale prices:</strong> they are more than 24 hours old.</p><% } %>
+<div class="card">
+  <table>
+    <% for (const item of it.items) { %>
+    <tr>
+      <th scope="row"><code><%= item.code %></code><br><small><%= item.vehicle %></small></th>
+      <td><strong><%= item.total %></strong><br><small><%= item.breakdown %></small></td>
+    </tr>
+    <% } %>
+    <tr><th scope="row">Total</th><td><strong><%= it.total %></strong></td></tr>
+  </table>
+</div>
+<p><small>
+  <% if (it.quoteTime) { %>Prices from <%= it.quoteTime %> UTC. <% } %><%= it.footnote %>
+</small></p>
+<a class="button" href="<%= it.appUrl %>">Open in the Troyline app</a>`);
+
+export function renderSharedList(list: SharedList, token: string, now: Date): string {
+  return renderContent({
+    title: list.title,
+    items: list.items.map((item) => ({ ...item, ...describeItemPrice(item, list.currency) })),
+    total: formatTotal(list.total, list.currency),
+    isStale: list.quotedAt !== null && isStale(list.quotedAt, now),
+    quoteTime: list.quotedAt?.slice(0, 'YYYY-MM-DD HH:mm'.length).replace('T', ' '),
+    footnote: TOTAL_FOOTNOTE,
+    appUrl: `troyline:/${SHARE_PATH}/${token}`,
+  });
+}
