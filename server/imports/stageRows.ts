@@ -3,6 +3,16 @@ import type { Database } from '../database/connect';
 
 const BATCH_SIZE = 2000;
 
+async function takeBatch<Row>(iterator: AsyncIterator<Row>): Promise<Row[]> {
+  const batch: Row[] = [];
+  while (batch.length < BATCH_SIZE) {
+    const next = await iterator.next();
+    if (next.done) break;
+    batch.push(next.value);
+  }
+  return batch;
+}
+
 /**
  * Streams `rows` into a temporary table that lasts until `transaction` ends, so that the memory of
  * an import does not grow with its file. `columnTypes` maps each property to its SQL type.
@@ -23,17 +33,14 @@ export async function stageRows<Row>(
       select * from json_to_recordset(${JSON.stringify(batch)}) as batch (${properties})
     `.execute(transaction);
 
-  // The default of 4 MB would move every sort and join of a large file to disk.
-  await sql`set local work_mem = '64MB'`.execute(transaction);
+  // The default work_mem moves a large file's sorts to disk, and JIT costs more than it saves here.
+  await sql`set local work_mem = '64MB'; set local jit = off`.execute(transaction);
   await sql`create temporary table ${table} (${columns}) on commit drop`.execute(transaction);
 
-  let batch: Row[] = [];
-  for await (const row of rows) {
-    batch.push(row);
-    if (batch.length < BATCH_SIZE) continue;
-    await insertBatch(batch);
-    batch = [];
+  const iterator = rows[Symbol.asyncIterator]();
+  let batch = await takeBatch(iterator);
+  while (batch.length > 0) {
+    // PostgreSQL inserts one batch while the next is parsed.
+    [, batch] = await Promise.all([insertBatch(batch), takeBatch(iterator)]);
   }
-  await insertBatch(batch);
-  await sql`analyze ${table}`.execute(transaction);
 }

@@ -1,6 +1,7 @@
 import { formatCount } from '@troyline/domain/text';
 import { Option, type Command } from 'commander';
 import sortBy from 'lodash/sortBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import path from 'node:path';
 import { importCatalog } from '../imports/catalog/importCatalog';
 import {
@@ -78,7 +79,8 @@ function printReport(
     throw new Error(`Nothing was imported: ${faultCount}, and nothing valid is left.`);
   }
 
-  const skipped = faults.length > 0 ? `, ${faultCount} skipped` : '';
+  const skippedCount = uniqBy(faults, (fault) => fault.line ?? fault).length;
+  const skipped = skippedCount > 0 ? `, ${skippedCount} skipped` : '';
   printLines(stdout, [
     `${subject}: ${counts.added} added, ${counts.changed} changed, ${counts.unchanged} unchanged${skipped}.`,
   ]);

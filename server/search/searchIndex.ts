@@ -22,9 +22,12 @@ export function computeSearchColumns(
  */
 export async function updateSearchIndex(db: Database, idQuery: Expression<unknown>): Promise<void> {
   const suffixesOfIndexedKeys = sql`
-    select distinct substr(key, start) as suffix, catalyst_id
+    select distinct on (1, 2) substr(key, start) as suffix, catalyst_id
     from search_keys, generate_series(2, length(key) - ${sql.lit(MIN_KEY_LENGTH - 1)}) start
     where catalyst_id in (${idQuery})`;
+
+  // The planner expects 1,000 suffixes a key, and would spend seconds compiling these statements.
+  await sql`select set_config('jit', 'off', true)`.execute(db);
 
   await sql`
     delete from search_suffixes

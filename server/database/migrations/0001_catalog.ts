@@ -43,7 +43,7 @@ declare
   variants integer[] := array[hashtext(key)];
 begin
   for index in 1..length(key) loop
-    variants := array_append(variants, hashtext(overlay(key placing '' from index for 1)));
+    variants[index + 1] := hashtext(left(key, index - 1) || right(key, -index));
   end loop;
   for index in 1..cardinality(groups) - 1 loop
     variants := array_append(

@@ -61,5 +61,6 @@ async function assertPlausibleContents(transaction: Database): Promise<void> {
 /** Fills the temporary table `staged_catalysts` with the valid rows of `table`. */
 export async function stageCatalog(transaction: Database, table: Table): Promise<void> {
   await stageRows(transaction, 'staged_catalysts', STAGED_COLUMN_TYPES, readCatalysts(table));
+  await sql`analyze staged_catalysts (line, id, ref)`.execute(transaction);
   await assertPlausibleContents(transaction);
 }

@@ -77,7 +77,7 @@ async function writePrices(transaction: Database, { table, symbol, time, value }
       and ${time} between period_start and period_end`.execute(transaction);
   await sql`
     insert into ${table} (${symbol}, ${time}, is_from_feed, ${value})
-    select symbol, priced_at, false, value from staged_prices order by priced_at`.execute(
+    select symbol, priced_at, false, value from staged_prices order by symbol, priced_at`.execute(
     transaction,
   );
   await sql`analyze ${table}`.execute(transaction);

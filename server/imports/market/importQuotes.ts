@@ -6,7 +6,7 @@ import type { Field, Quantity, QuantityField } from '../table/fields';
 import { resolveUnitFactor } from '../table/numbers';
 import { openTable, type Table } from '../table/openTable';
 import type { TableRow } from '../table/tableRow';
-import { findForeignCurrency, PRICE_UNITS, splitWords } from '../table/units';
+import { PRICE_UNITS } from '../table/units';
 import {
   importPrices,
   type PriceOptions,
@@ -58,27 +58,6 @@ const FIELDS = [
   PRICE_FIELD,
   ...UNIT_FIELDS,
 ];
-
-/** A title such as "Prices in EUR per gram" gives the unit of every column that names none. */
-function assertTitleHasNoOtherUnit({ title, columns }: Table): void {
-  const priceColumns = [...columns].filter(([field]) => field.quantity).map(([, column]) => column);
-  // Several currency codes are also English words.
-  const words = splitWords(title.replace(/\b(all|top|try|cup|pen|mad|bob)\b/gi, ''));
-
-  const currency = words.map(findForeignCurrency).find(Boolean);
-  if (currency && !priceColumns.every(({ header }) => /usd|\$/i.test(header))) {
-    throw new ImportError(
-      `The title names the currency ${currency}, but prices must be in USD. ` +
-        'If they are, say so in each header, such as "Platinum USD".',
-    );
-  }
-  const weightUnit = /\bper (g|gram(me)?|kg|kilo\w*|ton(ne)?|lb)\b/.exec(words.join(' '))?.[0];
-  if (weightUnit && priceColumns.some(({ factor }) => factor === undefined)) {
-    throw new ImportError(
-      `The title says "${weightUnit}". Name the unit in each header, such as "Platinum ${weightUnit}".`,
-    );
-  }
-}
 
 function readQuote(table: Table, row: TableRow, metal: Metal, field: QuantityField): RowPrice[] {
   if (!row.hasValue(field)) return [];
@@ -142,7 +121,6 @@ export async function importQuotes(
 ): Promise<ImportReport> {
   const table = await openTable(filePath, FIELDS, options, services.reportProgress);
   const readRowPrices = chooseLayout(table, options.metal);
-  assertTitleHasNoOtherUnit(table);
   return importPrices(
     services,
     { table, series: QUOTE_SERIES, dateField: DATE_FIELD, readRowPrices },

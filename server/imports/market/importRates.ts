@@ -7,7 +7,7 @@ import type { ImportReport, ImportServices } from '../importRun';
 import type { Field, Quantity, QuantityField } from '../table/fields';
 import { openTable, type Table } from '../table/openTable';
 import type { TableRow } from '../table/tableRow';
-import { RATE_UNITS } from '../table/units';
+import { findForeignCurrency, RATE_UNITS, splitWords } from '../table/units';
 import {
   importPrices,
   type PriceOptions,
@@ -109,10 +109,12 @@ function readRateColumns(row: TableRow, fields: QuantityField[], base: string): 
 }
 
 function chooseLayout({ columns, notes }: Table, base?: string): RowPriceReader {
-  if (columns.has(CURRENCY_FIELD) && columns.has(PER_USD_FIELD)) {
-    if (base === undefined || base === BASE_CURRENCY) return readSingleRate;
+  const rateHeader = columns.get(PER_USD_FIELD)?.header;
+  if (columns.has(CURRENCY_FIELD) && rateHeader !== undefined) {
+    const statedBase = splitWords(rateHeader).map(findForeignCurrency).find(Boolean) ?? base;
+    if (statedBase === undefined || statedBase === BASE_CURRENCY) return readSingleRate;
     throw new ImportError(
-      `--base ${base} needs a column per currency. A file with one rate a row must be per USD.`,
+      `Rates per ${statedBase} need a column per currency. A file with one rate a row must be per USD.`,
     );
   }
 

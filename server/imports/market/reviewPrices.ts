@@ -30,20 +30,26 @@ interface ComparedPrice extends FilePrice {
 /** The price with which the next one in time is compared. */
 type Baseline = Pick<FilePrice, 'symbol' | 'value' | 'pricedAt' | 'periodEnd'>;
 
-/** `trim_scale` makes equal values equal as strings. */
+/**
+ * `trim_scale` makes equal values equal as strings. The interval only bounds the index scan;
+ * `findBaseline` applies the exact limit.
+ */
 function selectComparedPrices({ table, symbol, time, value }: PriceSeries) {
   return sql<ComparedPrice>`
     select staged.ctid::text row_id, staged.*, replaced.*, stored.*
-    from (select ctid, * from staged_prices order by symbol, period_start, period_end desc, line) staged
+    from staged_prices staged
     left join lateral (
       select trim_scale(${value}) replaced_value from ${table}
-      where ${symbol} = staged.symbol and not is_from_feed and ${time} between period_start and period_end
+      where ${symbol} = staged.symbol and not is_from_feed
+        and ${time} between period_start and period_end
       order by ${time} desc limit 1
     ) replaced on true
     left join lateral (
       select trim_scale(${value}) stored_value, ${time} stored_at, is_from_feed is_stored_from_feed
       from ${table}
-      where ${symbol} = staged.symbol and ${time} <= priced_at and (is_from_feed or ${time} < period_start)
+      where ${symbol} = staged.symbol
+        and ${time} between priced_at - make_interval(days => ${MAX_CARRY_DAYS + 2}) and priced_at
+        and (is_from_feed or ${time} < period_start)
       order by ${time} desc, is_from_feed desc limit 1
     ) stored on true
     order by symbol, period_start, period_end desc, line`;

@@ -1,7 +1,13 @@
 import sortBy from 'lodash/sortBy.js';
 import { ImportError } from '../errors';
 import type { Column, Columns, Field } from './fields';
-import { matchHeader, matchMappedHeader, toHeaderKey, type HeaderMatch } from './matchHeader';
+import {
+  hasOtherSubject,
+  matchHeader,
+  matchMappedHeader,
+  toHeaderKey,
+  type HeaderMatch,
+} from './matchHeader';
 
 /** The header that `--column` gives for a field. */
 export type MappedHeaders = Map<Field, string>;
@@ -49,16 +55,12 @@ export function listCandidates(
       ([, mappedHeader]) => toHeaderKey(mappedHeader) === toHeaderKey(header),
     );
     if (mappings.length > 0) {
-      return mappings.map(([field]) => {
-        const match = matchHeader(header, field);
-        const isUnitKnown = match?.unit.type === 'known';
-        return {
-          field,
-          index,
-          header,
-          ...(isUnitKnown ? match : matchMappedHeader(header, field)),
-        };
-      });
+      return mappings.map(([field]) => ({
+        field,
+        index,
+        header,
+        ...matchMappedHeader(header, field),
+      }));
     }
     return fields.flatMap((field) => {
       const match = mappedHeaders.has(field) ? null : matchHeader(header, field);
@@ -95,9 +97,11 @@ export function matchColumns(
   const recognizedIndexes = new Set(
     allCandidates.filter(({ unit }) => unit.type !== 'unknown').map(({ index }) => index),
   );
-  const candidates = allCandidates.filter(
-    ({ unit, index }) => unit.type !== 'unknown' || !recognizedIndexes.has(index),
-  );
+  const isExpected = (field: Field) => field.isRequired === true || mappedHeaders.has(field);
+  const candidates = allCandidates.filter(({ field, header, index, unit }) => {
+    if (unit.type !== 'unknown') return true;
+    return !recognizedIndexes.has(index) && (isExpected(field) || !hasOtherSubject(header, field));
+  });
 
   const columns: Columns = new Map();
   for (const field of fields) {
@@ -109,7 +113,7 @@ export function matchColumns(
   }
 
   const missingNames = fields
-    .filter((field) => (field.isRequired || mappedHeaders.has(field)) && !columns.has(field))
+    .filter((field) => isExpected(field) && !columns.has(field))
     .map((field) => mappedHeaders.get(field) ?? field.name);
   if (missingNames.length > 0) {
     throw new ImportError(

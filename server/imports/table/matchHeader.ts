@@ -49,34 +49,53 @@ function matchName(words: string[], name: string, quantity?: Quantity): UnitMatc
   return unit.type === 'unknown' ? null : unit;
 }
 
+/** Splits a header into the words that state a unit and all the others. */
+function partitionUnitWords(header: string): [string[], string[]] {
+  const bracketedWords = splitWords(/[([].*[)\]]/.exec(header)?.[0] ?? '');
+  const words = splitWords(header);
+  const unitWords = words.filter(
+    (word, index) =>
+      isUnitWord(word) || bracketedWords.includes(word) || [word, words[index - 1]].includes('per'),
+  );
+  return [unitWords, words.filter((word) => !unitWords.includes(word))];
+}
+
+function findUnit(header: string, { quantity }: Field): UnitMatch {
+  if (!quantity?.units.factors.length) return NO_UNIT;
+  const [unitWords] = partitionUnitWords(header);
+  return matchUnitWords(unitWords, quantity);
+}
+
+/** A documented name can contain its unit, so "weight_kg (lb)" contradicts itself. */
+function matchDocumentedName(words: string[], field: Field): UnitMatch | null {
+  const unit = matchName(words, field.name, field.quantity);
+  if (!unit || unit.type === 'unknown') return unit;
+  const nameUnit = findUnit(field.name, field);
+  if (nameUnit.type !== 'known') return unit;
+  if (unit.type === 'absent' || unit.factor === nameUnit.factor) return nameUnit;
+  return { type: 'unknown', reason: 'names two different units' };
+}
+
 /** Matches a header that is one of the field's names, with or without a unit. */
 export function matchHeader(header: string, field: Field): HeaderMatch | null {
   const words = splitWords(header);
-  const matches = [field.name, ...(field.synonyms ?? [])].flatMap((name, rank) => {
-    const unit = matchName(words, name, field.quantity);
-    return unit ? [{ rank, unit }] : [];
-  });
-  const [firstMatch] = matches;
-  if (!firstMatch) return null;
-
-  // A documented name can contain a unit, so "weight_kg (lb)" contradicts itself.
-  if (firstMatch.rank === 0 && firstMatch.unit.type === 'known') {
-    const { unit } = matchMappedHeader(field.name, field);
-    if (unit.type === 'known' && unit.factor !== firstMatch.unit.factor) {
-      return { rank: 0, unit: { type: 'unknown', reason: 'names two different units' } };
-    }
-  }
-  return matches.find(({ unit }) => unit.type !== 'unknown') ?? firstMatch;
+  const matches = [
+    matchDocumentedName(words, field),
+    ...(field.synonyms ?? []).map((name) => matchName(words, name, field.quantity)),
+  ].flatMap((unit, rank) => (unit ? [{ rank, unit }] : []));
+  return matches.find(({ unit }) => unit.type !== 'unknown') ?? matches[0] ?? null;
 }
 
 /** Reads the unit of a header that `--column` assigned to `field`, whose other words are free. */
-export function matchMappedHeader(header: string, { quantity }: Field): HeaderMatch {
-  if (!quantity) return { rank: 0, unit: NO_UNIT };
-  const bracketedWords = splitWords(/[([].*[)\]]/.exec(header)?.[0] ?? '');
-  const unitWords = splitWords(header).filter(
-    (word, index, words) =>
-      isUnitWord(word) || bracketedWords.includes(word) || words[index - 1] === 'per',
-  );
-  const hasUnits = quantity.units.factors.length > 0;
-  return { rank: 0, unit: hasUnits ? matchUnitWords(unitWords, quantity) : NO_UNIT };
+export function matchMappedHeader(header: string, field: Field): HeaderMatch {
+  const unit = matchHeader(header, field)?.unit;
+  return { rank: 0, unit: unit?.type === 'known' ? unit : findUnit(header, field) };
+}
+
+/** For the price field, true of "Gold price" and false of "Price (EUR)". */
+export function hasOtherSubject(header: string, field: Field): boolean {
+  const [, nameWords] = partitionUnitWords(header);
+  if (nameWords.length === 0) return false;
+  const match = matchHeader(nameWords.join(' '), field);
+  return !match || match.unit.type === 'unknown';
 }

@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import { ImportError } from '../errors';
 import type { Fault } from '../importRun';
 import { MAX_FILE_BYTES, MAX_FILE_MB, MAX_ROW_COUNT } from '../limits';
+import { checkTitle } from './checkTitle';
 import { listCsvSheets } from './csvSheets';
 import { DATE_ORDERS, listDayReadings, type DateOrder } from './dates';
 import type { Columns, Field } from './fields';
@@ -32,8 +33,6 @@ export interface TableOptions {
 
 export interface Table {
   columns: Columns;
-  /** The text above the header. */
-  title: string;
   /** Ignored columns and sheets. */
   notes: string[];
   /** Grows while rows are read. */
@@ -116,6 +115,7 @@ export async function openTable(
   const sheets = await listSheets(filePath);
   const header = await findHeader(sheets, fields, mappedHeaders);
   const columns = matchColumns(header.headers, fields, mappedHeaders);
+  checkTitle(header.title, columns);
   const format: TableFormat = {
     columns,
     decimalMark: new Notation('--decimal', DECIMAL_MARKS, options.decimal),
@@ -147,7 +147,6 @@ export async function openTable(
 
   return {
     columns,
-    title: header.title,
     notes: listIgnoredParts(header, columns, sheets),
     faults,
     readRows,

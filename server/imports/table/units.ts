@@ -16,7 +16,7 @@ export interface Units {
 
 const KILOGRAM = /^(kgs?|kilos?|kilogram(me)?s?)$/;
 const GRAM = /^(g|gr|gram(me)?s?)$/;
-const POUND = /^(lbs?|pounds?)$/;
+export const POUND = /^(lbs?|pounds?)$/;
 const OUNCE = /^((troy|tr?)?(oz|ounces?)|ozt)$/;
 const PERCENT = /^(wt)?(%|pct|percent(age)?)$/;
 const OTHER_UNIT_WORD = /^(\p{Sc}|‰|usd|cents?|pp[mb]|gpt|mg|m?t|ton(ne)?s?|troy|dwt|stones?)$/u;
@@ -76,7 +76,7 @@ export const FRACTION_UNITS: Units = {
 
 export const PERCENT_UNITS: Units = { description: '%', factors: [[PERCENT, '1']] };
 
-export const RATE_UNITS: Units = { description: 'a plain rate', factors: [] };
+export const RATE_UNITS: Units = { description: 'perUsd, or a currency code alone', factors: [] };
 
 /** Lower-case words and signs: `ptUsd/oz (%)` gives `pt`, `usd`, `per`, `oz` and `%`. */
 export function splitWords(text: string): string[] {
@@ -106,7 +106,9 @@ export type UnitMatch =
   | { type: 'unknown'; reason: string };
 
 export function matchUnit(words: string[], units: Units): UnitMatch {
-  const fullKey = words.join('').replace(/per(?!cent)/g, '');
+  // For a rate, "per EUR" is not the same column as "EUR".
+  const fullKey =
+    units.factors.length > 0 ? words.join('').replace(/per(?!cent)/g, '') : words.join('');
   const key = units.isUsd ? fullKey.replace(/(us)?(dollars?|\$)|usd/g, '') : fullKey;
   if (key === '') return { type: 'absent' };
 

@@ -24,8 +24,8 @@ function toNumberCell(number: number, numberFormat: string): Cell {
     .toFixed();
   const unit = findFormatUnit(numberFormat);
   // The format `00000` displays the code 4123 as 04123.
-  const digits = /^0+$/.test(numberFormat) ? value.padStart(numberFormat.length, '0') : value;
-  return { type: 'number', text: `${digits} ${unit}`.trim(), value, unit };
+  const text = /^0+$/.test(numberFormat) ? value.padStart(numberFormat.length, '0') : value;
+  return { type: 'number', text, value, unit };
 }
 
 function toCell(value: CellValue, numberFormat = ''): Cell {

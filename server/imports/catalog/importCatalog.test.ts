@@ -1,0 +1,224 @@
+import path from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { createTestDatabase } from '../../../test/support/testDatabase';
+import { setUpOperator } from '../../operator/testing/setUpOperator';
+
+const { db, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator(
+  await createTestDatabase(),
+);
+
+const ASSAY_HEADER = 'weight_kg,pt_gpt,pd_gpt,rh_gpt';
+const ASSAY = '1.2,850,3120,310';
+const LATER_TIME = '2024-10-01T09:00:00.000Z';
+
+/** Imports rows that all have the same weight and contents. */
+function importNames(header, rows, ...options) {
+  return importCsv(
+    'catalog',
+    [`${header},${ASSAY_HEADER}`, ...rows.map((row) => `${row},${ASSAY}`)],
+    ...options,
+  );
+}
+
+const importAssays = (rows, ...options) =>
+  importCsv('catalog', [`code,${ASSAY_HEADER}`, ...rows], ...options);
+
+async function listSearchKeys() {
+  const rows = await db.selectFrom('searchKeys').select('key').orderBy('key').execute();
+  return rows.map(({ key }) => key);
+}
+
+describe('writing', () => {
+  test('stores every column', async () => {
+    await importNames('ref,code,aliases,brand,models,manufacturer,monolith_type,body_metal', [
+      '7,K685,K 686 | K687,Škoda,Fabia|Octavia,Acme,Ceramic,Steel',
+    ]);
+    expect(await listCatalysts()).toMatchObject([
+      {
+        ref: '7',
+        code: 'K685',
+        serialAliases: ['K 686', 'K687'],
+        brand: 'Škoda',
+        carModels: ['Fabia', 'Octavia'],
+        manufacturer: 'Acme',
+        monolithType: 'ceramic',
+        bodyMetal: 'Steel',
+        contentRevisedAt: null,
+      },
+    ]);
+  });
+
+  test('importing a file twice changes nothing', async () => {
+    const args = ['import', 'catalog', path.resolve('test/cases/search-catalog.csv')];
+    await runCommand(args);
+    const catalysts = await listCatalysts();
+    setTime(LATER_TIME);
+    expect((await runCommand(args)).stdout).toContain('0 added, 0 changed, 23 unchanged');
+    expect(await listCatalysts()).toEqual(catalysts);
+  });
+
+  test('a changed content marks the catalyst as revised', async () => {
+    await importAssays(['K685,1.2,850,3120,310']);
+    setTime(LATER_TIME);
+    await importAssays(['K685,1.2,850,3120,320']);
+    expect(await listCatalysts()).toMatchObject([
+      { rhGpt: '320', updatedAt: LATER_TIME, contentRevisedAt: LATER_TIME },
+    ]);
+  });
+
+  test('a changed model marks the catalyst as updated but not revised', async () => {
+    await importNames('code,models', ['K685,207']);
+    setTime(LATER_TIME);
+    await importNames('code,models', ['K685,308']);
+    expect(await listCatalysts()).toMatchObject([
+      { updatedAt: LATER_TIME, contentRevisedAt: null },
+    ]);
+  });
+
+  test('columns that a file lacks stay as they are, also for search', async () => {
+    await importNames('code,aliases,brand,models', ['K685,K686,Peugeot,207']);
+    await importNames('code,models', ['K685,308']);
+    expect(await listCatalysts()).toMatchObject([
+      { brand: 'Peugeot', serialAliases: ['K686'], vehicleWords: 'peugeot 308' },
+    ]);
+    expect(await listSearchKeys()).toEqual(['K685', 'K686']);
+  });
+
+  test('a replaced alias leaves the search index', async () => {
+    await importNames('code,aliases', ['K685,AB12']);
+    await importNames('code,aliases', ['K685,CD34']);
+    const suffixes = await db
+      .selectFrom('searchSuffixes')
+      .select('suffix')
+      .orderBy('suffix')
+      .execute();
+    expect(await listSearchKeys()).toEqual(['CD34', 'K685']);
+    expect(suffixes.map(({ suffix }) => suffix)).toEqual(['34', '685', '85', 'D34']);
+  });
+
+  test('--dry-run counts and writes nothing', async () => {
+    expect((await importNames('code', ['K685'], '--dry-run')).stdout).toContain('1 added');
+    expect(await listCatalysts()).toEqual([]);
+  });
+
+  test('a long import reports progress', async () => {
+    const codes = Array.from({ length: 5000 }, (_, index) => `K${index}`);
+    expect((await importNames('code', codes)).stderr).toContain('Read 5,000 of 5,000 rows');
+  });
+
+  test('parallel imports of one file add its catalysts once', async () => {
+    const args = ['import', 'catalog', path.resolve('test/cases/search-catalog.csv')];
+    await Promise.all([runCommand(args), runCommand(args)]);
+    expect(await listCatalysts()).toHaveLength(23);
+  });
+});
+
+describe('faults', () => {
+  test.each([
+    ['K685,1.2,850,,310', 'column "pd_gpt": "" is blank'],
+    ['K685,1200,850,3120,310', 'column "weight_kg": "1200" reads as 1200 kg'],
+    ['K685,1.2,-850,3120,310', 'column "pt_gpt": "-850" reads as -850 g/t'],
+    ['(),1.2,850,3120,310', 'column "code": "()" needs'],
+    ['1.20E+46,1.2,850,3120,310', 'column "code": "1.20E+46" was turned into a number'],
+    ['Total,1.2,850,3120,310', 'column "code": "Total" marks a summary row'],
+  ])('the row %s is a fault', async (row, expectedMessage) => {
+    expect((await importAssays([row])).stderr).toContain(`line 2, ${expectedMessage}`);
+  });
+
+  test('one fault rejects the whole file', async () => {
+    const { exitCode } = await importAssays([`K685,${ASSAY}`, 'K686,1.2,,,']);
+    expect(exitCode).toBe(1);
+    expect(await listCatalysts()).toEqual([]);
+  });
+
+  test('--skip-invalid takes the valid rows', async () => {
+    const { exitCode } = await importAssays([`K685,${ASSAY}`, 'K686,1.2,,,'], '--skip-invalid');
+    expect(exitCode).toBe(0);
+    expect(await listCatalysts()).toMatchObject([{ code: 'K685' }]);
+  });
+
+  test('a file whose contents are all under 10 g/t is refused', async () => {
+    const { stderr } = await importAssays(['K685,1.2,0.08,0.31,0.03'], '--skip-invalid');
+    expect(stderr).toContain('under 10 g/t');
+  });
+
+  test('a catalyst without any metal is valid', async () => {
+    expect((await importAssays(['K685,1.2,0,0,0'])).stdout).toContain('1 added');
+  });
+});
+
+describe('identity', () => {
+  test('brand and code match in any spelling', async () => {
+    await importNames('code,brand', ['1K0 178 EA,Audi']);
+    const [{ id }] = await listCatalysts();
+    await importNames('code,brand', ['1k0-178-ea,AUDI']);
+    expect(await listCatalysts()).toMatchObject([{ id }]);
+  });
+
+  test('one code under two brands is two catalysts', async () => {
+    expect((await importNames('code,brand', ['K685,Citroen', 'K685,Peugeot'])).stdout).toContain(
+      '2 added',
+    );
+  });
+
+  test('one code under two refs is two catalysts, also when imported again', async () => {
+    await importNames('ref,code', ['1,K685', '2,K685']);
+    expect((await importNames('ref,code', ['1,K685', '2,K685'])).stdout).toContain('2 unchanged');
+    expect(await listCatalysts()).toHaveLength(2);
+  });
+
+  test('a catalyst keeps its id when it gains a ref', async () => {
+    await importNames('code', ['K685']);
+    const [{ id }] = await listCatalysts();
+    await importNames('ref,code', ['7,K685']);
+    expect(await listCatalysts()).toMatchObject([{ id, ref: '7' }]);
+  });
+
+  test('a row with an id can correct the code', async () => {
+    await importNames('ref,code', ['7,K685']);
+    const [{ id }] = await listCatalysts();
+    await importNames('id,code', [`${id},K635`]);
+    expect(await listCatalysts()).toMatchObject([{ id, ref: '7', code: 'K635' }]);
+    expect(await listSearchKeys()).toEqual(['K635']);
+  });
+
+  test('a removed catalyst returns under its id', async () => {
+    await importNames('code', ['K685']);
+    const [{ id }] = await listCatalysts();
+    await runCommand(['remove', 'catalyst', id]);
+    await importNames('code', ['K685']);
+    expect(await listCatalysts()).toMatchObject([{ id, removedAt: null }]);
+    expect(await listSearchKeys()).toEqual(['K685']);
+  });
+
+  test('a row that fits several catalysts is a fault', async () => {
+    await importNames('code,brand', ['K685,Citroen', 'K685,Peugeot']);
+    expect((await importNames('code', ['K685'])).stderr).toContain('"K685" fits 2 catalysts');
+  });
+
+  test('the ref of a catalyst with another key is a fault', async () => {
+    await importNames('ref,code', ['7,K685']);
+    expect((await importNames('ref,code', ['7,K635'])).stderr).toContain(
+      '"7" is the ref of the catalyst K685',
+    );
+  });
+
+  test('a row with an id cannot take the ref of another catalyst', async () => {
+    await importNames('ref,code', ['7,K635', '8,K685']);
+    const [{ id }] = await listCatalysts();
+    expect((await importNames('id,ref,code', [`${id},8,K635`])).stderr).toContain(
+      '"8" is also the ref',
+    );
+  });
+
+  test('a row that differs from an earlier one for the same catalyst is a fault', async () => {
+    const { stderr } = await importAssays(['K685,1.2,850,3120,310', 'K 685,1.2,900,3120,310']);
+    expect(stderr).toContain('line 3, column "pt_gpt": "900" differs from "850" on line 2');
+  });
+
+  test('a repeated row counts as unchanged', async () => {
+    expect((await importNames('code', ['K685', 'K685'])).stdout).toContain(
+      '1 added, 0 changed, 1 unchanged',
+    );
+  });
+});

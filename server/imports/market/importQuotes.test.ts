@@ -1,0 +1,178 @@
+import { describe, expect, test } from 'vitest';
+import { createTestDatabase } from '../../../test/support/testDatabase';
+import { setUpOperator } from '../../operator/testing/setUpOperator';
+
+const { db, importCsv, importWorkbook, setTime } = await setUpOperator(await createTestDatabase());
+
+const importPlatinum = (rows, ...options) =>
+  importCsv('quotes', ['Date,Platinum', ...rows], ...options);
+
+async function listQuotes() {
+  const rows = await db
+    .selectFrom('metalQuotes')
+    .selectAll()
+    .orderBy('quotedAt')
+    .orderBy('usdPerOz')
+    .execute();
+  return rows.map(
+    ({ metal, usdPerOz, quotedAt }) => `${metal} ${usdPerOz} ${quotedAt.slice(0, 16)}`,
+  );
+}
+
+function insertFeedQuote(quotedAt, usdPerOz) {
+  return db
+    .insertInto('metalQuotes')
+    .values({ metal: 'Pt', quotedAt, usdPerOz, isFromFeed: true })
+    .execute();
+}
+
+describe('layouts', () => {
+  test.each([
+    ['a quote a row', ['metal,usdPerOz,quotedAt', 'platinum,1014.5,2024-09-27'], []],
+    [
+      'a column per metal',
+      ['Date,Platinum price (USD/oz),Iridium', '27/09/2024,1014.5000,4650'],
+      [],
+    ],
+    [
+      'a price column',
+      ['"Date","Price","Open"', '"09/27/2024","1,014.50","990.00"'],
+      ['--metal', 'Pt'],
+    ],
+    ['prices of other metals', ['Date,Gold price (USD),Pt price', '2024-09-27,2650,1014.5'], []],
+    ['blank and N/A prices', ['Date,Pt,Pd,Rh', '2024-09-27,1014.5,,N/A'], []],
+    ['currency and unit columns', ['Date,Pt,Currency,Unit', '2024-09-27,1014.5,USD,troy oz'], []],
+  ])('a file with %s is read', async (_, lines, options) => {
+    await importCsv('quotes', lines, ...options);
+    expect(await listQuotes()).toEqual(['Pt 1014.5 2024-09-27T12:00']);
+  });
+
+  test('a price per gram is converted', async () => {
+    await importCsv('quotes', ['Date,Platinum per gram', '2024-09-27,32']);
+    expect(await listQuotes()).toEqual(['Pt 995.312 2024-09-27T12:00']);
+  });
+
+  test('the day and month order comes from a later row', async () => {
+    await importPlatinum(['09/10/2024,940', '09/13/2024,990']);
+    expect((await listQuotes())[0]).toBe('Pt 940 2024-09-10T12:00');
+  });
+
+  test("a workbook's date cells are days", async () => {
+    await importWorkbook('quotes', (workbook) =>
+      workbook.addWorksheet().addRows([
+        ['Date', 'Pt'],
+        [new Date('2024-09-02'), 930],
+      ]),
+    );
+    expect(await listQuotes()).toEqual(['Pt 930 2024-09-02T12:00']);
+  });
+
+  test('a workbook cell formatted in euros is refused', async () => {
+    const { stderr } = await importWorkbook('quotes', (workbook) => {
+      const sheet = workbook.addWorksheet();
+      sheet.addRows([
+        ['Date', 'Pt'],
+        ['2024-09-02', 930],
+      ]);
+      sheet.getCell('B2').numFmt = '#,##0.00\\ [$€-407]';
+    });
+    expect(stderr).toContain('is in €');
+  });
+
+  test.each([
+    ['euros in a header', ['Date,Platinum_EUR', '2024-09-27,910'], 'is in EUR'],
+    ['euros in the title', ['Prices in EUR', 'Date,Platinum', '2024-09-27,910'], 'currency EUR'],
+    ['euros in a column', ['Date,Platinum,Currency', '2024-09-27,910,EUR'], 'is in EUR'],
+    ['grams in the title', ['USD per gram', 'Date,Platinum', '2024-09-27,32'], 'unit "gram"'],
+    ['no metal', ['Date,Close', '2024-09-27,1014'], '--metal'],
+    [
+      'an unknown metal',
+      ['metal,price,date', 'Gold,2650,2024-09-27'],
+      '"Gold" must be Pt, Pd or Rh',
+    ],
+    ['an undecidable date order', ['Date,Pt', '01/02/2024,920'], '--dates dmy|mdy'],
+    ['a future date', ['Date,Pt', '2024-10-01,1000'], '"2024-10-01" is in the future'],
+    ['a price of zero', ['Date,Pt', '2024-09-27,0'], '"0" reads as 0'],
+    [
+      'two prices for one day',
+      ['Date,Pt', '2024-09-27,1000', '2024-09-27,1001'],
+      'differs from line 2',
+    ],
+  ])('a file with %s is refused by its cause', async (_, lines, expectedMessage) => {
+    expect((await importCsv('quotes', lines)).stderr).toContain(expectedMessage);
+    expect(await listQuotes()).toEqual([]);
+  });
+});
+
+describe('replacing', () => {
+  test("today's quote is stamped now before noon, and is unchanged by a later import", async () => {
+    setTime('2024-09-30T08:30:00.000Z');
+    await importPlatinum(['2024-09-30,1000']);
+    setTime('2024-09-30T16:00:00.000Z');
+    expect((await importPlatinum(['2024-09-30,1000.00'])).stdout).toContain('1 unchanged');
+    expect(await listQuotes()).toEqual(['Pt 1000 2024-09-30T08:30']);
+  });
+
+  test("a day's quote replaces the imported one and not the feed's", async () => {
+    await insertFeedQuote('2024-09-27T12:00:00Z', '1020');
+    await importPlatinum(['2024-09-27T16:00Z,1000']);
+    expect((await importPlatinum(['2024-09-27,1014'])).stdout).toContain('1 changed');
+    expect(await listQuotes()).toEqual(['Pt 1014 2024-09-27T12:00', 'Pt 1020 2024-09-27T12:00']);
+  });
+
+  test('quotes at different times of one day are all kept', async () => {
+    await importPlatinum(['2024-09-27T09:45Z,1000']);
+    await importPlatinum(['2024-09-27T14:00Z,1014']);
+    expect(await listQuotes()).toHaveLength(2);
+  });
+
+  test('--dry-run writes nothing', async () => {
+    expect((await importPlatinum(['2024-09-27,1014'], '--dry-run')).stdout).toContain('1 added');
+    expect(await listQuotes()).toEqual([]);
+  });
+});
+
+describe('jumps', () => {
+  test('only the spike is a fault, also in a file that is newest first', async () => {
+    const { stderr } = await importPlatinum([
+      '2024-09-27,1010',
+      '2024-09-26,10100',
+      '2024-09-25,1000',
+    ]);
+    expect(stderr.match(/line \d+/g)).toEqual(['line 3']);
+  });
+
+  test('a jump from the replaced quote is a fault', async () => {
+    await importPlatinum(['2024-09-27,1000']);
+    expect((await importPlatinum(['2024-09-27,499'])).stderr).toContain(
+      'the 1000 that it replaces',
+    );
+  });
+
+  test("a jump from the feed's quote of 7 days before is a fault", async () => {
+    await insertFeedQuote('2024-09-20T00:00:00Z', '1000');
+    expect((await importPlatinum(['2024-09-27,2001'])).stderr).toContain('the 1000 before it');
+  });
+
+  test('a quote of 8 days before is not compared', async () => {
+    expect((await importPlatinum(['2024-09-19,1000', '2024-09-27,2001'])).exitCode).toBe(0);
+  });
+
+  test('a stored quote that the file replaces is not compared with the next day', async () => {
+    await importPlatinum(['2024-09-26T16:00Z,600']);
+    expect((await importPlatinum(['2024-09-26,1100', '2024-09-27,1300'])).exitCode).toBe(0);
+  });
+
+  test('--skip-invalid skips a whole run in the wrong unit', async () => {
+    await importPlatinum(
+      ['2024-09-02,1000', '2024-09-06,32', '2024-09-12,32', '2024-09-18,32'],
+      '--skip-invalid',
+    );
+    expect(await listQuotes()).toEqual(['Pt 1000 2024-09-02T12:00']);
+  });
+
+  test('--accept-jumps stores a jump', async () => {
+    await importPlatinum(['2024-09-26,1000', '2024-09-27,2001'], '--accept-jumps');
+    expect(await listQuotes()).toHaveLength(2);
+  });
+});

@@ -1,0 +1,87 @@
+import { expect, test } from 'vitest';
+import { createTestDatabase } from '../../../test/support/testDatabase';
+import { setUpOperator } from '../../operator/testing/setUpOperator';
+
+const { db, importCsv } = await setUpOperator(await createTestDatabase());
+
+const RATES_PER_EURO = [
+  'Date, USD, ZAR, CYP, RUB, ',
+  '30 September 2024, 1.1196, 19.2258, 0.58, N/A, ',
+];
+
+async function getRates() {
+  const rows = await db.selectFrom('fxRates').selectAll().execute();
+  return Object.fromEntries(rows.map(({ currency, perUsd }) => [currency, perUsd]));
+}
+
+test('a file with a rate a row is read', async () => {
+  await importCsv('fx', ['currency,perUsd,asOf', 'zar,17.172,2024-09-30', 'USD,1,2024-09-30']);
+  expect(await getRates()).toEqual({ ZAR: '17.172' });
+});
+
+test('rates per euro become rates per USD, rounded to 12 decimals', async () => {
+  await importCsv('fx', RATES_PER_EURO, '--base', 'EUR');
+  expect(await getRates()).toEqual({ EUR: '0.893176134334', ZAR: '17.172025723473' });
+});
+
+test('retired currencies are listed as ignored columns', async () => {
+  expect((await importCsv('fx', RATES_PER_EURO, '--base', 'EUR')).stdout).toContain(
+    'Ignored columns: "CYP"',
+  );
+});
+
+test('importing a file twice changes nothing', async () => {
+  await importCsv('fx', RATES_PER_EURO, '--base', 'EUR');
+  expect((await importCsv('fx', RATES_PER_EURO, '--base', 'EUR')).stdout).toContain(
+    '0 added, 0 changed, 2 unchanged',
+  );
+});
+
+test('rates per USD are stored as they are', async () => {
+  await importCsv('fx', ['Date,EUR,ZAR', '2024-09-30,0.89,17.17'], '--base', 'USD');
+  expect(await getRates()).toEqual({ EUR: '0.89', ZAR: '17.17' });
+});
+
+test.each([
+  [
+    'a rate per euro in each row',
+    ['date,currency,Rate per EUR', '2024-09-30,ZAR,19.2'],
+    [],
+    'is in EUR',
+  ],
+  ['no --base', RATES_PER_EURO, [], 'Add --base'],
+  [
+    'a --base that its USD column contradicts',
+    RATES_PER_EURO,
+    ['--base', 'USD'],
+    '"1.1196" must be 1',
+  ],
+  [
+    'rates per euro but no USD column',
+    ['Date,ZAR', '2024-09-30,19.2'],
+    ['--base', 'EUR'],
+    'needs a USD column',
+  ],
+  ['a rate per 100 units', ['Date,JPY (100)', '2024-09-30,0.7'], ['--base', 'USD'], '"JPY (100)"'],
+  [
+    'a rate a row in another base',
+    ['date,base,currency,rate', '2024-09-30,EUR,ZAR,19.2'],
+    [],
+    '"EUR" must be USD',
+  ],
+  [
+    'an unknown currency',
+    ['currency,perUsd,asOf', 'RAND,17.17,2024-09-30'],
+    [],
+    '"RAND" is not the ISO 4217 code',
+  ],
+  [
+    'a jump',
+    ['Date,ZAR', '2024-09-27,17.1', '2024-09-30,171'],
+    ['--base', 'USD'],
+    '--accept-jumps',
+  ],
+])('a file with %s is refused by its cause', async (_, lines, options, expectedMessage) => {
+  expect((await importCsv('fx', lines, ...options)).stderr).toContain(expectedMessage);
+  expect(await getRates()).toEqual({});
+});

@@ -1,0 +1,216 @@
+import { truncate, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import { createTestDatabase } from '../../../test/support/testDatabase';
+import { setUpOperator } from '../../operator/testing/setUpOperator';
+import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../limits';
+
+const { directory, importCsv, importWorkbook, listCatalysts, runCommand } = await setUpOperator(
+  await createTestDatabase(),
+);
+
+const HEADER = 'code,weight_kg,pt_gpt,pd_gpt,rh_gpt';
+const ROW = 'K685,1.2,850,3120,310';
+const EXPECTED = {
+  code: 'K685',
+  monolithWeightKg: '1.2',
+  ptGpt: '850',
+  pdGpt: '3120',
+  rhGpt: '310',
+};
+
+describe('a CSV file', () => {
+  test.each([
+    ['a byte-order mark and CRLF', [`\ufeff${HEADER}\r`, `${ROW}\r`]],
+    ['a title and empty rows', ['"Assays; May, 2024"', '', HEADER, ' ', ROW, ',,,,']],
+    ['semicolons and decimal commas', ['code;weight;pt;pd;rh', 'K685;1,2;850;3.120;310']],
+    [
+      'tabs and spaces between thousands',
+      ['code\tbrand\tweight\tpt\tpd\trh', 'K685\t\t1,2\t850\t3\u00a0120\t310'],
+    ],
+    ['thousands commas', [HEADER, 'K685,1.2,850,"3,120",310']],
+    ['a separator after every row', [HEADER, `${ROW},`]],
+    [
+      'other names in another order',
+      ['RHODIUM,Pd ppm,Platinum (g/t),monolithWeightKg,Part No.', '310,3120,850,1.2,K685'],
+    ],
+    ['units in the header', ['code,Weight (g),Pt %,Pd (g/kg),RHPPM', 'K685,1200,0.085,3.12,310']],
+    ['a row of units', ['code,weight,pt,pd,rh', ',g,%,ppm,ppm', 'K685,1200,0.085,3120,310']],
+    ['units in the cells', ['code,weight,pt,pd,rh', 'K685,1200 g,0.085%,3120 ppm,310']],
+    ['a unit column', ['code,weight,unit,pt,pd,rh', 'K685,1200,g,850,3120,310']],
+  ])('with %s reads like a clean one', async (_, lines) => {
+    await importCsv('catalog', lines);
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
+  });
+
+  test.each([
+    [
+      'an unknown unit',
+      ['code,Weight (stone),pt,pd,rh', ROW],
+      '"Weight (stone)" has the unknown unit',
+    ],
+    ['grams instead of g/t', ['code,weight,Pt (g),pd,rh', ROW], '"Pt (g)" has the unknown unit'],
+    ['two units in one header', ['code,weight_kg (lb),pt,pd,rh', ROW], 'two different units'],
+    [
+      'a cell in another unit than its header',
+      [HEADER, 'K685,2 lb,850,3120,310'],
+      'differs from the unit',
+    ],
+    ['pounds in the title', ['Weights in lbs', 'code,weight,pt,pd,rh', ROW], 'unit "lbs"'],
+    ['two weight columns', ['code,Weight,pt,pd,rh,Mass', `${ROW},2`], '"Weight" and "Mass"'],
+    ['a missing column', ['code,weight,pt,pd', 'K685,1.2,850,3120'], 'Missing columns: "rh_gpt"'],
+    [
+      'an unquoted decimal comma',
+      [HEADER, 'K685,1,2,850,3120,310'],
+      'line 2: the header has 5 columns',
+    ],
+    ['an unclosed quotation mark', [HEADER, ROW, `"${ROW}`], 'Row 3 is not valid CSV'],
+    [
+      'an undecidable decimal mark',
+      ['code;weight;pt;pd;rh', 'K685;1;850;3,120;310'],
+      '--decimal point|comma',
+    ],
+    ['no rows', [HEADER], 'no rows'],
+    ['no content', [], 'empty'],
+    ['Windows-1252 text', Buffer.from(`${HEADER},brand\n${ROW},Citroën`, 'latin1'), 'CSV UTF-8'],
+  ])('with %s is refused by its cause', async (_, content, expectedMessage) => {
+    const result = await importCsv('catalog', content);
+    expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining(expectedMessage) });
+  });
+
+  test('takes its decimal mark from a later row', async () => {
+    await importCsv('catalog', [
+      'code;weight;pt;pd;rh',
+      'K685;1,200;850;3.120;310',
+      'K700;0,9;0;0;0',
+    ]);
+    expect((await listCatalysts())[0]).toMatchObject(EXPECTED);
+  });
+
+  test('takes its decimal mark from --decimal', async () => {
+    await importCsv(
+      'catalog',
+      ['code;weight;pt;pd;rh', 'K685;1,200;850;3.120;310'],
+      '--decimal',
+      'comma',
+    );
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
+  });
+
+  test('keeps the unit of a header mapped with --column', async () => {
+    await importCsv(
+      'catalog',
+      ['code,Gewicht (g),pt,pd,rh', 'K685,1200,850,3120,310'],
+      '--column',
+      'weight_kg=Gewicht (g)',
+    );
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
+  });
+
+  test('converts pounds exactly', async () => {
+    await importCsv('catalog', ['code,Weight lb,pt,pd,rh', 'K685,2,850,3120,310']);
+    expect(await listCatalysts()).toMatchObject([{ monolithWeightKg: '0.90718474' }]);
+  });
+
+  test('lists its ignored columns', async () => {
+    const { stdout } = await importCsv('catalog', [`${HEADER},Pt price,Note`, `${ROW},980,rusty`]);
+    expect(stdout).toContain('Ignored columns: "Pt price", "Note"');
+  });
+
+  test('counts line breaks inside cells in the line of a fault', async () => {
+    const { stderr } = await importCsv('catalog', [
+      HEADER,
+      '"K1\r',
+      '0",1,0,0,0',
+      '',
+      'K2,x,0,0,0',
+    ]);
+    expect(stderr).toContain('line 5, column "weight_kg": "x" is not a number');
+  });
+});
+
+describe('a workbook', () => {
+  function addSheet(workbook, row) {
+    const sheet = workbook.addWorksheet('Assays');
+    sheet.addRows([['Code', 'Weight', 'Pt', 'Pd', 'Rh'], row]);
+    return sheet;
+  }
+
+  test('is read from the sheet that has the header', async () => {
+    const { stdout } = await importWorkbook('catalog', (workbook) => {
+      workbook.addWorksheet('Notes').addRow(['Assays of May']);
+      addSheet(workbook, ['K685', 1.2, 850, 3120, 310]);
+    });
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
+    expect(stdout).toContain('Ignored sheets: "Notes"');
+  });
+
+  test('gives formula results, without binary rounding error', async () => {
+    await importWorkbook('catalog', (workbook) =>
+      addSheet(workbook, [
+        'K685',
+        { formula: '0.1+0.2', result: 0.1 + 0.2 },
+        { formula: '1-1', result: 0 },
+        3120,
+        310,
+      ]),
+    );
+    expect(await listCatalysts()).toMatchObject([{ monolithWeightKg: '0.3', ptGpt: '0' }]);
+  });
+
+  test('converts a cell formatted as a percentage', async () => {
+    await importWorkbook('catalog', (workbook) => {
+      addSheet(workbook, ['K685', 1.2, 0.00085, 3120, 310]).getCell('C2').numFmt = '0.000%';
+    });
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
+  });
+
+  test('keeps the leading zeros that a number format displays', async () => {
+    await importWorkbook('catalog', (workbook) => {
+      addSheet(workbook, [4123, 1.2, 850, 3120, 310]).getCell('A2').numFmt = '00000';
+    });
+    expect(await listCatalysts()).toMatchObject([{ code: '04123' }]);
+  });
+
+  test('refuses a code that became a date', async () => {
+    const { stderr } = await importWorkbook('catalog', (workbook) =>
+      addSheet(workbook, [new Date('2024-03-01'), 1.2, 850, 3120, 310]),
+    );
+    expect(stderr).toContain('was turned into a date');
+  });
+
+  test('that is damaged is refused', async () => {
+    await writeFile(path.join(directory, 'damaged.xlsx'), HEADER);
+    const { stderr } = await runCommand(['import', 'catalog', 'damaged.xlsx']);
+    expect(stderr).toContain('not a readable workbook');
+  });
+});
+
+describe('limits', () => {
+  test('a file over the size limit is refused', async () => {
+    const filePath = path.join(directory, 'large.csv');
+    await writeFile(filePath, HEADER);
+    await truncate(filePath, MAX_FILE_BYTES + 1);
+    expect((await runCommand(['import', 'catalog', filePath])).stderr).toContain('limit of 100 MB');
+  });
+
+  test('a workbook that unpacks past the size limit is refused', async () => {
+    const archive = zipSync(
+      { 'xl/worksheets/sheet1.xml': new Uint8Array(MAX_FILE_BYTES + 1) },
+      { level: 1 },
+    );
+    await writeFile(path.join(directory, 'large.xlsx'), archive);
+    expect((await runCommand(['import', 'catalog', 'large.xlsx'])).stderr).toContain(
+      'unpacks to more',
+    );
+  });
+
+  test('a file over the row limit is refused', async () => {
+    const { stderr } = await importCsv('catalog', [
+      HEADER,
+      'K1,1,0,0,0\n'.repeat(MAX_ROW_COUNT + 1),
+    ]);
+    expect(stderr).toContain('limit of 1,000,000 rows');
+  });
+});

@@ -1,0 +1,82 @@
+import ExcelJS from 'exceljs';
+import { sql } from 'kysely';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeEach } from 'vitest';
+import type { Database } from '../../database/connect';
+import { runOperator } from '../runOperator';
+
+export const START_TIME = '2024-09-30T15:00:00.000Z';
+
+interface TestDatabase {
+  url: string;
+  db: Database;
+  drop(): Promise<void>;
+}
+
+/** Runs the operator command in-process, on a database that is emptied before each test. */
+export async function setUpOperator(database: TestDatabase) {
+  const { db, url } = database;
+  const directory = await mkdtemp(path.join(tmpdir(), 'troyline-operator-'));
+  let now = START_TIME;
+
+  beforeEach(async () => {
+    now = START_TIME;
+    await sql`
+      truncate catalysts, search_keys, search_suffixes, search_vehicles, media, users,
+        metal_quotes, fx_rates, incidents cascade;
+      delete from deduction_settings where region_code <> 'default';
+      update feed_state set last_attempt_at = null, last_success_at = null`.execute(db);
+  });
+
+  afterAll(async () => {
+    await database.drop();
+    await rm(directory, { recursive: true });
+  });
+
+  async function runCommand(args: string[], environment: Record<string, string> = {}) {
+    const output = { stdout: '', stderr: '' };
+    const exitCode = await runOperator(args, {
+      environment: { DATABASE_URL: url, ...environment },
+      workingDirectory: directory,
+      clock: { now: () => new Date(now) },
+      stdout: { write: (text) => (output.stdout += text) },
+      stderr: { write: (text) => (output.stderr += text) },
+    });
+    return { exitCode, ...output };
+  }
+
+  async function importCsv(kind: string, content: string[] | Buffer, ...options: string[]) {
+    await writeFile(
+      path.join(directory, 'input.csv'),
+      Array.isArray(content) ? content.join('\n') : content,
+    );
+    return runCommand(['import', kind, 'input.csv', ...options]);
+  }
+
+  async function importWorkbook(kind: string, fillWorkbook: (workbook: ExcelJS.Workbook) => void) {
+    const workbook = new ExcelJS.Workbook();
+    fillWorkbook(workbook);
+    await workbook.xlsx.writeFile(path.join(directory, 'input.xlsx'));
+    return runCommand(['import', kind, 'input.xlsx']);
+  }
+
+  return {
+    db,
+    url,
+    directory,
+    runCommand,
+    importCsv,
+    importWorkbook,
+    setTime: (timestamp: string) => (now = timestamp),
+    listCatalysts: () =>
+      db
+        .selectFrom('catalysts')
+        .selectAll()
+        .orderBy('code')
+        .orderBy('brand')
+        .orderBy('ref')
+        .execute(),
+  };
+}
