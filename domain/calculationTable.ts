@@ -1,6 +1,6 @@
 import { toValueFigures, type ValueFigures } from './catalogValue';
 import { Decimal, type DecimalString } from './decimal';
-import { toAmount, toOptionalAmount } from './exact';
+import { scaleCost, toAmount, toOptionalAmount } from './exact';
 import { mapMetals, type Metal } from './metals';
 import { computeLine } from './money';
 import {
@@ -31,6 +31,9 @@ export interface CalculationTable extends ValueFigures {
   /** Adds up to the displayed `net`. `floor` brings a negative total back to zero. */
   lines: Record<Metal | DeductionLine | 'floor', DecimalString>;
   gross: DecimalString;
+  monolithWeightKg: DecimalString;
+  /** In the table's currency. */
+  recyclingPerKg: DecimalString;
 }
 
 const NO_DEDUCTIONS: Deductions = {
@@ -49,7 +52,7 @@ export function buildCalculationTable(
   prices: ScaledPrices,
 ): CalculationTable | null {
   const afterLogistics = computeUnclampedValue(computePayable(assay, deductions), prices);
-  if (afterLogistics === null) return null;
+  if (afterLogistics === null || prices.perUsd === null) return null;
 
   // A subtotal needs no price that the full value did not need, so it is never null.
   const computeSubtotal = (partialAssay: Assay, partialDeductions: Deductions) =>
@@ -67,6 +70,8 @@ export function buildCalculationTable(
   return {
     ...toValueFigures(afterLogistics),
     gross: toAmount(gross),
+    monolithWeightKg: assay.monolithWeightKg,
+    recyclingPerKg: toAmount(scaleCost(deductions.recyclingCostPerKg) * prices.perUsd),
     metals: mapMetals((metal) => ({
       contentGpt: assay[CONTENT_FIELDS[metal]],
       grams: computeGrams(assay, metal).toFixed(),

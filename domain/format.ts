@@ -50,3 +50,14 @@ export function formatSignedMoney(amount: DecimalString, currency: string): stri
   const isGain = new Decimal(roundToCents(amount)).greaterThan(0);
   return (isGain ? '+' : '') + formatMoney(amount, currency);
 }
+
+export function formatPrice(amount: DecimalString | null, currency: string): string {
+  return amount === null ? 'No price' : formatMoney(amount, currency);
+}
+
+export function formatOfferRange(
+  { offerLow, offerHigh }: { offerLow: DecimalString; offerHigh: DecimalString },
+  currency: string,
+): string {
+  return `${formatMoney(offerLow, currency)} – ${formatMoney(offerHigh, currency)}`;
+}

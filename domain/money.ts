@@ -39,3 +39,13 @@ export function computeChange(from: DecimalString, to: DecimalString): Change {
 export function computeLine(totalBefore: ExactAmount, totalAfter: ExactAmount): DecimalString {
   return computeChange(toAmount(totalBefore), toAmount(totalAfter)).amount;
 }
+
+/** Where `value` stands from `low` (0) to `high` (100); `null` if they are displayed alike. */
+export function computePositionPct(
+  value: DecimalString,
+  low: DecimalString,
+  high: DecimalString,
+): DecimalString | null {
+  const span = new Decimal(computeChange(low, high).amount);
+  return span.isZero() ? null : computePercent(new Decimal(computeChange(low, value).amount), span);
+}

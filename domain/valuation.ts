@@ -4,7 +4,8 @@ import type { HistorySeries } from './api/history';
 import type { LatestQuote, LatestQuotes, PricingInputs } from './api/market';
 import type { PriceListItem } from './api/priceLists';
 import { computeCatalogValue } from './catalogValue';
-import { toOptionalAmount } from './exact';
+import type { DecimalString } from './decimal';
+import { applyDiscount, toAmount, toOptionalAmount } from './exact';
 import {
   computeCurrentValue,
   computeHistory,
@@ -15,8 +16,9 @@ import {
 import type { Market } from './market';
 import { METAL_NAMES, METALS, type Metal } from './metals';
 import { computeListTotal, createPriceListAsset } from './priceLists/totals';
+import { scalePrices } from './prices';
 import type { Range } from './ranges';
-import { computePayable, type Assay } from './value';
+import { computeNetValue, computePayable, type Assay } from './value';
 
 /** A viewer's currency and region, resolved to prices and deductions. */
 export interface Valuation {
@@ -80,4 +82,16 @@ export function buildMetalSeries(metal: Metal, market: Market, range: Range): Hi
     revision: null,
     ...computeHistory(createMetalAsset(metal), market, range),
   };
+}
+
+/** From the unrounded value, like the catalog's own offer range. */
+export function computeBuyerOffer(
+  catalyst: Assay & PricingInputs,
+  discountPct: DecimalString,
+): DecimalString | null {
+  const net = computeNetValue(
+    computePayable(catalyst, catalyst.deductions),
+    scalePrices(catalyst.prices),
+  );
+  return net === null ? null : toAmount(applyDiscount(net, discountPct));
 }

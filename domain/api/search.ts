@@ -41,3 +41,8 @@ export const searchCatalystsEndpoint = {
 export type SearchMode = (typeof SEARCH_MODES)[number];
 export type SearchResult = z.infer<typeof searchResultSchema>;
 export type SearchPage = EndpointResponse<typeof searchCatalystsEndpoint>;
+
+export interface SearchRequest {
+  q: string;
+  mode: SearchMode;
+}

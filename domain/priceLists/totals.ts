@@ -63,18 +63,24 @@ export function priceItem(item: PriceListItem, { deductions, prices }: PricingIn
   };
 }
 
-/** Leaves out the markdown and the value before it. */
+/** Leaves out the markdown and the value before it. Without `inputs`, the item has no price. */
+export function toDisplayedItem(
+  item: PriceListItem,
+  inputs: PricingInputs | null,
+): SharedList['items'][number] {
+  const { catalyst, quantity } = item;
+  const { unitPrice = null, total = null } = inputs ? priceItem(item, inputs) : {};
+  const { code, isWithdrawn } = catalyst;
+  return { code, vehicle: describeVehicle(catalyst), isWithdrawn, quantity, unitPrice, total };
+}
+
 export function buildSharedList(
   list: { title: string; items: PriceListItem[] },
   inputs: PricingInputs,
 ): SharedList {
   return {
     title: list.title,
-    items: list.items.map((item) => {
-      const { catalyst, quantity, unitPrice, total } = priceItem(item, inputs);
-      const { code, isWithdrawn } = catalyst;
-      return { code, vehicle: describeVehicle(catalyst), isWithdrawn, quantity, unitPrice, total };
-    }),
+    items: list.items.map((item) => toDisplayedItem(item, inputs)),
     ...computeListTotal(createPriceListAsset(list.items, inputs.deductions), inputs.prices),
   };
 }

@@ -1,5 +1,6 @@
 import type { SharedList } from '@troyline/domain/api/sharing';
-import { describeItemPrice, formatTotal } from '@troyline/domain/priceLists/describeItem';
+import { formatPrice } from '@troyline/domain/format';
+import { describeItemPrice } from '@troyline/domain/priceLists/describeItem';
 import { TOTAL_FOOTNOTE } from '@troyline/domain/priceLists/totals';
 import { isStale } from '@troyline/domain/prices';
 import { compileTemplate } from '../http/page';
@@ -28,7 +29,7 @@ export function renderSharedList(list: SharedList, token: string, now: Date): st
   return renderContent({
     title: list.title,
     items: list.items.map((item) => ({ ...item, ...describeItemPrice(item, list.currency) })),
-    total: formatTotal(list.total, list.currency),
+    total: formatPrice(list.total, list.currency),
     isStale: list.quotedAt !== null && isStale(list.quotedAt, now),
     quoteTime: list.quotedAt?.slice(0, 'YYYY-MM-DD HH:mm'.length).replace('T', ' '),
     footnote: TOTAL_FOOTNOTE,
