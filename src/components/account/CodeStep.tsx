@@ -1,0 +1,56 @@
+import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/accounts';
+import { formatPhone } from '@troyline/domain/phone';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SignIn } from '../../hooks/useSignIn';
+import { FONTS, FONT_SIZES } from '../../utils/theme';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+/** The code is checked as soon as its last digit is typed. */
+export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }) {
+  const [code, setCode] = useState('');
+
+  function handleChange(text: string): void {
+    if (signIn.isVerifying) return;
+    const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+    setCode(digits);
+    if (digits.length === SIGN_IN_CODE_LENGTH) {
+      signIn.verifyCode({ phone, code: digits }, { onError: () => setCode('') });
+    }
+  }
+
+  return (
+    <>
+      <Text size="title" font="bold">
+        Check your messages
+      </Text>
+      <Text color="muted">We sent a code to {formatPhone(phone)}.</Text>
+      <TextField
+        label={`${SIGN_IN_CODE_LENGTH}-digit code`}
+        hint={signIn.isVerifying ? 'Checking…' : 'It is good for 5 minutes.'}
+        value={code}
+        onChangeText={handleChange}
+        readOnly={signIn.isLocked}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.code}
+      />
+      {signIn.errorMessage !== null && <Notice isWarning message={signIn.errorMessage} />}
+      <Button
+        label="Send a new code"
+        isBusy={signIn.isRequesting}
+        isDisabled={signIn.isLocked}
+        onPress={() => signIn.requestCode(phone)}
+      />
+      <Button variant="link" label="Use another number" onPress={signIn.changeNumber} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: FONTS.monoBold, fontSize: FONT_SIZES.title, letterSpacing: 8 },
+});

@@ -1,0 +1,89 @@
+import type { BuyerProfile } from '@troyline/domain/api/buyers';
+import { toDay } from '@troyline/domain/days';
+import { isListed } from '@troyline/domain/subscription';
+import { openURL } from 'expo-linking';
+import upperFirst from 'lodash/upperFirst';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SubscriptionActions } from '../../hooks/useSubscription';
+import { formatDay } from '../../utils/dates';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { SplitRow } from '../ui/layout';
+import { ErrorNotice, Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+const STATUS_COLORS = { inactive: 'muted', active: 'up', grace: 'brand', expired: 'down' } as const;
+
+function describeSubscription(profile: BuyerProfile): string {
+  const { subscriptionStatus: status, subscriptionExpiresAt, subscriptionListedUntil } = profile;
+  if (status === 'active' && subscriptionExpiresAt) {
+    return `Sellers can find you. Paid until ${formatDay(toDay(subscriptionExpiresAt), 'long')}.`;
+  }
+  if (status === 'grace' && subscriptionListedUntil) {
+    return `The subscription wasn't renewed. You stay listed until ${formatDay(toDay(subscriptionListedUntil), 'long')}.`;
+  }
+  return 'Subscribe to appear in the Buyers list and to get your public page.';
+}
+
+export function SubscriptionCard({
+  profile,
+  actions,
+}: {
+  profile: BuyerProfile;
+  actions: SubscriptionActions;
+}) {
+  const [isContactShown, setIsContactShown] = useState(false);
+  const status = profile.subscriptionStatus;
+  const { hasStore, operatorEmail } = actions;
+
+  return (
+    <Card style={styles.card} testID="subscription">
+      <SplitRow>
+        <Text role="heading" size="heading" font="bold">
+          Subscription
+        </Text>
+        <Badge label={upperFirst(status)} color={STATUS_COLORS[status]} />
+      </SplitRow>
+      <Text color="muted">{describeSubscription(profile)}</Text>
+      {status !== 'active' && (
+        <Button
+          variant="primary"
+          label="Subscribe monthly"
+          isBusy={actions.isPending}
+          onPress={hasStore ? actions.purchaseMonthly : () => setIsContactShown(true)}
+        />
+      )}
+      {isContactShown && (
+        <Notice
+          message={`The app can't take payment. To subscribe, write to ${operatorEmail ?? 'the catalog operator'}.`}
+        >
+          {operatorEmail !== undefined && (
+            <Button
+              variant="link"
+              label="Write an e-mail"
+              onPress={() => openURL(`mailto:${operatorEmail}`)}
+            />
+          )}
+        </Notice>
+      )}
+      {isListed(status) && (
+        <Button
+          icon="external-link"
+          label="Open public page"
+          onPress={() => openURL(profile.pageUrl)}
+        />
+      )}
+      {hasStore && isListed(status) && (
+        <Button variant="link" label="Manage subscription" onPress={actions.openStoreSettings} />
+      )}
+      {hasStore && !isListed(status) && (
+        <Button variant="link" label="Restore purchase" onPress={actions.restorePurchase} />
+      )}
+      <ErrorNotice error={actions.error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 8 } });

@@ -1,0 +1,74 @@
+import { SEARCH_MODES } from '@troyline/domain/api/search';
+import { MAX_KEY_LENGTH } from '@troyline/domain/search/keys';
+import type { RefObject } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import type { CatalystSearch } from '../../hooks/useCatalystSearch';
+import { CARD_PADDING, FONTS } from '../../utils/theme';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Input } from '../ui/Input';
+import { Segmented } from '../ui/Segmented';
+
+const MODE_LABELS = { code: 'Code/serial', model: 'Car model' };
+const PLACEHOLDERS = { code: 'Code or serial number', model: 'Brand and model' };
+
+interface SearchFieldProps {
+  search: CatalystSearch;
+  inputRef: RefObject<TextInput | null>;
+  autoFocus: boolean;
+  onSubmit?: () => void;
+}
+
+export function SearchField({ search, inputRef, autoFocus, onSubmit }: SearchFieldProps) {
+  const { text, setText, mode } = search;
+
+  function clearText(): void {
+    setText('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <Input
+      ref={inputRef}
+      role="searchbox"
+      aria-label="Search the catalog"
+      placeholder={PLACEHOLDERS[mode]}
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={onSubmit}
+      maxLength={MAX_KEY_LENGTH}
+      autoFocus={autoFocus}
+      autoCorrect={false}
+      spellCheck={false}
+      autoComplete="off"
+      autoCapitalize={mode === 'code' ? 'characters' : 'words'}
+      enterKeyHint="search"
+      style={mode === 'code' && text !== '' && styles.code}
+      leading={<Icon name="search" color="muted" />}
+      trailing={
+        text !== '' && (
+          <View style={styles.clearButton}>
+            <IconButton icon="x" label="Clear search" color="muted" onPress={clearText} />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+export function SearchModePicker({ search }: { search: CatalystSearch }) {
+  return (
+    <Segmented
+      label="Search by"
+      options={SEARCH_MODES}
+      optionLabels={MODE_LABELS}
+      value={search.mode}
+      onChange={search.setMode}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: FONTS.mono },
+  clearButton: { marginRight: -CARD_PADDING },
+});

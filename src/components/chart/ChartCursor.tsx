@@ -1,0 +1,95 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { createThemedStyles, useColors } from '../../context/theme';
+import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
+import type { ChartGeometry, ChartLine } from '../../utils/chart/chartGeometry';
+import { formatDay } from '../../utils/dates';
+import { Text } from '../ui/Text';
+import { useStore } from 'zustand';
+
+const DOT_SIZE = 12;
+const LABEL_WIDTH = 120;
+
+interface ChartCursorProps {
+  scrub: Scrub;
+  geometry: ChartGeometry;
+  days: string[];
+}
+
+/** Mounted only while scrubbing, so that a change of range has no cursor to update. */
+export function ChartCursor(props: ChartCursorProps) {
+  const isScrubbing = useStore(props.scrub.indexStore, (index) => index !== null);
+  return isScrubbing ? <MovingCursor {...props} /> : null;
+}
+
+function MovingCursor({ scrub, geometry, days }: ChartCursorProps) {
+  const styles = useStyles();
+  const { sharedIndex } = scrub;
+  const { plot, dayWidth, width, lines } = geometry;
+
+  const cursorStyle = useAnimatedStyle(() => ({
+    opacity: sharedIndex.get() === null ? 0 : 1,
+    transform: [{ translateX: plot.left + (sharedIndex.get() ?? 0) * dayWidth }],
+  }));
+  const labelStyle = useAnimatedStyle(() => {
+    const x = plot.left + (sharedIndex.get() ?? 0) * dayWidth;
+    const labelLeft = Math.min(Math.max(x - LABEL_WIDTH / 2, 0), width - LABEL_WIDTH);
+    return { transform: [{ translateX: labelLeft - x }] };
+  });
+
+  return (
+    <Animated.View
+      style={[StyleSheet.absoluteFill, styles.cursor, cursorStyle]}
+      testID="chart-cursor"
+    >
+      <View style={[styles.rule, { top: plot.top - 4, height: plot.bottom - plot.top + 4 }]} />
+      {lines.map((line) => (
+        <CursorDot key={line.key} line={line} sharedIndex={sharedIndex} />
+      ))}
+      <Animated.View style={[styles.label, labelStyle]}>
+        <CursorDate scrub={scrub} days={days} />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+function CursorDot({
+  line,
+  sharedIndex,
+}: {
+  line: ChartLine;
+  sharedIndex: SharedValue<number | null>;
+}) {
+  const { ys, style } = line;
+  const backgroundColor = useColors()[style.color];
+  const positionStyle = useAnimatedStyle(() => {
+    const y = ys[sharedIndex.get() ?? -1] ?? null;
+    return { opacity: y === null ? 0 : 1, transform: [{ translateY: y ?? 0 }] };
+  });
+  return <Animated.View style={[useStyles().dot, { backgroundColor }, positionStyle]} />;
+}
+
+function CursorDate({ scrub, days }: Omit<ChartCursorProps, 'geometry'>) {
+  const day = days[useScrubbedIndex(scrub) ?? -1];
+  return (
+    <Text size="caption" font="bold" align="center" allowFontScaling={false}>
+      {day && formatDay(day, 'full')}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cursor: { width: 1, pointerEvents: 'none' },
+  rule: { position: 'absolute', left: -0.5, width: 1, backgroundColor: colors.muted },
+  label: { position: 'absolute', width: LABEL_WIDTH },
+  dot: {
+    position: 'absolute',
+    left: -DOT_SIZE / 2,
+    top: -DOT_SIZE / 2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+}));

@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { Scrub } from '../../hooks/useScrub';
+import { useScrubGesture } from '../../hooks/useScrubGesture';
+import { buildChartGeometry, type ChartGeometry } from '../../utils/chart/chartGeometry';
+import type { ChartModel } from '../../utils/chart/chartModel';
+import { EmptyState } from '../ui/EmptyState';
+import { ChartCursor } from './ChartCursor';
+import { ChartPlot } from './ChartPlot';
+import { DayStepper } from './DayStepper';
+
+interface PriceChartProps {
+  model: ChartModel;
+  scrub: Scrub;
+  height: number;
+  hasOfferBand: boolean;
+}
+
+export function PriceChart({ model, scrub, height, hasOfferBand }: PriceChartProps) {
+  const [size, handleLayout] = useLayoutSize();
+  const width = size?.width;
+  const geometry = useMemo(
+    () => (width ? buildChartGeometry(model, { width, height }, hasOfferBand) : undefined),
+    [model, width, height, hasOfferBand],
+  );
+  return (
+    <View onLayout={handleLayout} style={{ minHeight: height }} testID="price-chart">
+      {geometry && <ScrubbableChart model={model} scrub={scrub} geometry={geometry} />}
+      {geometry === null && <EmptyChart model={model} />}
+    </View>
+  );
+}
+
+function ScrubbableChart({
+  model,
+  scrub,
+  geometry,
+}: Pick<PriceChartProps, 'model' | 'scrub'> & { geometry: ChartGeometry }) {
+  const gesture = useScrubGesture(scrub, geometry);
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <ChartPlot geometry={geometry} />
+        <ChartCursor scrub={scrub} geometry={geometry} days={model.days} />
+        <DayStepper model={model} scrub={scrub} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+function EmptyChart({ model }: { model: ChartModel }) {
+  return model.series.some(({ summary }) => summary) ? (
+    <EmptyState
+      icon="percent"
+      title="These can't be compared"
+      advice="There is no day on which all are worth more than zero. Switch one off."
+    />
+  ) : (
+    <EmptyState
+      icon="activity"
+      title="No prices for these days"
+      advice="Try a longer range, or check again later."
+    />
+  );
+}

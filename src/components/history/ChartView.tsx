@@ -1,0 +1,66 @@
+import { MAX_DISCOUNT_PCT, MIN_DISCOUNT_PCT } from '@troyline/domain/catalogValue';
+import clamp from 'lodash/clamp';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useScrub } from '../../hooks/useScrub';
+import { findStartDay, type ChartModel } from '../../utils/chart/chartModel';
+import { formatDay } from '../../utils/dates';
+import { PriceChart } from '../chart/PriceChart';
+import { Card } from '../ui/Card';
+import { SwitchRow } from '../ui/SwitchRow';
+import { Text } from '../ui/Text';
+import { Headline } from './Headline';
+import { Legend } from './Legend';
+import { SeriesFigures } from './SeriesFigures';
+
+/** The chart takes the height that the header, readouts and range picker leave free. */
+const HEIGHT_OF_OTHER_BLOCKS = 560;
+const MIN_CHART_HEIGHT = 200;
+const MAX_CHART_HEIGHT = 380;
+
+interface ChartViewProps {
+  model: ChartModel;
+  hasOfferBand: boolean;
+  onOfferBandChange: (hasOfferBand: boolean) => void;
+  rangePicker: ReactNode;
+}
+
+export function ChartView({ model, hasOfferBand, onOfferBandChange, rangePicker }: ChartViewProps) {
+  const scrub = useScrub(model.range);
+  // The figures are drawn just after the chart, so a change of range shows at once.
+  const figuresModel = useDeferredValue(model);
+  const freeHeight = useWindowDimensions().height - HEIGHT_OF_OTHER_BLOCKS;
+  const onlySeries = model.isComparison ? undefined : model.series[0];
+  const isOneCatalyst = onlySeries?.kind === 'catalyst';
+  const startDay = findStartDay(model);
+
+  return (
+    <>
+      {onlySeries && <Headline model={model} series={onlySeries} scrub={scrub} />}
+      <Card>
+        <PriceChart
+          model={model}
+          scrub={scrub}
+          height={clamp(freeHeight, MIN_CHART_HEIGHT, MAX_CHART_HEIGHT)}
+          hasOfferBand={hasOfferBand && isOneCatalyst}
+        />
+        {model.isComparison && startDay !== undefined && (
+          <Text size="caption" color="muted">
+            Change since {formatDay(startDay, 'long')}
+          </Text>
+        )}
+        {isOneCatalyst && (
+          <SwitchRow
+            label="Show what buyers offer"
+            caption={`An estimate, shaded ${MIN_DISCOUNT_PCT}–${MAX_DISCOUNT_PCT}% below the value`}
+            isOn={hasOfferBand}
+            onChange={onOfferBandChange}
+          />
+        )}
+      </Card>
+      {rangePicker}
+      {model.isComparison && <Legend model={model} scrub={scrub} />}
+      <SeriesFigures model={figuresModel} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { formatPrice } from '@troyline/domain/format';
+import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
+import { getReading, type ChartModel, type ChartSeries } from '../../utils/chart/chartModel';
+import { describePeriod } from '../../utils/chart/describeChart';
+import { ChangeText } from '../ui/ChangeText';
+import { HeroAmount } from '../ui/HeroAmount';
+import { Column } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+interface HeadlineProps {
+  model: ChartModel;
+  series: ChartSeries;
+  scrub: Scrub;
+}
+
+/** Always three lines, so that the chart does not move under the finger. */
+export function Headline({ model, series, scrub }: HeadlineProps) {
+  const dayIndex = useScrubbedIndex(scrub);
+  const { value, change } = getReading(series, dayIndex);
+  return (
+    <Column testID="headline">
+      <HeroAmount>{formatPrice(value, model.currency)}</HeroAmount>
+      {change ? (
+        <ChangeText size="body" change={change} currency={model.currency} />
+      ) : (
+        <Text color="muted">–</Text>
+      )}
+      <Text size="caption" color="muted">
+        {describePeriod(model, series, dayIndex)}
+      </Text>
+    </Column>
+  );
+}

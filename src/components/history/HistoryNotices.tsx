@@ -1,0 +1,55 @@
+import { BASE_CURRENCY } from '@troyline/domain/market';
+import { findOldestTimestamp } from '@troyline/domain/prices';
+import { usePreferences } from '../../context/preferences';
+import type { ChartModel } from '../../utils/chart/chartModel';
+import { formatDay } from '../../utils/dates';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { PriceNotices } from '../ui/PriceNotices';
+
+interface HistoryNoticesProps {
+  model: ChartModel;
+  isOutdated: boolean;
+  isUsdChosen: boolean;
+  onUsdChange: (isUsdChosen: boolean) => void;
+}
+
+export function HistoryNotices({
+  model,
+  isOutdated,
+  isUsdChosen,
+  onUsdChange,
+}: HistoryNoticesProps) {
+  const ownCurrency = usePreferences().pricing.currency;
+  const { currency, series, lastDayWithoutRate } = model;
+  const quotedAt = findOldestTimestamp(series.map(({ current }) => current?.quotedAt));
+  return (
+    <>
+      <PriceNotices
+        quotedAt={quotedAt}
+        isOutdated={isOutdated}
+        currency={isUsdChosen ? undefined : currency}
+      />
+      {lastDayWithoutRate !== null && (
+        <Notice
+          message={`Exchange rates for ${currency} are missing for some days up to ${formatDay(lastDayWithoutRate, 'long')}, so those days are blank.`}
+        >
+          <Button
+            variant="link"
+            label={`Show in ${BASE_CURRENCY}`}
+            onPress={() => onUsdChange(true)}
+          />
+        </Notice>
+      )}
+      {isUsdChosen && (
+        <Notice message="This chart is in US dollars.">
+          <Button
+            variant="link"
+            label={`Show in ${ownCurrency}`}
+            onPress={() => onUsdChange(false)}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

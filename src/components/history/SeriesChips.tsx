@@ -1,0 +1,54 @@
+import type { History } from '@troyline/domain/api/history';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { styleSeries } from '../../utils/chart/chartModel';
+import { SeriesMarker } from '../chart/SeriesMarker';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+interface SeriesChipsProps {
+  history: History;
+  activeKeys: string[];
+  onToggle: (key: string) => void;
+  onAdd: () => void;
+}
+
+export const SeriesChips = memo(function SeriesChips({
+  history,
+  activeKeys,
+  onToggle,
+  onAdd,
+}: SeriesChipsProps) {
+  return (
+    <Row wrap gap={6} style={styles.chips}>
+      {styleSeries(history).map(({ key, kind, label, style }) => (
+        <Chip
+          key={key}
+          aria-label={label}
+          isChecked={activeKeys.includes(key)}
+          onPress={() => onToggle(key)}
+        >
+          <SeriesMarker {...style} />
+          <Text
+            size="caption"
+            font={activeKeys.includes(key) ? 'bold' : 'regular'}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {kind === 'metal' ? key : label}
+          </Text>
+        </Chip>
+      ))}
+      <Chip aria-label="Add a catalyst" onPress={onAdd}>
+        <Icon name="plus" size={18} />
+      </Chip>
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0, marginVertical: -4 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,40 @@
+import { getRegionName, type Pricing } from '@troyline/domain/regions';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useColors } from '../../context/theme';
+import { Chip } from '../ui/Chip';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+export function HomeHeader({ children }: PropsWithChildren) {
+  return (
+    <Row fill gap={10} style={styles.header}>
+      <Svg width={26} height={26} viewBox="0 0 24 24" aria-hidden>
+        <Path d="M12 0 22.4 6v12L12 24 1.6 18V6z" fill={useColors().brand} />
+      </Svg>
+      <Text role="heading" size="title" font="bold">
+        Troyline
+      </Text>
+      <View style={styles.trailing}>{children}</View>
+    </Row>
+  );
+}
+
+export function PricingChip({ pricing, onPress }: { pricing: Pricing; onPress: () => void }) {
+  const regionName = getRegionName(pricing.region);
+  return (
+    <Chip aria-label={`Region and currency: ${regionName} · ${pricing.currency}`} onPress={onPress}>
+      <Text size="caption" numberOfLines={1} style={styles.regionName}>
+        {regionName}
+      </Text>
+      <Text size="caption">· {pricing.currency}</Text>
+    </Chip>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: 12 },
+  trailing: { flex: 1, alignItems: 'flex-end' },
+  regionName: { flexShrink: 1, marginRight: -3 },
+});

@@ -1,0 +1,47 @@
+import type { SearchRequest } from '@troyline/domain/api/search';
+import { Chip, ChipScroller } from '../ui/Chip';
+import { useFieldStyles } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface SearchLauncherProps {
+  recentSearches: SearchRequest[];
+  onSearch: (request?: SearchRequest) => void;
+  onClearRecent: () => void;
+}
+
+export function SearchLauncher({ recentSearches, onSearch, onClearRecent }: SearchLauncherProps) {
+  return (
+    <>
+      <Touchable onPress={() => onSearch()} style={useFieldStyles().box}>
+        <Row>
+          <Icon name="search" color="muted" />
+          <Column fill>
+            <Text color="muted">Code, serial number or car model</Text>
+          </Column>
+        </Row>
+      </Touchable>
+      {recentSearches.length > 0 && (
+        <ChipScroller>
+          <Text size="caption" color="muted">
+            Recent
+          </Text>
+          {recentSearches.map((request) => (
+            <Chip key={request.q} onPress={() => onSearch(request)}>
+              <Text size="caption" font={request.mode === 'code' ? 'mono' : 'regular'}>
+                {request.mode === 'code' ? request.q.toUpperCase() : request.q}
+              </Text>
+            </Chip>
+          ))}
+          <Touchable aria-label="Clear recent searches" onPress={onClearRecent}>
+            <Text size="caption" font="bold" color="brand" align="center">
+              Clear
+            </Text>
+          </Touchable>
+        </ChipScroller>
+      )}
+    </>
+  );
+}

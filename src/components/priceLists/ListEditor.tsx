@@ -1,0 +1,116 @@
+import type { PriceListItem } from '@troyline/domain/api/priceLists';
+import { TOTAL_FOOTNOTE, toDisplayedItem } from '@troyline/domain/priceLists/totals';
+import { formatCount } from '@troyline/domain/text';
+import { useState } from 'react';
+import { useListTotal } from '../../hooks/useListTotal';
+import type { PriceLists } from '../../hooks/usePriceLists';
+import type { LocalList } from '../../utils/priceLists/localLists';
+import { TrendLink } from '../chart/TrendLink';
+import { ListBody } from '../ui/Body';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { PriceNotices } from '../ui/PriceNotices';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { AddItemsSheet } from './AddItemsSheet';
+import { ItemDialog } from './ItemDialog';
+import { ItemRow } from './ItemRow';
+import { ShareCard } from './ShareCard';
+import { SyncNotices } from './SyncNotices';
+import { TotalCard } from './TotalCard';
+
+interface ListEditorProps {
+  list: LocalList;
+  priceLists: PriceLists;
+  onOpenHistory: () => void;
+}
+
+export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps) {
+  const { inputs, isOutdated } = priceLists;
+  const listTotal = useListTotal(list, inputs);
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedItem, setEditedItem] = useState<PriceListItem | null>(null);
+  const hasItems = list.items.length > 0;
+
+  return (
+    <>
+      <ListBody
+        sections={[
+          {
+            key: 'items',
+            data: list.items,
+            header: <SectionHeader title={formatCount(list.items.length, 'item')} />,
+          },
+        ]}
+        renderItem={(item) => (
+          <ItemRow
+            item={toDisplayedItem(item, inputs)}
+            currency={inputs?.prices.currency ?? ''}
+            markdownPct={item.markdownPct}
+            onPress={() => setEditedItem(item)}
+          />
+        )}
+        footer={
+          hasItems && (
+            <Text size="caption" color="muted">
+              {TOTAL_FOOTNOTE}
+            </Text>
+          )
+        }
+        onRefresh={priceLists.refresh}
+      >
+        <PriceNotices
+          quotedAt={listTotal?.quotedAt}
+          isOutdated={isOutdated}
+          currency={isOutdated ? undefined : listTotal?.currency}
+        />
+        <SyncNotices priceLists={priceLists} />
+        {hasItems && listTotal && (
+          <TotalCard listTotal={listTotal}>
+            {list.summary && (
+              <TrendLink sparkline={list.summary.sparkline} onPress={onOpenHistory} />
+            )}
+            {!list.summary && !isOutdated && <Skeleton heights={[88]} />}
+          </TotalCard>
+        )}
+        {!hasItems && (
+          <EmptyState
+            icon="list"
+            title="This list is empty"
+            advice="Add catalysts by their code."
+          />
+        )}
+        <Button
+          variant="primary"
+          icon="plus"
+          label="Add catalysts"
+          onPress={() => setIsAdding(true)}
+        />
+        <ShareCard list={list} sharing={priceLists.sharing} />
+      </ListBody>
+
+      {isAdding && (
+        <AddItemsSheet
+          listId={list.id}
+          priceLists={priceLists}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {editedItem && (
+        <ItemDialog
+          item={editedItem}
+          onCancel={() => setEditedItem(null)}
+          onSave={(item) => {
+            priceLists.saveItem(list.id, item);
+            setEditedItem(null);
+          }}
+          onRemove={() => {
+            priceLists.deleteItem(list.id, editedItem);
+            setEditedItem(null);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET } from '../../utils/theme';
+import { Icon } from './Icon';
+import { Row, SplitRow } from './layout';
+import { Text, type TextProps } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleProps?: TextProps;
+  caption?: string;
+  value?: string;
+  valueProps?: TextProps;
+  valueCaption?: string;
+  leading?: ReactNode;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, titleProps, caption, value, valueProps, valueCaption, leading, onPress } = props;
+  const content = (
+    <Row gap={10} style={styles.row} testID={props.testID}>
+      {leading}
+      <SplitRow style={styles.texts}>
+        <View style={styles.label}>
+          <Text {...titleProps}>{title}</Text>
+          {caption ? (
+            <Text size="caption" color="muted">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+        {value !== undefined && (
+          <View style={styles.value}>
+            <Text font="bold" align="right" {...valueProps}>
+              {value}
+            </Text>
+            {valueCaption ? (
+              <Text size="caption" color="muted" align="right">
+                {valueCaption}
+              </Text>
+            ) : null}
+          </View>
+        )}
+      </SplitRow>
+      {onPress && <Icon name="chevron-right" size={18} color="muted" />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+/** A row of a table of facts: a quiet label and a plain value. */
+export function FactRow({ label, value }: { label: string; value: string }) {
+  return (
+    <ListRow
+      title={label}
+      titleProps={{ color: 'muted' }}
+      value={value}
+      valueProps={{ font: 'regular' }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET, paddingVertical: 8 },
+  texts: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
+});

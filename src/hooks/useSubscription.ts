@@ -1,0 +1,48 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { getOperatorEndpoint } from '@troyline/domain/api/service';
+import { openURL } from 'expo-linking';
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import { useServices } from '../context/services';
+import type { Account } from '../context/session';
+import { getBuyerProfileQueryKey } from './useBuyerProfile';
+
+const STORE_SETTINGS_URL =
+  Platform.OS === 'ios'
+    ? 'https://apps.apple.com/account/subscriptions'
+    : 'https://play.google.com/store/account/subscriptions';
+
+export type SubscriptionActions = ReturnType<typeof useSubscription>;
+
+export function useSubscription(account: Account) {
+  const { api, createSubscriptionService } = useServices();
+  const queryClient = useQueryClient();
+  const service = useMemo(
+    () => createSubscriptionService?.({ userId: account.user.id, api: account.api }),
+    [createSubscriptionService, account.user.id, account.api],
+  );
+
+  const { data: operator } = useQuery({
+    queryKey: ['operator'],
+    queryFn: () => api.request(getOperatorEndpoint, {}),
+    enabled: !service,
+  });
+
+  const storeAction = useMutation({
+    async mutationFn(action: 'purchaseMonthly' | 'restore' | 'openManagement') {
+      await service?.[action]();
+    },
+    onSettled: () => queryClient.invalidateQueries({ queryKey: getBuyerProfileQueryKey(account) }),
+  });
+
+  return {
+    hasStore: service !== undefined,
+    operatorEmail: operator?.email,
+    isPending: storeAction.isPending,
+    error: storeAction.error,
+    purchaseMonthly: () => storeAction.mutate('purchaseMonthly'),
+    restorePurchase: () => storeAction.mutate('restore'),
+    openStoreSettings: () =>
+      service ? storeAction.mutate('openManagement') : void openURL(STORE_SETTINGS_URL),
+  };
+}

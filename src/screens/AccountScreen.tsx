@@ -1,0 +1,42 @@
+import { formatPhone } from '@troyline/domain/phone';
+import { getRegionName } from '@troyline/domain/regions';
+import { AccountActions } from '../components/account/AccountActions';
+import { SignInPrompt } from '../components/account/SignInPrompt';
+import { Body } from '../components/ui/Body';
+import { CardList } from '../components/ui/Card';
+import { ListRow } from '../components/ui/ListRow';
+import { Screen } from '../components/ui/Screen';
+import { usePreferences } from '../context/preferences';
+import { useAccount } from '../context/session';
+import { useBuyerProfile } from '../hooks/useBuyerProfile';
+import type { ScreenProps } from '../navigation/routes';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const account = useAccount();
+  const { region, currency } = usePreferences().pricing;
+  const buyerProfile = useBuyerProfile(account).value;
+  const openRegion = () => navigation.navigate('Region');
+
+  return (
+    <Screen title="Account" subtitle={account ? formatPhone(account.user.phone) : undefined}>
+      <Body>
+        <CardList>
+          <ListRow title="Region" value={getRegionName(region)} onPress={openRegion} />
+          <ListRow title="Currency" value={currency} onPress={openRegion} />
+        </CardList>
+        <CardList>
+          <ListRow
+            title={buyerProfile ? 'Your buyer profile' : 'Register as a buyer'}
+            caption={buyerProfile?.companyName ?? 'Be found by sellers in your region'}
+            onPress={() => navigation.navigate('BuyerRegistration')}
+          />
+        </CardList>
+        {account ? (
+          <AccountActions account={account} />
+        ) : (
+          <SignInPrompt purpose="keep lists and send offers" />
+        )}
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { getCallingCode } from '@troyline/domain/regions';
+import { CodeStep } from '../components/account/CodeStep';
+import { PhoneStep } from '../components/account/PhoneStep';
+import { Body } from '../components/ui/Body';
+import { Screen } from '../components/ui/Screen';
+import { usePreferences } from '../context/preferences';
+import { useSignIn } from '../hooks/useSignIn';
+import type { ScreenProps } from '../navigation/routes';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { region } = usePreferences().pricing;
+  const signIn = useSignIn(({ isNewUser }) => {
+    if (!navigation.isFocused()) return;
+    if (isNewUser) navigation.replace('Region', { after: 'sign-in' });
+    else navigation.goBack();
+  });
+  return (
+    <Screen title="Sign in">
+      <Body>
+        {signIn.sentTo === null ? (
+          <PhoneStep signIn={signIn} callingCode={getCallingCode(region)} />
+        ) : (
+          <CodeStep signIn={signIn} phone={signIn.sentTo} />
+        )}
+      </Body>
+    </Screen>
+  );
+}

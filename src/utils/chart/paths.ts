@@ -1,0 +1,53 @@
+import { area, line } from 'd3-shape';
+
+/** One position a day; `null` is a gap. Amounts become numbers only to be placed on screen. */
+export type Positions = (number | null)[];
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+const PATH_DECIMALS = 1;
+
+export function mapPositions<Value>(
+  values: readonly (Value | null)[],
+  transform: (value: Value) => number,
+): Positions {
+  return values.map((value) => (value === null ? null : transform(value)));
+}
+
+export function findExtent(positions: Positions): [min: number, max: number] | null {
+  const present = positions.filter((position) => position !== null);
+  return present.length === 0 ? null : [Math.min(...present), Math.max(...present)];
+}
+
+/** Straight segments, so the line never overshoots a real point. A lone point becomes a dot. */
+export function buildLinePath(ys: Positions, getX: (index: number) => number): string {
+  const generator = line<number | null>()
+    .defined((y) => y !== null)
+    .x((_, index) => getX(index))
+    .y(Number)
+    .digits(PATH_DECIMALS);
+  return generator(ys) ?? '';
+}
+
+export function buildBandPath(
+  lowerYs: Positions,
+  upperYs: Positions,
+  getX: (index: number) => number,
+): string {
+  const generator = area<number | null>()
+    .defined((y) => y !== null)
+    .x((_, index) => getX(index))
+    .y0(Number)
+    .y1((_, index) => Number(upperYs[index]))
+    .digits(PATH_DECIMALS);
+  return generator(lowerYs) ?? '';
+}
+
+export function findLastPoint(ys: Positions, getX: (index: number) => number): Point | null {
+  const index = ys.findLastIndex((y) => y !== null);
+  const y = ys[index];
+  return typeof y === 'number' ? { x: getX(index), y } : null;
+}

@@ -1,0 +1,39 @@
+import type { Coordinates } from '@troyline/domain/distance';
+import { isRegionCode } from '@troyline/domain/regions';
+import * as Location from 'expo-location';
+
+const POSITION_TIMEOUT_MS = 15_000;
+
+/** Resolves to `null` if permission is missing or the phone cannot find its position in time. */
+export async function findPosition({
+  mayPrompt,
+}: {
+  mayPrompt: boolean;
+}): Promise<Coordinates | null> {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  try {
+    const permission = mayPrompt
+      ? await Location.requestForegroundPermissionsAsync()
+      : await Location.getForegroundPermissionsAsync();
+    if (!permission.granted) return null;
+
+    const position = await Promise.race([
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+      new Promise<null>(
+        (resolve) => (timeout = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS)),
+      ),
+    ]);
+    return position && { lat: position.coords.latitude, lng: position.coords.longitude };
+  } catch {
+    return null;
+  } finally {
+    clearTimeout(timeout);
+  }
+}
+
+/** Looks the position up in bundled borders, so it never leaves the phone. */
+export async function findRegionAt({ lat, lng }: Coordinates): Promise<string | null> {
+  const { iso1A2Code } = await import('@rapideditor/country-coder');
+  const region = iso1A2Code([lng, lat]);
+  return region && isRegionCode(region) ? region : null;
+}
