@@ -1,0 +1,3 @@
+const createProductionConfig = require('../app.config');
+
+module.exports = createProductionConfig({ assetDirectory: '../assets' });

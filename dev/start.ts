@@ -1,0 +1,85 @@
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import getPort from 'get-port';
+import { connectDatabase } from '../server/database/connect';
+import { migrateDatabase } from '../server/database/migrate';
+import { runServer } from '../server/runServer';
+import { SettingsError } from '../server/settings';
+import {
+  DatabaseSetupError,
+  createDatabaseIfMissing,
+  getDevDatabaseUrl,
+} from './database/localServer';
+import { createOffsetClock, type DevAppSettings } from './devApi';
+import { fillSampleData } from './sample/fillSampleData';
+import { createSampleFeed } from './sample/sampleMarket';
+import { buildDevServer } from './server/buildDevServer';
+import { readClockOffsetMs, readDevSettings } from './server/devSettings';
+import { findLanAddress } from './server/findLanAddress';
+
+const PINO_WARN_LEVEL = 40;
+
+/** Request lines would scroll Expo's QR code out of sight. */
+function printWarnings(line: string): void {
+  if ((JSON.parse(line) as { level: number }).level >= PINO_WARN_LEVEL) process.stderr.write(line);
+}
+
+function startExpo(port: number, appSettings: DevAppSettings): void {
+  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const expo = spawn(process.execPath, [expoCli, 'start', '--go', '--port', String(port)], {
+    cwd: import.meta.dirname,
+    stdio: 'inherit',
+    env: {
+      EXPO_OFFLINE: '1',
+      REACT_NATIVE_PACKAGER_HOSTNAME: findLanAddress(),
+      ...process.env,
+      EXPO_PUBLIC_DEV_SETTINGS: JSON.stringify(appSettings),
+    },
+  });
+  expo.on('exit', (exitCode) => process.exit(exitCode));
+  process.on('exit', () => expo.kill());
+}
+
+async function runDevEnvironment(): Promise<void> {
+  const clockOffsetMs = readClockOffsetMs();
+  const clock = createOffsetClock(clockOffsetMs);
+  const address = findLanAddress();
+  const port = process.env.PORT ?? String(await getPort({ port: 3000 }));
+  const settings = readDevSettings({
+    PORT: port,
+    PUBLIC_URL: `http://${address}:${port}`,
+    DATABASE_URL: getDevDatabaseUrl(),
+    ...process.env,
+  });
+
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+  const db = connectDatabase(settings.DATABASE_URL);
+  await migrateDatabase(db);
+  const isSampleData = await fillSampleData(db, clock.now());
+
+  const appPort = await getPort({ port: 8081 });
+  const server = await buildDevServer({ settings, db, clock, logStream: { write: printWarnings } });
+  server.addHook('onListen', (done) => {
+    console.log(`
+Troyline is starting, on ${isSampleData ? 'sample data' : 'the data in DATABASE_URL'}.
+  Browser          http://localhost:${appPort}
+  Phone's browser  http://${address}:${appPort}
+  Expo Go          exp://${address}:${appPort}
+  API              http://localhost:${settings.PORT}
+`);
+    startExpo(appPort, { apiPort: settings.PORT, clockOffsetMs, isSampleData });
+    done();
+  });
+
+  const ratesFeed = isSampleData ? createSampleFeed(clock) : null;
+  await runServer(server, { settings, db, clock, ratesFeed, mailer: null });
+}
+
+try {
+  await runDevEnvironment();
+  process.exit(0);
+} catch (error) {
+  const isExplained = error instanceof DatabaseSetupError || error instanceof SettingsError;
+  console.error(isExplained ? error.message : error);
+  process.exit(1);
+}

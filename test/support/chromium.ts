@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function getChromiumLaunchOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find((candidate) => existsSync(candidate));
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-ZA',
+  timezoneId: 'Africa/Johannesburg',
+};

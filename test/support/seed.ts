@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { listRangeDays, toDay } from '@troyline/domain/days';
+import { insertCatalysts } from '../../dev/sample/insertCatalysts';
+import { findOrCreateUser } from '../../server/accounts/findOrCreateUser';
+import { createSessions } from '../../server/auth/sessions';
+import { recordSubscriptionEvent } from '../../server/buyers/recordSubscriptionEvent';
+import { saveBuyerProfile } from '../../server/buyers/saveBuyerProfile';
+import { MARKET_CACHE_TTL_MS } from '../../server/market/marketCache';
+
+/** With `USD_PER_OZ`, `ZAR_PER_USD` and the default deductions it is worth R 3,177.17. */
+export const CATALYST = {
+  code: '1K0 178 EA',
+  serialAliases: [],
+  brand: 'Volkswagen',
+  carModels: ['Golf', 'Jetta'],
+  manufacturer: 'Sample Exhausts',
+  monolithType: 'ceramic',
+  bodyMetal: 'Stainless steel',
+  monolithWeightKg: '1.2',
+  ptGpt: '850',
+  pdGpt: '3120',
+  rhGpt: '310',
+};
+export const USD_PER_OZ = { Pt: '1000', Pd: '1035', Rh: '4750' };
+export const ZAR_PER_USD = '17.172';
+
+export const BUYER_PROFILE = {
+  companyName: 'Sample Metals',
+  regionCode: 'ZA',
+  address: '1 Sample Road, Johannesburg',
+  lat: -26.2,
+  lng: 28.05,
+  phone: '+27820000001',
+  website: 'https://example.com',
+  discountPct: '8',
+  description: 'Same-day payment.',
+  logoId: null,
+};
+
+let phoneCount = 0;
+export const createPhone = () => `+2782${String(1_000_000 + phoneCount++)}`;
+
+/** Writes test records straight to the database. */
+export function createSeed({ db, clock, settings }) {
+  const expireMarketCache = () => clock.advanceBy(MARKET_CACHE_TTL_MS);
+
+  async function addCatalysts(overridesList) {
+    const catalysts = overridesList.map((overrides) => ({
+      id: randomUUID(),
+      ...CATALYST,
+      ...overrides,
+    }));
+    await insertCatalysts(db, catalysts, clock.now());
+    return catalysts;
+  }
+
+  /** Each key of a row's `prices` is a metal or a currency. */
+  async function insertPrices(rows) {
+    const entries = rows.flatMap(({ at, prices }) =>
+      Object.entries(prices).map(([symbol, value]) => ({ at, symbol, value: String(value) })),
+    );
+    const quotes = entries
+      .filter(({ symbol }) => symbol.length === 2)
+      .map(({ at, symbol, value }) => ({
+        metal: symbol,
+        usdPerOz: value,
+        quotedAt: at,
+        isFromFeed: false,
+      }));
+    const rates = entries
+      .filter(({ symbol }) => symbol.length === 3)
+      .map(({ at, symbol, value }) => ({
+        currency: symbol,
+        perUsd: value,
+        asOf: at,
+        isFromFeed: false,
+      }));
+    if (quotes.length > 0) await db.insertInto('metalQuotes').values(quotes).execute();
+    if (rates.length > 0) await db.insertInto('fxRates').values(rates).execute();
+    expireMarketCache();
+  }
+
+  async function addUser(pricing = { regionCode: 'ZA', currency: 'ZAR' }) {
+    const user = await findOrCreateUser(db, createPhone(), clock.now());
+    await db.updateTable('users').set(pricing).where('id', '=', user.id).execute();
+    return createSessions({ db, clock, settings }).startSession({ ...user, ...pricing });
+  }
+
+  return {
+    addCatalysts,
+    addUser,
+
+    addCatalyst: async (overrides = {}) => (await addCatalysts([overrides]))[0],
+
+    addPrices: (prices = { ...USD_PER_OZ, ZAR: ZAR_PER_USD }, at = clock.now()) =>
+      insertPrices([{ at, prices }]),
+
+    /** Stores `getPrices(daysAgo)` at noon of today and of each of the `dayCount` days before. */
+    addDailyPrices: (dayCount, getPrices) =>
+      insertPrices(
+        listRangeDays(toDay(clock.now()), dayCount).map((day, index) => ({
+          at: `${day}T12:00:00Z`,
+          prices: getPrices(dayCount - index),
+        })),
+      ),
+
+    async setDeductions(overrides, regionCode = 'default') {
+      const defaults = await db.selectFrom('deductionSettings').selectAll().executeTakeFirst();
+      await db
+        .insertInto('deductionSettings')
+        .values({ ...defaults, ...overrides, regionCode })
+        .onConflict((conflict) => conflict.column('regionCode').doUpdateSet(overrides))
+        .execute();
+      expireMarketCache();
+    },
+
+    async addBuyer(overrides = {}, { isSubscribed = true } = {}) {
+      const session = await addUser();
+      const { id, phone } = session.user;
+      const profile = await saveBuyerProfile(db, id, { ...BUYER_PROFILE, ...overrides });
+      if (isSubscribed)
+        await recordSubscriptionEvent(db, { phone, event: 'purchased', at: clock.now() });
+      return { ...profile, session };
+    },
+
+    withdrawCatalyst: ({ id }) =>
+      db.updateTable('catalysts').set({ removedAt: clock.now() }).where('id', '=', id).execute(),
+  };
+}
