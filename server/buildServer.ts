@@ -21,7 +21,7 @@ import { registerContactRequestRoutes } from './contactRequests/routes';
 import { createPreparedPool } from './database/preparedPool';
 import { registerHistoryRoutes } from './history/routes';
 import { handleError } from './http/errorHandler';
-import { createLoggerOptions, registerRequestLog, type LogStream } from './http/logging';
+import { createLoggingOptions, type LogStream } from './http/logging';
 import type { RouteContext, Server } from './http/server';
 import { registerServiceRoutes } from './http/serviceRoutes';
 import { createRateLimitError } from './http/slidingWindow';
@@ -73,8 +73,7 @@ export async function buildServer({ logStream, ...services }: ServerDependencies
   };
 
   const server = Fastify({
-    logger: createLoggerOptions(logStream),
-    disableRequestLogging: true,
+    ...createLoggingOptions(logStream),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: services.settings.TRUST_PROXY ?? false,
     frameworkErrors: handleError,
@@ -92,7 +91,6 @@ export async function buildServer({ logStream, ...services }: ServerDependencies
   server.setNotFoundHandler({ preHandler: server.rateLimit() }, () => {
     throw createNotFoundError('No route matches this method and path.');
   });
-  registerRequestLog(server);
   registerAuthentication(server, context);
 
   registerServiceRoutes(server, context);

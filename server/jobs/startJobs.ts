@@ -2,6 +2,7 @@ import type { Clock } from '@troyline/domain/clock';
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
 import type { Database } from '../database/connect';
+import { runExclusively } from '../database/locks';
 import { checkQuoteAges } from '../feed/checkQuoteAges';
 import type { Mailer } from '../feed/mailer';
 import type { RatesFeed } from '../feed/ratesFeed';
@@ -54,16 +55,34 @@ const JOBS = [
   { name: 'maintenance', cron: '5 * * * *', expireInSeconds: 1800, run: runMaintenanceJob },
 ];
 
+function createBoss(
+  { settings, log }: JobDependencies,
+  options: PgBoss.ConstructorOptions = {},
+): PgBoss {
+  return new PgBoss({ connectionString: settings.DATABASE_URL, max: 2, ...options }).on(
+    'error',
+    (error) => log.error({ err: error }, 'job queue error'),
+  );
+}
+
+/** Creating a queue alters pg-boss's tables, which deadlocks with any concurrent use of them. */
+function startBoss(dependencies: JobDependencies): Promise<PgBoss> {
+  return runExclusively(dependencies.db, 'job-queues', async () => {
+    const idleBoss = await createBoss(dependencies, { schedule: false, supervise: false }).start();
+    for (const { name, expireInSeconds } of JOBS) {
+      // A stately queue holds at most one waiting and one running job.
+      await idleBoss.createQueue(name, { name, policy: 'stately', retryLimit: 0, expireInSeconds });
+    }
+    await idleBoss.stop({ graceful: false });
+    return createBoss(dependencies).start();
+  });
+}
+
 /** Runs each job at start and on its schedule, on one of the servers that share the database. */
 export async function startJobs(dependencies: JobDependencies): Promise<{ stop(): Promise<void> }> {
-  const { settings, log } = dependencies;
-  const boss = new PgBoss({ connectionString: settings.DATABASE_URL, max: 2 });
-  boss.on('error', (error) => log.error({ err: error }, 'job queue error'));
-  await boss.start();
-
-  for (const { name, cron, expireInSeconds, run } of JOBS) {
-    // A stately queue holds at most one waiting and one running job.
-    await boss.createQueue(name, { name, policy: 'stately', retryLimit: 0, expireInSeconds });
+  const { log } = dependencies;
+  const boss = await startBoss(dependencies);
+  for (const { name, cron, run } of JOBS) {
     await boss.schedule(name, cron, { isStartup: false } satisfies Trigger);
     await boss.send(name, { isStartup: true } satisfies Trigger);
     await boss.work<Trigger>(name, async (jobs) => {

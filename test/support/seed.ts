@@ -38,7 +38,7 @@ export const BUYER_PROFILE = {
 };
 
 let phoneCount = 0;
-export const createPhone = () => `+2782${String(1_000_000 + phoneCount++)}`;
+export const createPhoneNumber = () => `+2782${String(1_000_000 + phoneCount++)}`;
 
 /** Writes test records straight to the database. */
 export function createSeed({ db, clock, settings }) {
@@ -81,7 +81,7 @@ export function createSeed({ db, clock, settings }) {
   }
 
   async function addUser(pricing = { regionCode: 'ZA', currency: 'ZAR' }) {
-    const user = await findOrCreateUser(db, createPhone(), clock.now());
+    const user = await findOrCreateUser(db, createPhoneNumber(), clock.now());
     await db.updateTable('users').set(pricing).where('id', '=', user.id).execute();
     return createSessions({ db, clock, settings }).startSession({ ...user, ...pricing });
   }
@@ -121,6 +121,49 @@ export function createSeed({ db, clock, settings }) {
       if (isSubscribed)
         await recordSubscriptionEvent(db, { phone, event: 'purchased', at: clock.now() });
       return { ...profile, session };
+    },
+
+    /** Each item is a `catalystId` with an optional `quantity` and `markdownPct`. */
+    async addPriceList(session, { title = 'Yard May', items = [], shareToken = null } = {}) {
+      const now = clock.now();
+      const list = { id: randomUUID(), ownerId: session.user.id, title, shareToken };
+      await db
+        .insertInto('priceLists')
+        .values({
+          ...list,
+          isDeleted: false,
+          revision: 1,
+          createdAt: now,
+          updatedAt: now,
+          titleUpdatedAt: now,
+        })
+        .execute();
+      const rows = items.map((item) => ({
+        id: randomUUID(),
+        listId: list.id,
+        quantity: 1,
+        markdownPct: '0',
+        updatedAt: now,
+        ...item,
+      }));
+      if (rows.length > 0) await db.insertInto('priceListItems').values(rows).execute();
+      clock.advanceBy(1);
+      return { ...list, items: rows };
+    },
+
+    async addContactRequest(session, buyer, overrides = {}) {
+      const request = {
+        id: randomUUID(),
+        fromUserId: session.user.id,
+        buyerId: buyer.id,
+        quantity: 1,
+        note: '',
+        status: 'open',
+        createdAt: clock.now(),
+        ...overrides,
+      };
+      await db.insertInto('contactRequests').values(request).execute();
+      return request;
     },
 
     withdrawCatalyst: ({ id }) =>

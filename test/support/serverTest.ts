@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy.js';
 import { onTestFinished, test as baseTest } from 'vitest';
 import { startTestServer } from './testServer';
 
@@ -21,3 +22,8 @@ export const test = baseTest.extend({
   clock: ({ backend }, provide) => provide(backend.clock),
   db: ({ backend }, provide) => provide(backend.db),
 });
+
+/** How many of the replies have each HTTP status. */
+export async function countStatuses(pendingReplies) {
+  return countBy(await Promise.all(pendingReplies), 'status');
+}

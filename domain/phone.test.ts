@@ -1,0 +1,18 @@
+import { expect, test } from 'vitest';
+import { normalizePhone } from './phone';
+
+test.each([
+  '+27 82 123 4567',
+  '0027821234567',
+  '27821234567',
+  '(+27) 82-123-4567',
+  '+27 (0)82 123 4567',
+  '\u202a+27 82 123 4567\u202c',
+  '＋２７８２１２３４５６７',
+])('"%s" is +27821234567', (text) => {
+  expect(normalizePhone(text)).toBe('+27821234567');
+});
+
+test.each(['082 123 4567', '+27 82', 'call me', ''])('"%s" is rejected', (text) => {
+  expect(normalizePhone(text)).toBeNull();
+});

@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { NO_SUBSCRIPTION, applySubscriptionEvent, getSubscriptionStatus } from './subscription';
+
+const toDate = (monthAndDay) => new Date(`2024-${monthAndDay}T00:00:00Z`);
+
+function applyEvents(eventsByDay) {
+  return Object.entries(eventsByDay).reduce(
+    (subscription, [day, event]) => applySubscriptionEvent(subscription, event, toDate(day)),
+    NO_SUBSCRIPTION,
+  );
+}
+
+const PURCHASE = { '03-01': 'purchased' };
+const FAILED_RENEWAL = { ...PURCHASE, '03-20': 'renewal-failed' };
+const CANCELLATION = { ...PURCHASE, '03-10': 'cancelled' };
+
+test.each([
+  ['without a purchase', {}, '03-01', 'inactive'],
+  ['a failed renewal without a purchase', { '03-01': 'renewal-failed' }, '03-02', 'inactive'],
+  ['within the paid month', PURCHASE, '03-31', 'active'],
+  ['after a month neither renewed nor cancelled', PURCHASE, '04-01', 'grace'],
+  ['7 days after that month', PURCHASE, '04-08', 'expired'],
+  ['6 days after a failed renewal', FAILED_RENEWAL, '03-26', 'grace'],
+  ['7 days after a failed renewal', FAILED_RENEWAL, '03-27', 'expired'],
+  [
+    'after a second failure in grace',
+    { ...FAILED_RENEWAL, '03-25': 'renewal-failed' },
+    '03-27',
+    'expired',
+  ],
+  ['after renewing in grace', { ...FAILED_RENEWAL, '03-25': 'renewed' }, '03-28', 'active'],
+  ['cancelled, within the paid month', CANCELLATION, '03-31', 'active'],
+  ['cancelled, after the paid month', CANCELLATION, '04-01', 'expired'],
+  ['after resubscribing', { ...CANCELLATION, '06-01': 'purchased' }, '06-30', 'active'],
+])('%s', (_, events, day, expected) => {
+  expect(getSubscriptionStatus(applyEvents(events), toDate(day))).toBe(expected);
+});
+
+test('an early renewal adds a month to the end of the paid period', () => {
+  expect(applyEvents({ ...PURCHASE, '03-30': 'renewed' }).subscriptionExpiresAt).toBe(
+    '2024-05-01T00:00:00.000Z',
+  );
+});

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { MS_PER_DAY } from '@troyline/domain/days';
+import times from 'lodash/times.js';
+import { expect } from 'vitest';
+import { countStatuses, test as serverTest } from '../../test/support/serverTest';
+
+const test = serverTest.extend({
+  buyer: async ({ seed }, provide) => provide(await seed.addBuyer()),
+  seller: async ({ seed }, provide) => provide(await seed.addUser()),
+  sendOffer: ({ sendRequest, buyer, seller }, provide) =>
+    provide((overrides) =>
+      sendRequest('POST /contact-requests', {
+        session: seller,
+        body: { id: randomUUID(), buyerId: buyer.id, quantity: 2, ...overrides },
+      }),
+    ),
+});
+
+test('a user sends 20 requests in 24 hours, also in parallel', async ({ sendOffer }) => {
+  expect(await countStatuses(times(25, () => sendOffer()))).toEqual({ 200: 20, 429: 5 });
+});
+
+test('a request older than 24 hours no longer counts', async ({
+  sendOffer,
+  seed,
+  seller,
+  buyer,
+  clock,
+}) => {
+  const createdAt = new Date(clock.now().getTime() - MS_PER_DAY);
+  await Promise.all(times(20, () => seed.addContactRequest(seller, buyer, { createdAt })));
+  expect((await sendOffer()).status).toBe(200);
+});
+
+test('parallel repeats of one request create one', async ({ sendOffer, db }) => {
+  const id = randomUUID();
+  expect(await countStatuses(times(5, () => sendOffer({ id })))).toEqual({ 200: 5 });
+  expect(await db.selectFrom('contactRequests').select('id').execute()).toEqual([{ id }]);
+});
+
+test('an inactive buyer receives nothing', async ({ sendOffer, seed }) => {
+  const inactiveBuyer = await seed.addBuyer({}, { isSubscribed: false });
+  expect((await sendOffer({ buyerId: inactiveBuyer.id })).status).toBe(404);
+});
+
+test('the seller cannot set the status', async ({ sendOffer, sendRequest, seller }) => {
+  const { id } = (await sendOffer()).body;
+  const reply = await sendRequest(`PATCH /contact-requests/${id}`, {
+    session: seller,
+    body: { status: 'closed' },
+  });
+  expect(reply.status).toBe(404);
+});
+
+test('the open count covers every page', async ({ seed, seller, buyer, sendRequest }) => {
+  await Promise.all(
+    times(55, (index) =>
+      seed.addContactRequest(seller, buyer, { status: index < 2 ? 'closed' : 'open' }),
+    ),
+  );
+  const { body } = await sendRequest('GET /contact-requests?box=received', {
+    session: buyer.session,
+  });
+  expect(body).toMatchObject({ openCount: 53, nextPage: 2 });
+});

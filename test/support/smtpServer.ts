@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** Listens on a free loopback port and keeps what it receives. A hanging server never greets. */
+export async function startSmtpServer({ isHanging = false } = {}) {
+  const messages = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onConnect: (_session, accept) => isHanging || accept(),
+    async onData(stream, _session, accept) {
+      messages.push(await text(stream));
+      accept();
+    },
+  });
+  // A client that is killed resets its connection.
+  smtpServer.on('error', () => {});
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  return {
+    url: `smtp://127.0.0.1:${listener.address().port}`,
+    messages,
+    stop: () => smtpServer.close(),
+  };
+}
