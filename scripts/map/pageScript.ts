@@ -8,7 +8,8 @@ declare const ATLAS: Atlas;
 declare const window: Window & { ReactNativeWebView?: { postMessage(message: string): void } };
 
 const MAX_ZOOM = 13;
-const MAX_FITTED_ZOOM = 7;
+const MAX_FITTED_ZOOM = 9;
+const LONE_PIN_ZOOM = 5;
 const MAX_PINS_WITH_LABELS = 8;
 
 function sendEvent(event: MapEvent): void {
@@ -49,8 +50,9 @@ function drawPins({ pins, isPicking }: MapState): void {
 function fitView({ pins, region }: MapState): void {
   const country = ATLAS.countries.find(({ code }) => code === region);
   const bounds = pins.length > 0 ? pinLayer.getBounds() : country?.bounds;
-  if (bounds)
-    map.fitBounds(bounds, { padding: [48, 48], maxZoom: MAX_FITTED_ZOOM, animate: false });
+  // A lone pin is shown with enough of its country around it to tell where it is.
+  const maxZoom = pins.length === 1 ? LONE_PIN_ZOOM : MAX_FITTED_ZOOM;
+  if (bounds) map.fitBounds(bounds, { padding: [48, 48], maxZoom, animate: false });
   else map.fitWorld();
 }
 

@@ -7,6 +7,7 @@ import { DayRow } from '../components/history/DayRow';
 import { HistoryNotices } from '../components/history/HistoryNotices';
 import { RangePicker } from '../components/history/RangePicker';
 import { SeriesChips } from '../components/history/SeriesChips';
+import { StartDayNote } from '../components/history/StartDayNote';
 import { Body, ListBody } from '../components/ui/Body';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
@@ -109,6 +110,7 @@ export function PriceHistoryScreen(props: ScreenProps<'PriceHistory'>) {
         >
           {chipsAndNotices}
           {rangePicker}
+          <StartDayNote model={model} />
         </ListBody>
       ) : (
         <Body onRefresh={resource.refresh}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { RADIUS } from '../../utils/theme';
 import { Picture } from '../ui/Picture';
 import { Sheet } from '../ui/Sheet';
@@ -14,9 +14,8 @@ export const GALLERY_HEIGHT = 140;
 const PHOTO_WIDTH_FRACTION = 0.8;
 
 export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
-  const [size, handleLayout] = useLayoutSize();
   const [openId, setOpenId] = useState<string | null>(null);
-  const width = (size?.width ?? 0) * (photoIds.length > 1 ? PHOTO_WIDTH_FRACTION : 1);
+  const width = useColumnWidth() * (photoIds.length > 1 ? PHOTO_WIDTH_FRACTION : 1);
   const describePhoto = (id: string) => `Photo ${photoIds.indexOf(id) + 1} of ${photoIds.length}`;
   const renderPhoto = (id?: string) => (
     <Picture mediaId={id} size="full" placeholder={<ConverterDrawing />} style={styles.photo} />
@@ -28,7 +27,7 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        onLayout={handleLayout}
+
         style={styles.gallery}
         contentContainerStyle={styles.photos}
       >

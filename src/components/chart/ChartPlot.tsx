@@ -12,10 +12,11 @@ export const ChartPlot = memo(function ChartPlot({ geometry }: { geometry: Chart
   const colors = useColors();
   const { width, height, plot, lines, bandPath, valueTicks, dateTicks } = geometry;
   const gridPath = valueTicks.map(({ y }) => `M0,${Math.round(y) + 0.5}H${plot.right}`).join('');
+  const tickPath = dateTicks.map(({ x }) => `M${Math.round(x) + 0.5},${plot.bottom}v7`).join('');
 
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Path d={gridPath} stroke={colors.line} />
+      <Path d={gridPath + tickPath} stroke={colors.line} />
       <G fill={colors.muted}>
         {valueTicks.map(({ y, label }, index) => (
           <Text key={index} x={width} y={y + BASELINE_OFFSET} textAnchor="end" {...LABEL_FONT}>

@@ -1,7 +1,7 @@
 import type { DailyValues } from '@troyline/domain/history';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTextColumnWidth } from '../../hooks/useTextColumnWidth';
+import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import { getSparklineTrend } from '../../utils/chart/sparklineGeometry';
 import { FONT_SIZES, estimateTextWidth } from '../../utils/theme';
 import { ChangeText, DIRECTION_COLORS } from '../ui/ChangeText';

@@ -3,15 +3,14 @@ import clamp from 'lodash/clamp';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useScrub } from '../../hooks/useScrub';
-import { findStartDay, type ChartModel } from '../../utils/chart/chartModel';
-import { formatDay } from '../../utils/dates';
+import type { ChartModel } from '../../utils/chart/chartModel';
 import { PriceChart } from '../chart/PriceChart';
 import { Card } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
-import { Text } from '../ui/Text';
 import { Headline } from './Headline';
 import { Legend } from './Legend';
 import { SeriesFigures } from './SeriesFigures';
+import { StartDayNote } from './StartDayNote';
 
 /** The chart takes the height that the header, readouts and range picker leave free. */
 const HEIGHT_OF_OTHER_BLOCKS = 560;
@@ -32,7 +31,6 @@ export function ChartView({ model, hasOfferBand, onOfferBandChange, rangePicker 
   const freeHeight = useWindowDimensions().height - HEIGHT_OF_OTHER_BLOCKS;
   const onlySeries = model.isComparison ? undefined : model.series[0];
   const isOneCatalyst = onlySeries?.kind === 'catalyst';
-  const startDay = findStartDay(model);
 
   return (
     <>
@@ -44,11 +42,7 @@ export function ChartView({ model, hasOfferBand, onOfferBandChange, rangePicker 
           height={clamp(freeHeight, MIN_CHART_HEIGHT, MAX_CHART_HEIGHT)}
           hasOfferBand={hasOfferBand && isOneCatalyst}
         />
-        {model.isComparison && startDay !== undefined && (
-          <Text size="caption" color="muted">
-            Change since {formatDay(startDay, 'long')}
-          </Text>
-        )}
+        {model.isComparison && <StartDayNote model={model} />}
         {isOneCatalyst && (
           <SwitchRow
             label="Show what buyers offer"

@@ -1,7 +1,7 @@
 import { formatPrice } from '@troyline/domain/format';
 import { StyleSheet } from 'react-native';
 import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
-import { useTextColumnWidth } from '../../hooks/useTextColumnWidth';
+import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import { getReading, type ChartModel, type ChartSeries } from '../../utils/chart/chartModel';
 import { SeriesMarker } from '../chart/SeriesMarker';
 import { CardList } from '../ui/Card';

@@ -4,7 +4,7 @@ import { METALS, METAL_NAMES } from '@troyline/domain/metals';
 import { computeChange } from '@troyline/domain/money';
 import { View } from 'react-native';
 import { createThemedStyles, useColors } from '../../context/theme';
-import { useTextColumnWidth } from '../../hooks/useTextColumnWidth';
+import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import type { ChartModel, ChartSeries } from '../../utils/chart/chartModel';
 import { describeSpan } from '../../utils/chart/describeChart';
 import { METAL_STYLES } from '../../utils/chart/seriesStyle';

@@ -4,7 +4,7 @@ import { METAL_NAMES, type Metal } from '@troyline/domain/metals';
 import { computeChange } from '@troyline/domain/money';
 import { StyleSheet } from 'react-native';
 import type { Resource } from '../../hooks/useResource';
-import { useTextColumnWidth } from '../../hooks/useTextColumnWidth';
+import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import { METAL_STYLES } from '../../utils/chart/seriesStyle';
 import { formatDay } from '../../utils/dates';
 import { FONT_SIZES, estimateTextWidth } from '../../utils/theme';

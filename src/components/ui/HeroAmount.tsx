@@ -1,4 +1,4 @@
-import { useTextColumnWidth } from '../../hooks/useTextColumnWidth';
+import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import { CARD_PADDING, FONT_SIZES, estimateTextWidth } from '../../utils/theme';
 import { Text } from './Text';
 

@@ -1,9 +1,13 @@
 import { toSortKey } from '@troyline/domain/text';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useColors } from '../../context/theme';
 import { RADIUS } from '../../utils/theme';
 import { Field, useFieldStyles } from './Field';
 import { Icon } from './Icon';
+
+/** Leaves some of the backdrop to tap, which closes the list. */
+const LIST_TOP_MARGIN = 44;
 
 interface Option {
   value: string;
@@ -25,6 +29,7 @@ export function Select({ label, options, value, onChange }: SelectProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const colors = useColors();
+  const { top } = useSafeAreaInsets();
   return (
     <Field label={label}>
       <Dropdown
@@ -44,7 +49,7 @@ export function Select({ label, options, value, onChange }: SelectProps) {
         backgroundColor={colors.backdrop}
         renderRightIcon={() => <Icon name="chevron-down" color="muted" />}
         style={[fieldStyles.box, styles.trigger]}
-        containerStyle={styles.list}
+        containerStyle={[styles.list, { marginTop: top + LIST_TOP_MARGIN }]}
         selectedTextStyle={fieldStyles.text}
         selectedTextProps={{ numberOfLines: 1 }}
         itemTextStyle={fieldStyles.text}
@@ -57,6 +62,7 @@ export function Select({ label, options, value, onChange }: SelectProps) {
 const useStyles = createThemedStyles((colors) => ({
   trigger: { justifyContent: 'center' },
   list: {
+    maxHeight: 420,
     overflow: 'hidden',
     borderRadius: RADIUS,
     borderColor: colors.line,

@@ -94,7 +94,3 @@ export function getReading(series: ChartSeries, dayIndex: number | null): Readin
   const value = (dayIndex === null ? current?.value : values[dayIndex]) ?? null;
   return { value, change: start && value !== null ? computeChange(start.value, value) : null };
 }
-
-export function findStartDay(model: ChartModel): Day | undefined {
-  return model.series.find(({ start }) => start)?.start?.day;
-}
