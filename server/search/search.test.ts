@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, describe, expect } from 'vitest';
 import { generateCatalysts } from '../../dev/sample/generateCatalysts';
 import { createRandom } from '../../dev/sample/random';
-import { generateDamagedQueries } from '../../test/support/damageCode';
+import { DAMAGE_KINDS, generateDamagedQueries } from '../../test/support/damageCode';
 import { test } from '../../test/support/serverTest';
 import { startTestServer } from '../../test/support/testServer';
 
