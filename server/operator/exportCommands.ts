@@ -8,6 +8,7 @@ import {
   type CatalogColumn,
 } from '../imports/catalog/catalogFields';
 import { printLines, runWithDatabase, type OperatorContext } from './context';
+import { parseExportPath } from './parseArguments';
 import { writeTable } from './writeTable';
 
 const BATCH_SIZE = 2000;
@@ -67,7 +68,7 @@ export function addExportCommands(program: Command, context: OperatorContext): v
   function addExportCommand(name: string, rowNoun: string, exportRows: typeof exportCatalog) {
     return parent
       .command(name)
-      .argument('<file>', 'the .csv or .xlsx file to write')
+      .argument('<file>', 'the .csv or .xlsx file to write', parseExportPath)
       .action(async (file: string) => {
         const filePath = path.resolve(context.workingDirectory, file);
         const rowCount = await runWithDatabase(context, (db) => exportRows(db, filePath));

@@ -16,6 +16,10 @@ export function parseId(text: string): string {
   return idSchema.safeParse(text).data ?? rejectArgument('an id from the catalog export');
 }
 
+export function parseExportPath(text: string): string {
+  return /\.(csv|xlsx)$/i.test(text) ? text : rejectArgument('a .csv or .xlsx file');
+}
+
 export function parseMetal(text: string): Metal {
   return findMetal(text) ?? rejectArgument('Pt, Pd or Rh');
 }

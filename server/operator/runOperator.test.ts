@@ -38,6 +38,7 @@ test('a missing DATABASE_URL is named', async () => {
 test.each([
   ['import catalog missing.csv', 'No such file or folder'],
   ['import catalog missing.csv --column colour=Red', 'NAME one of: id, ref, code'],
+  ['export catalog catalog.xls', 'a .csv or .xlsx file'],
   ['refresh', 'RATES_FEED_URL is required'],
   ['remove catalyst K685', 'an id from the catalog export'],
   ['remove catalyst 00000000-0000-4000-8000-000000000000', 'no catalyst with the id'],

@@ -39,7 +39,8 @@ async function describeCounts(db: Database, now: Date): Promise<string[]> {
       ('Value snapshots', (select count(*) from value_snapshots)),
       ('Users', (select count(*) from users)),
       ('Buyers', (select count(*) from buyer_profiles)),
-      ('Listed buyers', (select count(*) from buyer_profiles where subscription_listed_until > ${now}))
+      ('Listed buyers',
+        (select count(*) from buyer_profiles where subscription_listed_until > ${now}))
     ) counts (label, value)`.execute(db);
   return rows.map(({ label, value }) => `${label}: ${value}`);
 }
@@ -55,7 +56,8 @@ async function summarizeSeries(
       order by is_from_feed desc limit 1
     ) as last_value
     from (
-      select ${symbol} symbol, count(*)::integer price_count, min(${time}) first_at, max(${time}) last_at
+      select ${symbol} symbol, count(*)::integer price_count,
+        min(${time}) first_at, max(${time}) last_at
       from ${table} where ${time} <= ${now} group by 1
     ) summary
     order by symbol`.execute(db);

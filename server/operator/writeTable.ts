@@ -1,10 +1,11 @@
 import { stringify } from 'csv-stringify';
-import { open } from 'node:fs/promises';
+import { open, rename, rm } from 'node:fs/promises';
 import type { Writable } from 'node:stream';
 import { finished, pipeline } from 'node:stream/promises';
 import { isWorkbookPath } from '../imports/table/sheet';
 
-const MAX_WORKSHEET_ROWS = 1_048_576;
+/** The library builds a workbook in memory, and a larger one could exceed the import's limit. */
+const MAX_WORKBOOK_ROWS = 100_000;
 const TEXT_FORMAT = '@';
 const COLUMN_WIDTH = 18;
 
@@ -42,8 +43,10 @@ async function writeWorkbook(output: Writable, columns: OutputColumn[], rows: Ro
     const row = worksheet.addRow(
       texts.map((text, index) => (columns[index]?.isNumeric ? Number(text) : text)),
     );
-    if (row.number > MAX_WORKSHEET_ROWS) {
-      throw new Error('There are more rows than a worksheet holds. Export to a .csv file.');
+    if (row.number - 1 > MAX_WORKBOOK_ROWS) {
+      throw new Error(
+        `A workbook export holds at most ${MAX_WORKBOOK_ROWS} rows. Export to a .csv file.`,
+      );
     }
     row.commit();
   }
@@ -65,12 +68,16 @@ export async function writeTable<Row>(
     }
   }
 
-  const output = (await open(filePath, 'w')).createWriteStream();
+  // A failed export must not replace an earlier one with half a file.
+  const partialPath = `${filePath}.partial`;
+  const output = (await open(partialPath, 'w')).createWriteStream();
   const writeRows = isWorkbookPath(filePath) ? writeWorkbook : writeCsv;
   try {
     await Promise.all([writeRows(output, columns, formatRows()), finished(output)]);
+    await rename(partialPath, filePath);
   } finally {
     output.destroy();
+    await rm(partialPath, { force: true });
   }
   return rowCount;
 }

@@ -16,7 +16,8 @@ const MAX_LIST_LENGTH = 2000;
 const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 const CODE_AS_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d+\.0)$/i;
-const MAX_EXACT_DIGITS = 15;
+/** A number cell drops trailing decimal zeros, and digits past the fifteenth. */
+const INTACT_NUMBER = /^\d{1,15}$/;
 const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
 
 function parseText(cell: Cell, maxLength = MAX_TEXT_LENGTH): string {
@@ -35,9 +36,9 @@ function parseList(cell: Cell): string[] {
 }
 
 function assertNotConvertedToNumber(cell: Cell): void {
-  const isRounded =
-    typeof cell !== 'string' && cell.type === 'number' && cell.value.length > MAX_EXACT_DIGITS;
-  if (isRounded || CODE_AS_NUMBER.test(getCellText(cell))) {
+  const isDamaged =
+    typeof cell !== 'string' && cell.type === 'number' && !INTACT_NUMBER.test(cell.value);
+  if (isDamaged || CODE_AS_NUMBER.test(getCellText(cell))) {
     throw new CellError('was turned into a number; format the column as text and type it again');
   }
 }
@@ -76,9 +77,9 @@ function parseId(cell: Cell): string {
 }
 
 function parseMonolithType(cell: Cell): MonolithType {
-  const text = getCellText(cell);
-  if (/^ceramic$/i.test(text)) return 'ceramic';
-  if (/^(metal(lic)?|foil)$/i.test(text)) return 'metallic';
+  const name = splitWords(getCellText(cell)).join('');
+  if (name === 'ceramic') return 'ceramic';
+  if (['metallic', 'metal', 'foil'].includes(name)) return 'metallic';
   throw new CellError('must be ceramic or metallic');
 }
 

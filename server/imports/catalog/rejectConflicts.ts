@@ -13,7 +13,7 @@ interface Conflict {
 
 const AMBIGUOUS_ROWS = sql<Conflict>`
   select line, 'code' column_name, code as value,
-    format('fits %s catalysts; add a brand, ref or id column that tells them apart', match_count) reason
+    format('fits %s catalysts; tell them apart by brand, ref or id', match_count) reason
   from matches join staged_catalysts using (line)
   where match_count > 1`;
 
@@ -39,7 +39,9 @@ function selectComparedValue(tableName: string, column: CatalogColumn): RawBuild
 
 const COMPARED_VALUES = CATALOG_COLUMNS.filter((column) => column !== 'id' && column !== 'ref').map(
   (column) => sql`(
-    ${sql.lit(column)}, ${selectComparedValue('later', column)}, ${selectComparedValue('earlier', column)}
+    ${sql.lit(column)},
+    ${selectComparedValue('later', column)},
+    ${selectComparedValue('earlier', column)}
   )`,
 );
 

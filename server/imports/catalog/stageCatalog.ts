@@ -49,7 +49,8 @@ async function* readCatalysts(table: Table) {
 /** Contents in % or g/kg that are read as g/t would value every catalyst at nothing. */
 async function assertPlausibleContents(transaction: Database): Promise<void> {
   const { rows } = await sql<{ highest: string }>`
-    select highest from (select max(greatest(pt_gpt, pd_gpt, rh_gpt)) highest from staged_catalysts) contents
+    select highest
+    from (select max(greatest(pt_gpt, pd_gpt, rh_gpt)) highest from staged_catalysts) contents
     where highest > 0 and highest < ${MIN_HIGHEST_CONTENT_GPT}`.execute(transaction);
   if (!rows[0]) return;
   throw new ImportError(

@@ -52,8 +52,9 @@ async function* readFilePrices(
   now: Date,
 ): AsyncGenerator<FilePrice> {
   for await (const row of table.readRows()) {
-    const time = readPriceTime(row, dateField, now.toISOString());
     const prices = readRowPrices(row);
+    if (prices.length === 0 && !row.hasValue(dateField)) continue;
+    const time = readPriceTime(row, dateField, now.toISOString());
     if (!time) continue;
     for (const { symbol, value, field } of prices) {
       yield {

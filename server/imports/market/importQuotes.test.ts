@@ -40,6 +40,7 @@ describe('layouts', () => {
       ['--metal', 'Pt'],
     ],
     ['prices of other metals', ['Date,Gold price (USD),Pt price', '2024-09-27,2650,1014.5'], []],
+    ['a row of dashes', ['Date,Pt', ',-', '2024-09-27,1014.5'], []],
     ['blank and N/A prices', ['Date,Pt,Pd,Rh', '2024-09-27,1014.5,,N/A'], []],
     ['currency and unit columns', ['Date,Pt,Currency,Unit', '2024-09-27,1014.5,USD,troy oz'], []],
   ])('a file with %s is read', async (_, lines, options) => {

@@ -37,6 +37,11 @@ test('importing a file twice changes nothing', async () => {
   );
 });
 
+test('the USD column may have dollar signs, under a title that names the euro', async () => {
+  await importCsv('fx', ['Euro rates', 'Date,USD', '2024-09-30,$1.25'], '--base', 'EUR');
+  expect(await getRates()).toEqual({ EUR: '0.8' });
+});
+
 test('rates per USD are stored as they are', async () => {
   await importCsv('fx', ['Date,EUR,ZAR', '2024-09-30,0.89,17.17'], '--base', 'USD');
   expect(await getRates()).toEqual({ EUR: '0.89', ZAR: '17.17' });

@@ -40,7 +40,10 @@ const PER_USD_FIELD: QuantityField = {
   synonyms: ['units per usd', 'exchange rate', 'rate'],
   quantity: RATE,
 };
-const USD_FIELD: QuantityField = { name: BASE_CURRENCY, quantity: RATE };
+const USD_FIELD: QuantityField = {
+  name: BASE_CURRENCY,
+  quantity: { ...RATE, units: { ...RATE_UNITS, isUsd: true } },
+};
 const FOREIGN_CURRENCY_FIELDS: QuantityField[] = CURRENCY_CODES.filter(
   (code) => code !== BASE_CURRENCY,
 ).map((name) => ({ name, quantity: RATE }));

@@ -1,5 +1,7 @@
 import { CsvError, parse } from 'csv-parse';
+import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { ImportError } from '../errors';
 import type { Sheet, SheetRow } from './sheet';
@@ -58,6 +60,21 @@ async function* readCsvRows(
   } catch (error) {
     throw explainReadError(error);
   }
+}
+
+/** Counts the rows with text after `headerLine`, many times faster than parsing them. */
+export async function estimateCsvRowCount(filePath: string, headerLine: number): Promise<number> {
+  let line = 0;
+  let rowCount = 0;
+  let isInsideQuotes = false;
+  const reader = createInterface({ input: createReadStream(filePath), crlfDelay: Infinity });
+  reader.on('line', (text) => {
+    if (++line > headerLine && !isInsideQuotes && /\w/.test(text)) rowCount++;
+    const quoteCount = text.split('"').length - 1;
+    if (quoteCount % 2 === 1) isInsideQuotes = !isInsideQuotes;
+  });
+  await once(reader, 'close');
+  return rowCount;
 }
 
 /** One sheet for each delimiter. The right one is the one in which the header is found. */

@@ -173,6 +173,13 @@ describe('a workbook', () => {
     expect(await listCatalysts()).toMatchObject([{ code: '04123' }]);
   });
 
+  test('refuses a code that became a fraction', async () => {
+    const { stderr } = await importWorkbook('catalog', (workbook) =>
+      addSheet(workbook, [1706.8, 1.2, 850, 3120, 310]),
+    );
+    expect(stderr).toContain('"1706.8" was turned into a number');
+  });
+
   test('refuses a code that became a date', async () => {
     const { stderr } = await importWorkbook('catalog', (workbook) =>
       addSheet(workbook, [new Date('2024-03-01'), 1.2, 850, 3120, 310]),

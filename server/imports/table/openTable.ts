@@ -4,7 +4,7 @@ import { ImportError } from '../errors';
 import type { Fault } from '../importRun';
 import { MAX_FILE_BYTES, MAX_FILE_MB, MAX_ROW_COUNT } from '../limits';
 import { checkTitle } from './checkTitle';
-import { listCsvSheets } from './csvSheets';
+import { estimateCsvRowCount, listCsvSheets } from './csvSheets';
 import { DATE_ORDERS, listDayReadings, type DateOrder } from './dates';
 import type { Columns, Field } from './fields';
 import { findHeader, type Header } from './findHeader';
@@ -53,6 +53,13 @@ async function listSheets(filePath: string): Promise<Sheet[]> {
   return isWorkbookPath(filePath) ? listWorkbookSheets(filePath) : listCsvSheets(filePath);
 }
 
+function assertWithinRowLimit(rowCount: number): void {
+  if (rowCount <= MAX_ROW_COUNT) return;
+  throw new ImportError(
+    `The file has more than the limit of ${formatInteger(MAX_ROW_COUNT)} rows. Split it.`,
+  );
+}
+
 function isDataRow({ line, cells }: SheetRow, header: Header): boolean {
   return line > header.lastLine && !cells.every(isBlankCell);
 }
@@ -63,11 +70,7 @@ async function scanRows(header: Header, format: TableFormat) {
   let minCellCount = Infinity;
   for await (const row of header.sheet.readRows()) {
     if (!isDataRow(row, header)) continue;
-    if (++rowCount > MAX_ROW_COUNT) {
-      throw new ImportError(
-        `The file has more than the limit of ${formatInteger(MAX_ROW_COUNT)} rows. Split it.`,
-      );
-    }
+    assertWithinRowLimit(++rowCount);
     minCellCount = Math.min(minCellCount, row.cells.length);
     for (const [field, { index }] of format.columns) {
       const cell = row.cells[index] ?? '';
@@ -116,6 +119,10 @@ export async function openTable(
   const header = await findHeader(sheets, fields, mappedHeaders);
   const columns = matchColumns(header.headers, fields, mappedHeaders);
   checkTitle(header.title, columns);
+  if (!isWorkbookPath(filePath)) {
+    assertWithinRowLimit(await estimateCsvRowCount(filePath, header.lastLine));
+  }
+
   const format: TableFormat = {
     columns,
     decimalMark: new Notation('--decimal', DECIMAL_MARKS, options.decimal),
