@@ -38,15 +38,27 @@ export async function createPhone(
       await page.getByRole('dialog').getByText(optionLabel).first().tap();
     },
 
-    /** Each finger is `[from, to]`, as fractions of the element's box. The fingers stay down. */
+    async pickCatalyst(code) {
+      await getByRole('searchbox').fill(code);
+      await this.getByTestId('result-code').filter({ hasText: code }).tap();
+    },
+
+    async createPriceList(title) {
+      await this.tapButton('New price list');
+      await this.getField('Title').fill(title);
+      await this.tapButton('Create');
+      await getByRole('heading', title).waitFor();
+    },
+
+    /** A finger moves `from` and `to` an `[x, y]` fraction of the element's box, and stays down. */
     async dragFingers(locator, fingers) {
-      await locator.waitFor();
+      await locator.scrollIntoViewIfNeeded();
       const box = await locator.boundingBox();
       const getTouchPoints = (progress) =>
-        fingers.map(([from, to], id) => ({
+        fingers.map(({ from, to }, id) => ({
           id,
-          x: box.x + box.width * (from.x + (to.x - from.x) * progress),
-          y: box.y + box.height * (from.y + (to.y - from.y) * progress),
+          x: box.x + box.width * (from[0] + (to[0] - from[0]) * progress),
+          y: box.y + box.height * (from[1] + (to[1] - from[1]) * progress),
         }));
       await dispatchTouch('touchStart', getTouchPoints(0));
       for (let step = 1; step <= TOUCH_STEP_COUNT; step++) {
@@ -55,6 +67,12 @@ export async function createPhone(
     },
 
     liftFingers: () => dispatchTouch('touchEnd', []),
+
+    waitUntilSaved: (keyPart) =>
+      page.waitForFunction(
+        (part) => Object.keys(localStorage).some((key) => key.includes(part)),
+        keyPart,
+      ),
 
     /** Cuts off the API but not the app's own files, so the app can be restarted offline. */
     disconnectApi: () => context.route(isApiRequest, (route) => route.abort()),

@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { encodeImage } from '../../server/media/encodeImage';
+import { PRICES } from '../support/fixtures';
+import { expect, test } from '../support/journeyTest';
+import { createImage } from '../support/upload';
+
+test('the first launch confirms the locale, and the choice is remembered', async ({
+  seed,
+  openPhone,
+}) => {
+  await seed.addPrices();
+  const phone = await openPhone('/', { pricing: null });
+  await expect(phone.getField('Region')).toContainText('South Africa');
+  await phone.selectOption('Currency', 'USD');
+  await phone.tapButton('Continue');
+  await expect(phone.getByText('US$1,000.00')).toBeVisible();
+  await phone.page.reload();
+  await expect(phone.getByRole('button', 'Region and currency: South Africa · USD')).toBeVisible();
+});
+
+test('the region can be filled in from the location', async ({ openPhone }) => {
+  const phone = await openPhone('/region', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 52.23, longitude: 21.01 },
+  });
+  await phone.tapButton('Use my location');
+  await expect(phone.getField('Region')).toContainText('Poland');
+  await expect(phone.getField('Currency')).toContainText('PLN');
+});
+
+test('acceptance 2: the calculation table shows 36.28 USD', async ({ seed, openPhone }) => {
+  const { id } = await seed.addCatalyst({ ptGpt: '1000', pdGpt: '0', rhGpt: '0' });
+  await seed.addPrices({ Pt: 1000 });
+  await seed.setDeductions({ recyclingCostPerKg: '0', logisticsPerUnit: '0' });
+  const phone = await openPhone(`/catalysts/${id}`, { pricing: { region: 'US', currency: 'USD' } });
+  await phone.tapButton("How it's calculated");
+  await expect(phone.getByTestId('line-Pt')).toContainText('US$38.58');
+  await expect(phone.getByTestId('line-refining')).toContainText('−US$1.93');
+  await expect(phone.getByTestId('line-moisture')).toContainText('−US$0.37');
+  await expect(phone.getByTestId('table-total')).toHaveText('US$36.28');
+});
+
+test('acceptance 3: a value below recovery cost shows as 0', async ({ seed, openPhone }) => {
+  const { id } = await seed.addCatalyst();
+  await seed.addPrices();
+  await seed.setDeductions({ logisticsPerUnit: '500' });
+  const phone = await openPhone(`/catalysts/${id}`);
+  await expect(phone.getByTestId('hero-amount')).toHaveText('R 0.00');
+  await expect(phone.getByText('below recovery cost')).toBeVisible();
+});
+
+test('acceptance 4: quotes 30 hours old show the stale banner', async ({ seed, openPhone }) => {
+  const { id } = await seed.addCatalyst();
+  await seed.addPrices(PRICES, '2024-09-29T09:00:00Z');
+  const phone = await openPhone(`/catalysts/${id}`);
+  await expect(phone.getByRole('alert')).toContainText('Stale prices: last quoted yesterday 11:00');
+});
+
+test('without any quote the specification shows without a value', async ({ seed, openPhone }) => {
+  const phone = await openPhone(`/catalysts/${(await seed.addCatalyst()).id}`);
+  await expect(phone.getByText('Ceramic · 1.200 kg')).toBeVisible();
+  await expect(phone.getByText('No value yet')).toBeVisible();
+});
+
+test('without a recent rate the screen says that amounts are in USD', async ({
+  seed,
+  openPhone,
+}) => {
+  const { id } = await seed.addCatalyst();
+  await seed.addPrices();
+  const phone = await openPhone(`/catalysts/${id}`, { pricing: { region: 'DE', currency: 'EUR' } });
+  await expect(phone.getByTestId('hero-amount')).toHaveText('US$185.02');
+  await expect(phone.getByRole('alert')).toContainText('no recent exchange rate for EUR');
+});
+
+test('a photo that fails to load leaves a placeholder', async ({ seed, openPhone }) => {
+  const { id } = await seed.addCatalyst({ photoIds: [randomUUID()] });
+  const phone = await openPhone(`/catalysts/${id}`);
+  await expect(phone.getByTestId('photo-placeholder')).toBeVisible();
+});
+
+test('pinching zooms a photo', async ({ backend, seed, openPhone }) => {
+  const photo = {
+    id: randomUUID(),
+    createdAt: new Date(),
+    ...(await encodeImage(await createImage(80, 40).png().toBuffer(), 1)),
+  };
+  await backend.db.insertInto('media').values(photo).execute();
+  const phone = await openPhone(
+    `/catalysts/${(await seed.addCatalyst({ photoIds: [photo.id] })).id}`,
+  );
+  await phone.tapButton('Photo 1 of 1');
+  await expect(phone.getByTestId('photo-placeholder')).toHaveCount(0);
+
+  const image = phone.getByTestId('zoomable-photo');
+  await phone.dragFingers(image, [
+    { from: [0.45, 0.5], to: [0.1, 0.5] },
+    { from: [0.55, 0.5], to: [0.9, 0.5] },
+  ]);
+  await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(600);
+});
+
+test.describe('own figures', () => {
+  test('a changed price is marked, recalculated and can be reset', async ({ seed, openPhone }) => {
+    const { id } = await seed.addCatalyst();
+    await seed.addPrices();
+    const phone = await openPhone(`/catalysts/${id}/calculation`);
+    await phone.tapButton('Try your own figures');
+    await phone.getField('Palladium price, US$/oz').fill('1,200');
+    await expect(phone.getByText('Palladium price · yours')).toBeVisible();
+    await expect(phone.getByTestId('table-total')).toHaveText('R 3,497.94');
+    await phone.tapButton('Reset prices');
+    await expect(phone.getByTestId('table-total')).toHaveText('R 3,177.17');
+  });
+
+  test('the calculator works offline, in pounds and percent', async ({ seed, openPhone }) => {
+    await seed.addPrices();
+    const phone = await openPhone('/');
+    await expect(phone.getByText('R 17,172.00')).toBeVisible();
+    await phone.context.setOffline(true);
+    await phone.tapButton('Try your own figures');
+    await phone.getByRole('radio', 'lb').tap();
+    await phone.getByRole('radio', '%').tap();
+    await phone.getField('Weight, lb').fill('2,5');
+    await phone.getField('Platinum, %').fill('0.3');
+    await expect(phone.getByTestId('hero-amount')).toHaveText('R 1,585.51');
+  });
+});
