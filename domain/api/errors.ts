@@ -21,6 +21,14 @@ export class ApiError extends Error {
   }
 }
 
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue.' });
+}
+
+export function createInvalidRequestError(message: string): ApiError {
+  return new ApiError(400, { code: 'invalid_request', message });
+}
+
 export function createNotFoundError(message: string): ApiError {
   return new ApiError(404, { code: 'not_found', message });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { BUYER_PROFILE } from '../../test/support/seed';
+import { BUYER_PROFILE } from '../../test/support/fixtures';
 import { test } from '../../test/support/serverTest';
 import { createImage, uploadFile } from '../../test/support/upload';
 

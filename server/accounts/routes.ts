@@ -3,8 +3,8 @@ import {
   getUserEndpoint,
   updateUserEndpoint,
 } from '@troyline/domain/api/accounts';
+import { createUnauthorizedError } from '@troyline/domain/api/errors';
 import { requireUser } from '../auth/authentication';
-import { createUnauthorizedError } from '../auth/sessions';
 import type { RouteContext, Server } from '../http/server';
 
 export function registerAccountRoutes(server: Server, { db }: RouteContext): void {

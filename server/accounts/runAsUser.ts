@@ -1,4 +1,4 @@
-import { createUnauthorizedError } from '../auth/sessions';
+import { createUnauthorizedError } from '@troyline/domain/api/errors';
 import type { Database } from '../database/connect';
 
 /**

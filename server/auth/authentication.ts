@@ -1,6 +1,7 @@
 import type { User } from '@troyline/domain/api/accounts';
+import { createUnauthorizedError } from '@troyline/domain/api/errors';
 import type { RouteContext, Server } from '../http/server';
-import { createSessions, createUnauthorizedError } from './sessions';
+import { createSessions } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Session, User } from '@troyline/domain/api/accounts';
-import { ApiError } from '@troyline/domain/api/errors';
+import { createUnauthorizedError } from '@troyline/domain/api/errors';
 import { MS_PER_DAY } from '@troyline/domain/days';
 import { SignJWT, jwtVerify } from 'jose';
 import type { ExpressionBuilder } from 'kysely';
@@ -10,10 +10,6 @@ import { computeKeyedHash } from './keyedHash';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * MS_PER_DAY;
-
-export function createUnauthorizedError(): ApiError {
-  return new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue.' });
-}
 
 export function createSessions({
   db,

@@ -1,6 +1,6 @@
 import { MS_PER_DAY } from '@troyline/domain/days';
 import { expect } from 'vitest';
-import { BUYER_PROFILE } from '../../test/support/seed';
+import { BUYER_PROFILE } from '../../test/support/fixtures';
 import { startServerForTest, test } from '../../test/support/serverTest';
 import { buildServer } from '../buildServer';
 

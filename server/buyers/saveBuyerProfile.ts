@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { BuyerProfileInput } from '@troyline/domain/api/buyers';
-import { ApiError } from '@troyline/domain/api/errors';
+import { createInvalidRequestError } from '@troyline/domain/api/errors';
 import { NO_SUBSCRIPTION } from '@troyline/domain/subscription';
 import { toSortKey } from '@troyline/domain/text';
 import { runAsUser } from '../accounts/runAsUser';
@@ -23,7 +23,7 @@ async function assertOwnUpload(db: Database, ownerId: string, logoId: string): P
     .select('id')
     .where('id', '=', logoId)
     .where('uploaderId', '=', ownerId)
-    .executeTakeFirstOrThrow(() => new ApiError(400, { code: 'invalid_request', message }));
+    .executeTakeFirstOrThrow(() => createInvalidRequestError(message));
 }
 
 /** An update keeps the id, the page's address and the subscription. */

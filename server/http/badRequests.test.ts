@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import times from 'lodash/times.js';
 import { expect } from 'vitest';
 import { createRandom } from '../../dev/sample/random';
-import { BUYER_PROFILE } from '../../test/support/seed';
+import { BUYER_PROFILE } from '../../test/support/fixtures';
 import { countStatuses, startServerForTest, test } from '../../test/support/serverTest';
 
 const MALFORMED_VALUES = [

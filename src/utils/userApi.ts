@@ -1,5 +1,5 @@
 import { refreshSessionEndpoint, type Session } from '@troyline/domain/api/accounts';
-import { ApiError } from '@troyline/domain/api/errors';
+import { createUnauthorizedError } from '@troyline/domain/api/errors';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from './apiClient';
 import { hasStatus } from './errors';
@@ -18,7 +18,7 @@ export function createUserApi(
   function requireSession(): Session {
     const session = sessionStore.getState();
     if (session?.user.id === userId) return session;
-    throw new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue.' });
+    throw createUnauthorizedError();
   }
 
   async function refreshTokens(): Promise<void> {

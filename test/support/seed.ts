@@ -6,36 +6,7 @@ import { createSessions } from '../../server/auth/sessions';
 import { recordSubscriptionEvent } from '../../server/buyers/recordSubscriptionEvent';
 import { saveBuyerProfile } from '../../server/buyers/saveBuyerProfile';
 import { MARKET_CACHE_TTL_MS } from '../../server/market/marketCache';
-
-/** With `USD_PER_OZ`, `ZAR_PER_USD` and the default deductions it is worth R 3,177.17. */
-export const CATALYST = {
-  code: '1K0 178 EA',
-  serialAliases: [],
-  brand: 'Volkswagen',
-  carModels: ['Golf', 'Jetta'],
-  manufacturer: 'Sample Exhausts',
-  monolithType: 'ceramic',
-  bodyMetal: 'Stainless steel',
-  monolithWeightKg: '1.2',
-  ptGpt: '850',
-  pdGpt: '3120',
-  rhGpt: '310',
-};
-export const USD_PER_OZ = { Pt: '1000', Pd: '1035', Rh: '4750' };
-export const ZAR_PER_USD = '17.172';
-
-export const BUYER_PROFILE = {
-  companyName: 'Sample Metals',
-  regionCode: 'ZA',
-  address: '1 Sample Road, Johannesburg',
-  lat: -26.2,
-  lng: 28.05,
-  phone: '+27820000001',
-  website: 'https://example.com',
-  discountPct: '8',
-  description: 'Same-day payment.',
-  logoId: null,
-};
+import { BUYER_PROFILE, CATALYST, PRICES } from './fixtures';
 
 let phoneCount = 0;
 export const createPhoneNumber = () => `+2782${String(1_000_000 + phoneCount++)}`;
@@ -92,8 +63,7 @@ export function createSeed({ db, clock, settings }) {
 
     addCatalyst: async (overrides = {}) => (await addCatalysts([overrides]))[0],
 
-    addPrices: (prices = { ...USD_PER_OZ, ZAR: ZAR_PER_USD }, at = clock.now()) =>
-      insertPrices([{ at, prices }]),
+    addPrices: (prices = PRICES, at = clock.now()) => insertPrices([{ at, prices }]),
 
     /** Stores `getPrices(daysAgo)` at noon of today and of each of the `dayCount` days before. */
     addDailyPrices: (dayCount, getPrices) =>

@@ -1,5 +1,5 @@
 import type { CatalystSummary } from '@troyline/domain/api/catalog';
-import { ApiError } from '@troyline/domain/api/errors';
+import { createInvalidRequestError } from '@troyline/domain/api/errors';
 import { MAX_QUANTITY } from '@troyline/domain/api/fields';
 import { listedCatalystSchema, type PriceListItem } from '@troyline/domain/api/priceLists';
 import { sharePriceListEndpoint, unsharePriceListEndpoint } from '@troyline/domain/api/sharing';
@@ -41,7 +41,7 @@ export function addUnit(sync: ListSync, listId: string, catalyst: CatalystSummar
   const quantity = (existing?.quantity ?? 0) + 1;
   if (quantity > MAX_QUANTITY) {
     const message = `A price list holds at most ${MAX_QUANTITY} of one catalyst.`;
-    throw new ApiError(400, { code: 'invalid_request', message });
+    throw createInvalidRequestError(message);
   }
   saveItem(sync, listId, {
     id: existing?.id ?? randomUUID(),

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { sortByDistance } from '@troyline/domain/distance';
+import {
+  NO_SUBSCRIPTION,
+  applySubscriptionEvent,
+  getSubscriptionStatus,
+  isListed,
+} from '@troyline/domain/subscription';
+import { toSortKey } from '@troyline/domain/text';
+import filter from 'lodash/filter.js';
+import sortBy from 'lodash/sortBy.js';
+import { requireRecord } from './records';
+
+export function createBuyerHandlers({ clock, buyers, requests, catalysts }) {
+  const withStatus = (buyer) => ({
+    ...buyer,
+    subscriptionStatus: getSubscriptionStatus(buyer, clock.now()),
+  });
+  const listListedBuyers = () =>
+    buyers.map(withStatus).filter((buyer) => isListed(buyer.subscriptionStatus));
+  const requireProfile = (user) => requireRecord(buyers, { ownerId: user.id });
+
+  return {
+    'GET /buyers'({ query }) {
+      const inRegion = filter(listListedBuyers(), { regionCode: query.region });
+      const byName = sortBy(inRegion, (buyer) => toSortKey(buyer.companyName));
+      return {
+        items: sortByDistance(byName, query.lat === undefined ? null : query).slice(0, query.limit),
+      };
+    },
+
+    'GET /buyers/:id': ({ params }) => requireRecord(listListedBuyers(), params),
+    'GET /me/buyer-profile': ({ user }) => withStatus(requireProfile(user)),
+
+    'PUT /me/buyer-profile'({ user, body }) {
+      if (!buyers.some(({ ownerId }) => ownerId === user.id)) {
+        const id = randomUUID();
+        buyers.push({
+          id,
+          ownerId: user.id,
+          pageSlug: id,
+          pageUrl: `http://troyline.test/b/${id}`,
+          ...NO_SUBSCRIPTION,
+        });
+      }
+      return withStatus(Object.assign(requireProfile(user), body));
+    },
+
+    'POST /dev/subscription'({ user, body }) {
+      const profile = requireProfile(user);
+      Object.assign(profile, applySubscriptionEvent(profile, body.event, clock.now()));
+    },
+
+    'POST /contact-requests'({ user, body }) {
+      const { ownerId, companyName } = requireRecord(listListedBuyers(), { id: body.buyerId });
+      if (!requests.some(({ id }) => id === body.id)) {
+        requests.unshift({
+          ...body,
+          senderId: user.id,
+          recipientId: ownerId,
+          companyName,
+          sellerPhone: user.phone,
+          catalystCode: body.catalystId && requireRecord(catalysts, { id: body.catalystId }).code,
+          status: 'open',
+          createdAt: clock.now().toISOString(),
+        });
+      }
+      return requireRecord(requests, { id: body.id, senderId: user.id });
+    },
+
+    'PATCH /contact-requests/:id': ({ user, params, body }) =>
+      Object.assign(requireRecord(requests, { ...params, recipientId: user.id }), body),
+
+    'GET /contact-requests'({ user, query }) {
+      const items = filter(
+        requests,
+        query.box === 'sent' ? { senderId: user.id } : { recipientId: user.id },
+      );
+      return { items, nextPage: null, openCount: filter(items, { status: 'open' }).length };
+    },
+  };
+}
