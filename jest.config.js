@@ -1,0 +1,22 @@
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** Packages that ship only ES modules. */
+const ES_MODULE_PACKAGES = 'd3-|internmap';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/screens/*.test.tsx'],
+    modulePathIgnorePatterns: ['<rootDir>/bench'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/screens/mockNativeModules.js'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
+    ),
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
