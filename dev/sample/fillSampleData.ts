@@ -17,6 +17,7 @@ const FIXED_CATALYSTS: Partial<SampleCatalyst>[] = [
     serialAliases: ['1K0 131 701 DQ'],
     brand: 'Volkswagen',
     carModels: ['Golf', 'Jetta'],
+    monolithType: 'ceramic',
     monolithWeightKg: '1.2',
     ptGpt: '850',
     pdGpt: '3120',

@@ -10,7 +10,8 @@ declare const window: Window & { ReactNativeWebView?: { postMessage(message: str
 const MAX_ZOOM = 13;
 const MAX_FITTED_ZOOM = 9;
 const LONE_PIN_ZOOM = 5;
-const MAX_PINS_WITH_LABELS = 8;
+const MAX_LABEL_COUNT = 12;
+const LABEL_SIZE_PX = { width: 156, height: 26 };
 
 function sendEvent(event: MapEvent): void {
   if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(JSON.stringify(event));
@@ -21,6 +22,7 @@ const map = L.map('map', {
   minZoom: OVERVIEW_ZOOM,
   maxZoom: MAX_ZOOM,
   maxBounds: L.latLngBounds([-85, -180], [85, 180]),
+  zoomSnap: 0.5,
   attributionControl: false,
 });
 L.control.scale().addTo(map);
@@ -29,21 +31,38 @@ addTileLayer(map, ATLAS);
 addCountryNames(map, ATLAS);
 
 const pinLayer = L.featureGroup().addTo(map);
+const labelLayer = L.layerGroup().addTo(map);
 let shownState: MapState | null = null;
 
 function drawPins({ pins, isPicking }: MapState): void {
   pinLayer.clearLayers();
-  for (const { id, label, lat, lng } of pins) {
+  for (const { id, lat, lng } of pins) {
     // The wide, faint stroke makes the pin a 44-point touch target.
     L.circleMarker([lat, lng], { className: 'pin', radius: 9, weight: 26, interactive: !isPicking })
-      .bindTooltip(createTextElement(label), {
-        direction: 'top',
-        offset: [0, -10],
-        permanent: pins.length <= MAX_PINS_WITH_LABELS,
-        interactive: !isPicking,
-      })
       .on('click', () => sendEvent({ type: 'pinPress', id }))
       .addTo(pinLayer);
+  }
+}
+
+/** Names the visible pins, in their order, as far as the names do not overlap. */
+function drawLabels({ pins, isPicking }: MapState): void {
+  labelLayer.clearLayers();
+  const labelledPoints: L.Point[] = [];
+  for (const pin of pins) {
+    if (labelledPoints.length === MAX_LABEL_COUNT) return;
+    const point = map.latLngToContainerPoint(pin);
+    const isCrowded = labelledPoints.some(
+      ({ x, y }) =>
+        Math.abs(x - point.x) < LABEL_SIZE_PX.width && Math.abs(y - point.y) < LABEL_SIZE_PX.height,
+    );
+    if (isCrowded || !map.getBounds().contains(pin)) continue;
+
+    labelledPoints.push(point);
+    L.tooltip({ direction: 'top', offset: [0, -10], permanent: true, interactive: !isPicking })
+      .setLatLng(pin)
+      .setContent(createTextElement(pin.label))
+      .on('click', () => sendEvent({ type: 'pinPress', id: pin.id }))
+      .addTo(labelLayer);
   }
 }
 
@@ -69,8 +88,11 @@ function showState(state: MapState): void {
   map.invalidateSize();
   drawPins(state);
   if (shouldFitView(state)) fitView(state);
+  drawLabels(state);
   shownState = state;
 }
+
+map.on('moveend', () => shownState && drawLabels(shownState));
 
 map.on('click', ({ latlng }) => {
   const { lat, lng } = latlng.wrap();

@@ -4,8 +4,9 @@ import { getRegionName } from '@troyline/domain/regions';
 import { openURL } from 'expo-linking';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/layout';
-import { FactRow } from '../ui/ListRow';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Logo } from './Logo';
 
@@ -25,8 +26,11 @@ export function BuyerCard({ buyer }: { buyer: BuyerProfileInput }) {
       </Row>
       {buyer.description !== '' && <Text>{buyer.description}</Text>}
       <CardList>
-        <FactRow label="Address" value={`${buyer.address}, ${getRegionName(buyer.regionCode)}`} />
-        <FactRow label="Phone" value={formatPhone(phone)} />
+        <ListRow
+          leading={<Icon name="map-pin" color="muted" />}
+          title={`${buyer.address}, ${getRegionName(buyer.regionCode)}`}
+        />
+        <ListRow leading={<Icon name="phone" color="muted" />} title={formatPhone(phone)} />
       </CardList>
       <Row wrap>
         <Button fill icon="phone" label="Call" onPress={() => openURL(`tel:${phone}`)} />

@@ -4,7 +4,6 @@ import { isListed } from '@troyline/domain/subscription';
 import { openURL } from 'expo-linking';
 import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { SubscriptionActions } from '../../hooks/useSubscription';
 import { formatDay } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
@@ -39,7 +38,7 @@ export function SubscriptionCard({
   const { hasStore, operatorEmail } = actions;
 
   return (
-    <Card style={styles.card} testID="subscription">
+    <Card gap={8} testID="subscription">
       <SplitRow>
         <Text role="heading" size="heading" font="bold">
           Subscription
@@ -85,5 +84,3 @@ export function SubscriptionCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: 8 } });

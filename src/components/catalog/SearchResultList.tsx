@@ -104,6 +104,7 @@ export function SearchResultList({
       {hasNoMatch && (
         <Text
           role="status"
+          style={{ marginVertical: 8 }}
           size="heading"
         >{`No catalyst matches '${shown.q}'. Check the characters on the body`}</Text>
       )}

@@ -13,7 +13,8 @@ import { SeriesFigures } from './SeriesFigures';
 import { StartDayNote } from './StartDayNote';
 
 /** The chart takes the height that the header, readouts and range picker leave free. */
-const HEIGHT_OF_OTHER_BLOCKS = 560;
+const HEIGHT_OF_OTHER_BLOCKS = 500;
+const OFFER_SWITCH_HEIGHT = 48;
 const MIN_CHART_HEIGHT = 200;
 const MAX_CHART_HEIGHT = 380;
 
@@ -28,9 +29,10 @@ export function ChartView({ model, hasOfferBand, onOfferBandChange, rangePicker 
   const scrub = useScrub(model.range);
   // The figures are drawn just after the chart, so a change of range shows at once.
   const figuresModel = useDeferredValue(model);
-  const freeHeight = useWindowDimensions().height - HEIGHT_OF_OTHER_BLOCKS;
   const onlySeries = model.isComparison ? undefined : model.series[0];
   const isOneCatalyst = onlySeries?.kind === 'catalyst';
+  const takenHeight = HEIGHT_OF_OTHER_BLOCKS + (isOneCatalyst ? OFFER_SWITCH_HEIGHT : 0);
+  const freeHeight = useWindowDimensions().height - takenHeight;
 
   return (
     <>

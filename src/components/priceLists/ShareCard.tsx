@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 export function ShareCard({ list, sharing }: { list: LocalList; sharing: PriceLists['sharing'] }) {
   const { shareUrl } = list;
   return (
-    <Card>
+    <Card gap={8}>
       <SwitchRow
         label="Share by link"
         caption="Shows your prices, never your markdown"

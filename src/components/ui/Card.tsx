@@ -3,10 +3,13 @@ import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../../context/theme';
 import { CARD_PADDING, RADIUS } from '../../utils/theme';
 
-export function Card({ style, ...props }: ViewProps) {
+export function Card({ gap = 4, style, ...props }: ViewProps & { gap?: number }) {
   const styles = useStyles();
   return (
-    <View {...props} style={[styles.sides, styles.top, styles.bottom, styles.padded, style]} />
+    <View
+      {...props}
+      style={[styles.sides, styles.top, styles.bottom, styles.padded, { gap }, style]}
+    />
   );
 }
 
@@ -50,6 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   top: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   bottom: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-  padded: { gap: 4, paddingVertical: CARD_PADDING },
+  padded: { paddingVertical: CARD_PADDING },
   separator: { height: 1, backgroundColor: colors.line },
 }));

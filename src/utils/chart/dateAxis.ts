@@ -23,9 +23,9 @@ function chooseStride(strides: number[], unitWidth: number, widestLabel: string)
 
 function listDayTicks(days: Day[], dayWidth: number): DateTick[] {
   const stride = chooseStride(DAY_STRIDES, dayWidth, '28 May');
-  const firstIndex = Math.ceil(getLabelWidth('28 May') / 2 / dayWidth);
+  const lastIndex = days.length - 1;
   return days.flatMap((day, index) =>
-    (index - firstIndex) % stride === 0
+    (lastIndex - index) % stride === 0
       ? { x: index * dayWidth, label: formatDay(day, 'short') }
       : [],
   );
@@ -44,12 +44,9 @@ function listMonthTicks(days: Day[], dayWidth: number): DateTick[] {
   return ticks;
 }
 
-/** Evenly spaced labels that neither touch each other nor leave the plot. */
+/** Evenly spaced labels that never touch. The last one may reach under the value axis. */
 export function buildDateTicks(days: Day[], plotWidth: number): DateTick[] {
   const dayWidth = plotWidth / (days.length - 1);
   const listTicks = days.length <= MAX_DAYS_LABELLED_BY_DAY ? listDayTicks : listMonthTicks;
-  return listTicks(days, dayWidth).filter(({ x, label }) => {
-    const halfWidth = getLabelWidth(label) / 2;
-    return x >= halfWidth && x + halfWidth <= plotWidth;
-  });
+  return listTicks(days, dayWidth).filter(({ x, label }) => x >= getLabelWidth(label) / 2);
 }
