@@ -18,5 +18,13 @@ export default defineConfig({
   projects: [
     { name: 'build', testMatch: 'build.setup.ts', timeout: 900_000 },
     { name: 'journeys', dependencies: ['build'] },
+    {
+      name: 'real-data',
+      testDir: 'realData',
+      dependencies: ['build'],
+      fullyParallel: false,
+      timeout: 300_000,
+    },
+    { name: 'release', testDir: 'release', fullyParallel: false, timeout: 1_200_000 },
   ],
 });

@@ -2,12 +2,9 @@ import ExcelJS from 'exceljs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { createTestDatabase } from '../../test/support/testDatabase';
-import { setUpOperator, START_TIME } from './testing/setUpOperator';
+import { setUpOperator, START_TIME } from '../../test/support/setUpOperator';
 
-const { db, directory, importCsv, listCatalysts, runCommand } = await setUpOperator(
-  await createTestDatabase(),
-);
+const { db, directory, importCsv, listCatalysts, runCommand } = await setUpOperator();
 
 const CODES = ['0012E45', '04123', '=A1+B2', '+4412', '-4413', '@K14'];
 

@@ -5,11 +5,10 @@ import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
-import { createTestDatabase } from '../../test/support/testDatabase';
 import { runExclusively } from '../database/locks';
-import { setUpOperator } from './testing/setUpOperator';
+import { setUpOperator } from '../../test/support/setUpOperator';
 
-const { db, url, directory, listCatalysts } = await setUpOperator(await createTestDatabase());
+const { db, url, directory, listCatalysts } = await setUpOperator();
 
 const CATALOG_PATH = 'docs/examples/catalog.csv';
 const env = { ...process.env, DATABASE_URL: url };

@@ -3,12 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { createTestDatabase } from '../../test/support/testDatabase';
-import { setUpOperator, START_TIME } from './testing/setUpOperator';
+import { setUpOperator, START_TIME } from '../../test/support/setUpOperator';
 
-const { db, importCsv, listCatalysts, runCommand } = await setUpOperator(
-  await createTestDatabase(),
-);
+const { db, importCsv, listCatalysts, runCommand } = await setUpOperator();
 
 async function refreshFromFeed(body, ...options) {
   const feedBody = { timestamp: Date.parse(START_TIME) / 1000, base: 'USD', ...body };

@@ -9,9 +9,12 @@ export { expect };
 /** A Playwright `test` with a real server on a new database, and phones that run the dev entry. */
 export const test = baseTest.extend({
   startTime: [TEST_NOW, { option: true }],
+  /** A database that outlives the test; by default each test gets a new one. */
+  sharedDatabase: [undefined, { scope: 'worker' }],
 
-  backend: async ({ startTime }, provide) => {
+  backend: async ({ startTime, sharedDatabase }, provide) => {
     const backend = await startTestServer({
+      sibling: sharedDatabase && { database: sharedDatabase },
       clock: createTestClock(startTime, { isFrozen: false }),
     });
     backend.settings.PUBLIC_URL = await backend.server.listen({ host: '127.0.0.1', port: 0 });

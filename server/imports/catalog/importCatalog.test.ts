@@ -1,11 +1,8 @@
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { createTestDatabase } from '../../../test/support/testDatabase';
-import { setUpOperator } from '../../operator/testing/setUpOperator';
+import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator(
-  await createTestDatabase(),
-);
+const { db, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator();
 
 const ASSAY_HEADER = 'weight_kg,pt_gpt,pd_gpt,rh_gpt';
 const ASSAY = '1.2,850,3120,310';

@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
-import { createTestDatabase } from '../../../test/support/testDatabase';
-import { setUpOperator } from '../../operator/testing/setUpOperator';
+import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCsv } = await setUpOperator(await createTestDatabase());
+const { db, importCsv } = await setUpOperator();
 
 const HEADER =
   'region,recycling_per_kg,moisture_pct,recovery_pt,recovery_pd,recovery_rh,logistics_per_unit';

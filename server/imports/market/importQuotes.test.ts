@@ -1,8 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { createTestDatabase } from '../../../test/support/testDatabase';
-import { setUpOperator } from '../../operator/testing/setUpOperator';
+import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCsv, importWorkbook, setTime } = await setUpOperator(await createTestDatabase());
+const { db, importCsv, importWorkbook, setTime } = await setUpOperator();
 
 const importPlatinum = (rows, ...options) =>
   importCsv('quotes', ['Date,Platinum', ...rows], ...options);

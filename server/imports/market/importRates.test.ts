@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
-import { createTestDatabase } from '../../../test/support/testDatabase';
-import { setUpOperator } from '../../operator/testing/setUpOperator';
+import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCsv } = await setUpOperator(await createTestDatabase());
+const { db, importCsv } = await setUpOperator();
 
 const RATES_PER_EURO = [
   'Date, USD, ZAR, CYP, RUB, ',

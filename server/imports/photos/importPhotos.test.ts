@@ -2,12 +2,9 @@ import { mkdtemp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { beforeEach, expect, test } from 'vitest';
-import { createTestDatabase } from '../../../test/support/testDatabase';
-import { setUpOperator } from '../../operator/testing/setUpOperator';
+import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, directory, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator(
-  await createTestDatabase(),
-);
+const { db, directory, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator();
 
 const createImage = (width) =>
   sharp({ create: { width, height: 300, channels: 3, background: 'gray' } }).jpeg();

@@ -2,13 +2,10 @@ import { truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { createTestDatabase } from '../../../test/support/testDatabase';
-import { setUpOperator } from '../../operator/testing/setUpOperator';
+import { setUpOperator } from '../../../test/support/setUpOperator';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../limits';
 
-const { directory, importCsv, importWorkbook, listCatalysts, runCommand } = await setUpOperator(
-  await createTestDatabase(),
-);
+const { directory, importCsv, importWorkbook, listCatalysts, runCommand } = await setUpOperator();
 
 const HEADER = 'code,weight_kg,pt_gpt,pd_gpt,rh_gpt';
 const ROW = 'K685,1.2,850,3120,310';

@@ -4,19 +4,14 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeEach } from 'vitest';
-import type { Database } from '../../database/connect';
-import { runOperator } from '../runOperator';
+import { runOperator } from '../../server/operator/runOperator';
+import { createTestDatabase } from './testDatabase';
 
 export const START_TIME = '2024-09-30T15:00:00.000Z';
 
-interface TestDatabase {
-  url: string;
-  db: Database;
-  drop(): Promise<void>;
-}
-
 /** Runs the operator command in-process, on a database that is emptied before each test. */
-export async function setUpOperator(database: TestDatabase) {
+export async function setUpOperator() {
+  const database = await createTestDatabase();
   const { db, url } = database;
   const directory = await mkdtemp(path.join(tmpdir(), 'troyline-operator-'));
   let now = START_TIME;
