@@ -1,10 +1,9 @@
+import { getBuyerEndpoint, listBuyersEndpoint } from '@troyline/domain/api/buyers';
 import {
-  getBuyerEndpoint,
   getBuyerProfileEndpoint,
-  listBuyersEndpoint,
   putBuyerProfileEndpoint,
   type BuyerProfile,
-} from '@troyline/domain/api/buyers';
+} from '@troyline/domain/api/buyerProfile';
 import { ApiError, createNotFoundError } from '@troyline/domain/api/errors';
 import { sortByDistance } from '@troyline/domain/distance';
 import { getSubscriptionStatus } from '@troyline/domain/subscription';
