@@ -1,9 +1,14 @@
-const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules. */
 const ES_MODULE_PACKAGES = 'd3-|internmap';
 
 function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform };
+  const babelTransform = [
+    'babel-jest',
+    { caller, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -12,7 +17,7 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/screens/mockNativeModules.js'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
     ),

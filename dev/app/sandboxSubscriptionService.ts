@@ -1,4 +1,4 @@
-import { getBuyerProfileEndpoint } from '@troyline/domain/api/buyers';
+import { getBuyerProfileEndpoint } from '@troyline/domain/api/buyerProfile';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../../src/utils/apiClient';
 import type { SubscriptionService } from '../../src/utils/subscriptionService';

@@ -1,4 +1,4 @@
-import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@troyline/domain/api/accounts';
+import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../../src/utils/apiClient';
 import { getLastSmsEndpoint } from '../devApi';

@@ -1,17 +1,6 @@
 import { z } from 'zod';
-import { normalizePhone } from '../phone';
 import { NO_CONTENT, SIGNED_IN_ONLY, type Endpoint } from './endpoint';
 import { currencyCodeSchema, regionCodeSchema } from './fields';
-
-export const SIGN_IN_CODE_LENGTH = 6;
-
-const PHONE_MESSAGE = 'must be a full number with its country code, like +27 82 123 4567';
-
-export const phoneSchema = z
-  .string()
-  .max(40, PHONE_MESSAGE)
-  .transform(normalizePhone)
-  .pipe(z.string(PHONE_MESSAGE));
 
 const userSchema = z.object({
   id: z.string(),
@@ -32,32 +21,6 @@ const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(200) });
 
 export type User = z.infer<typeof userSchema>;
 export type Session = z.infer<typeof sessionSchema>;
-
-export const requestSignInCodeEndpoint = {
-  method: 'POST',
-  url: '/auth/sms/request',
-  schema: {
-    summary: 'Send a sign-in code by SMS',
-    body: z.object({ phone: phoneSchema }),
-    response: { 200: z.object({ phone: z.string() }) },
-  },
-} satisfies Endpoint;
-
-export const verifySignInCodeEndpoint = {
-  method: 'POST',
-  url: '/auth/sms/verify',
-  schema: {
-    summary: 'Exchange a sign-in code for tokens, creating the user if needed',
-    body: z.object({
-      phone: phoneSchema,
-      code: z
-        .string(`must be ${SIGN_IN_CODE_LENGTH} digits`)
-        .length(SIGN_IN_CODE_LENGTH)
-        .regex(/^\d+$/),
-    }),
-    response: { 200: sessionSchema },
-  },
-} satisfies Endpoint;
 
 export const refreshSessionEndpoint = {
   method: 'POST',

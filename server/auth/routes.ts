@@ -1,10 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import {
-  refreshSessionEndpoint,
-  requestSignInCodeEndpoint,
-  signOutEndpoint,
-  verifySignInCodeEndpoint,
-} from '@troyline/domain/api/accounts';
+import { refreshSessionEndpoint, signOutEndpoint } from '@troyline/domain/api/accounts';
+import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { findOrCreateUser } from '../accounts/findOrCreateUser';
 import type { RouteContext, Server } from '../http/server';
 import { createSessions } from './sessions';

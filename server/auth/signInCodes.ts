@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/accounts';
+import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/signIn';
 import { ApiError } from '@troyline/domain/api/errors';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../database/connect';

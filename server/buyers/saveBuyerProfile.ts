@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { BuyerProfileInput } from '@troyline/domain/api/buyers';
+import type { BuyerProfileInput } from '@troyline/domain/api/buyerProfile';
 import { createInvalidRequestError } from '@troyline/domain/api/errors';
 import { NO_SUBSCRIPTION } from '@troyline/domain/subscription';
 import { toSortKey } from '@troyline/domain/text';

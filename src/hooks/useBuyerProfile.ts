@@ -3,7 +3,7 @@ import {
   getBuyerProfileEndpoint,
   putBuyerProfileEndpoint,
   type BuyerProfileInput,
-} from '@troyline/domain/api/buyers';
+} from '@troyline/domain/api/buyerProfile';
 import { uploadMediaEndpoint } from '@troyline/domain/api/media';
 import { shouldRetry } from '../context/queries';
 import { getUserQueryKey, type Account } from '../context/session';

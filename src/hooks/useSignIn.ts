@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@troyline/domain/api/accounts';
+import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { ApiError } from '@troyline/domain/api/errors';
 import { DEFAULT_REGION } from '@troyline/domain/regions';
 import { useState } from 'react';

@@ -5,23 +5,19 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../context/services';
 import { useColors } from '../context/theme';
 import { CrashScreen } from '../screens/CrashScreen';
-import { AccountScreen } from '../screens/AccountScreen';
 import { AddToPriceListScreen } from '../screens/AddToPriceListScreen';
-import { BuyerScreen } from '../screens/BuyerScreen';
-import { BuyerRegistrationScreen } from '../screens/BuyerRegistrationScreen';
 import { BuyersScreen } from '../screens/BuyersScreen';
 import { CalculationScreen } from '../screens/CalculationScreen';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { CatalystScreen } from '../screens/CatalystScreen';
 import { HomeScreen } from '../screens/HomeScreen';
-import { InboxScreen } from '../screens/InboxScreen';
 import { PriceHistoryScreen } from '../screens/PriceHistoryScreen';
 import { PriceListEditorScreen } from '../screens/PriceListEditorScreen';
 import { PriceListsScreen } from '../screens/PriceListsScreen';
 import { RegionScreen } from '../screens/RegionScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SharedListScreen } from '../screens/SharedListScreen';
-import { SignInScreen } from '../screens/SignInScreen';
+import { DeferredScreen } from './DeferredScreen';
 import { createLinking } from './linking';
 import type { RouteParams } from './routes';
 
@@ -57,16 +53,16 @@ export function RootNavigator() {
         <Stack.Screen name="Calculation" component={CalculationScreen} />
         <Stack.Screen name="Calculator" component={CalculatorScreen} />
         <Stack.Screen name="PriceHistory" component={PriceHistoryScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="SignIn" component={DeferredScreen} />
+        <Stack.Screen name="Account" component={DeferredScreen} />
         <Stack.Screen name="PriceLists" component={PriceListsScreen} />
         <Stack.Screen name="PriceListEditor" component={PriceListEditorScreen} />
         <Stack.Screen name="AddToPriceList" component={AddToPriceListScreen} />
         <Stack.Screen name="SharedList" component={SharedListScreen} />
         <Stack.Screen name="Buyers" component={BuyersScreen} />
-        <Stack.Screen name="Buyer" component={BuyerScreen} />
-        <Stack.Screen name="BuyerRegistration" component={BuyerRegistrationScreen} />
-        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Buyer" component={DeferredScreen} />
+        <Stack.Screen name="BuyerRegistration" component={DeferredScreen} />
+        <Stack.Screen name="Inbox" component={DeferredScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

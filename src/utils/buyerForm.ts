@@ -1,4 +1,4 @@
-import { buyerProfileInputSchema, type BuyerProfile } from '@troyline/domain/api/buyers';
+import { buyerProfileInputSchema, type BuyerProfile } from '@troyline/domain/api/buyerProfile';
 import { formatPhone } from '@troyline/domain/phone';
 import { z } from 'zod';
 import { createNumberTextSchema } from './formSchemas';

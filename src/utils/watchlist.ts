@@ -1,6 +1,5 @@
 import type { CatalystSummary } from '@troyline/domain/api/catalog';
 import { computeChange, type Change } from '@troyline/domain/money';
-import sortBy from 'lodash/sortBy';
 import { z } from 'zod';
 
 const targetSchema = z.object({ amount: z.string().regex(/^\d+(\.\d+)?$/), currency: z.string() });
@@ -51,5 +50,6 @@ export function buildWatchlistRows(
     const progress = getTargetProgress(watched.target, ownSummaries);
     return { ...watched, summary: ownSummaries[0], progress };
   });
-  return sortBy(rows, (row) => row.progress.status !== 'reached');
+  const reachedRows = rows.filter((row) => row.progress.status === 'reached');
+  return [...reachedRows, ...rows.filter((row) => !reachedRows.includes(row))];
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import * as accounts from '@troyline/domain/api/accounts';
-import * as buyers from '@troyline/domain/api/buyers';
+import { deleteUserEndpoint } from '@troyline/domain/api/accounts';
+import { putBuyerProfileEndpoint } from '@troyline/domain/api/buyerProfile';
+import { listBuyersEndpoint } from '@troyline/domain/api/buyers';
 import { getCatalystEndpoint } from '@troyline/domain/api/catalog';
 import * as contactRequests from '@troyline/domain/api/contactRequests';
 import { getHistoryEndpoint } from '@troyline/domain/api/history';
@@ -8,6 +9,7 @@ import { getLatestQuotesEndpoint } from '@troyline/domain/api/market';
 import * as priceLists from '@troyline/domain/api/priceLists';
 import { searchCatalystsEndpoint } from '@troyline/domain/api/search';
 import * as sharing from '@troyline/domain/api/sharing';
+import { requestSignInCodeEndpoint, verifySignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getLastSmsEndpoint, runSandboxActionEndpoint } from '../../dev/devApi';
 import { createApiClient } from '../../src/utils/apiClient';
@@ -51,9 +53,9 @@ describe.each([
   const expectStatus = (reply, statusCode) => expect(reply).rejects.toMatchObject({ statusCode });
 
   async function signIn(phone = '+27821234567') {
-    await api.request(accounts.requestSignInCodeEndpoint, { body: { phone } });
+    await api.request(requestSignInCodeEndpoint, { body: { phone } });
     const body = { phone, code: await readCode(phone) };
-    const { accessToken } = await api.request(accounts.verifySignInCodeEndpoint, { body });
+    const { accessToken } = await api.request(verifySignInCodeEndpoint, { body });
     return (endpoint, input) =>
       api.request(endpoint, { querystring: IN_RAND, ...input }, { accessToken });
   }
@@ -75,7 +77,7 @@ describe.each([
 
   async function createListedBuyer() {
     const sendAsBuyer = await signIn('+27827654321');
-    const { id } = await sendAsBuyer(buyers.putBuyerProfileEndpoint, { body: BUYER_PROFILE });
+    const { id } = await sendAsBuyer(putBuyerProfileEndpoint, { body: BUYER_PROFILE });
     await sendAsBuyer(runSandboxActionEndpoint, { body: { event: 'purchased' } });
     return { id, sendAsBuyer };
   }
@@ -151,7 +153,7 @@ describe.each([
   test.each([
     ['unsharing', sharing.unsharePriceListEndpoint],
     ['deleting the list', priceLists.deletePriceListEndpoint],
-    ['deleting the account', accounts.deleteUserEndpoint],
+    ['deleting the account', deleteUserEndpoint],
   ])('%s ends a share link', async (_, endpoint) => {
     const { sendForList } = await createListWithItem();
     const { token } = await sendForList(sharing.sharePriceListEndpoint);
@@ -163,7 +165,7 @@ describe.each([
 
   test('a subscribed buyer is listed with a distance', async () => {
     await createListedBuyer();
-    const { items } = await api.request(buyers.listBuyersEndpoint, {
+    const { items } = await api.request(listBuyersEndpoint, {
       querystring: { region: 'ZA', lat: -25.2, lng: 28.05 },
     });
     expect(items).toMatchObject([{ companyName: 'Sample Metals', distanceKm: 111.2 }]);

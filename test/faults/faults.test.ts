@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { requestSignInCodeEndpoint } from '@troyline/domain/api/accounts';
+import { requestSignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { putPriceListItemEndpoint } from '@troyline/domain/api/priceLists';
 import { searchCatalystsEndpoint } from '@troyline/domain/api/search';
 import { sql } from 'kysely';

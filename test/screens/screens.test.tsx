@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { putBuyerProfileEndpoint } from '@troyline/domain/api/buyers';
+import { putBuyerProfileEndpoint } from '@troyline/domain/api/buyerProfile';
 import { createPriceListEndpoint, putPriceListItemEndpoint } from '@troyline/domain/api/priceLists';
 import { sharePriceListEndpoint } from '@troyline/domain/api/sharing';
 import { AppState, Linking, RefreshControl } from 'react-native';

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/accounts';
+import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/signIn';
 import { formatPhone } from '@troyline/domain/phone';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';

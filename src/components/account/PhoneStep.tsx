@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { SIGN_IN_CODE_LENGTH, requestSignInCodeEndpoint } from '@troyline/domain/api/accounts';
+import { SIGN_IN_CODE_LENGTH, requestSignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { useForm } from 'react-hook-form';
 import type { SignIn } from '../../hooks/useSignIn';
 import { Button } from '../ui/Button';

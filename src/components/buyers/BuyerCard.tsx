@@ -1,4 +1,4 @@
-import type { BuyerProfileInput } from '@troyline/domain/api/buyers';
+import type { BuyerProfileInput } from '@troyline/domain/api/buyerProfile';
 import { formatPhone } from '@troyline/domain/phone';
 import { getRegionName } from '@troyline/domain/regions';
 import { openURL } from 'expo-linking';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { BuyerProfile, BuyerProfileInput } from '@troyline/domain/api/buyers';
+import type { BuyerProfile, BuyerProfileInput } from '@troyline/domain/api/buyerProfile';
 import { MAX_DISCOUNT_PCT, MIN_DISCOUNT_PCT } from '@troyline/domain/catalogValue';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';

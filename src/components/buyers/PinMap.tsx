@@ -2,7 +2,7 @@ import type { Coordinates } from '@troyline/domain/distance';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, useColors } from '../../context/theme';
-import { useMapPage } from '../../hooks/useMapPage';
+import { useDeferredModule } from '../../hooks/useDeferredModule';
 import { mapEventSchema, type MapPin, type MapState } from '../../utils/mapMessages';
 import { RADIUS } from '../../utils/theme';
 import { ResourceView } from '../ui/ResourceView';
@@ -17,7 +17,7 @@ interface PinMapProps {
 
 export function PinMap({ pins, region, onPinPress, onMapPress }: PinMapProps) {
   const { well, card, muted, ink, brand } = useColors();
-  const mapPage = useMapPage();
+  const mapPage = useDeferredModule('map-page', () => import('../../../assets/map/page.json'));
   const pageRef = useRef<EmbeddedPageHandle>(null);
   const [loadCount, setLoadCount] = useState(0);
 
@@ -42,7 +42,9 @@ export function PinMap({ pins, region, onPinPress, onMapPress }: PinMapProps) {
   return (
     <View style={useStyles().frame}>
       <ResourceView resource={mapPage} skeletonHeights={[240]}>
-        {(html) => <EmbeddedPage ref={pageRef} title="Map" html={html} onMessage={handleMessage} />}
+        {(page) => (
+          <EmbeddedPage ref={pageRef} title="Map" html={page.html} onMessage={handleMessage} />
+        )}
       </ResourceView>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { BuyerProfile } from '@troyline/domain/api/buyers';
+import type { BuyerProfile } from '@troyline/domain/api/buyerProfile';
 import { toDay } from '@troyline/domain/days';
 import { isListed } from '@troyline/domain/subscription';
 import { openURL } from 'expo-linking';

@@ -1,5 +1,9 @@
-import mapValues from 'lodash/mapValues';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { createThemedStyles } from '../../context/theme';
 import { FONTS, FONT_SIZES, type ColorName } from '../../utils/theme';
 
@@ -39,8 +43,20 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });
-const sizeStyles = StyleSheet.create(
-  mapValues(FONT_SIZES, (fontSize) => ({ fontSize, lineHeight: 2 * Math.round(fontSize * 0.66) })),
+
+function createTokenStyles<Name extends string, Token>(
+  tokens: Record<Name, Token>,
+  toStyle: (token: Token) => TextStyle,
+) {
+  const entries = Object.entries<Token>(tokens).map(([name, token]) => [name, toStyle(token)]);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<Name, TextStyle>);
+}
+
+const sizeStyles = createTokenStyles(FONT_SIZES, (fontSize) => ({
+  fontSize,
+  lineHeight: 2 * Math.round(fontSize * 0.66),
+}));
+const fontStyles = createTokenStyles(FONTS, (fontFamily) => ({ fontFamily }));
+const useColorStyles = createThemedStyles((colors) =>
+  createTokenStyles(colors, (color) => ({ color })),
 );
-const fontStyles = StyleSheet.create(mapValues(FONTS, (fontFamily) => ({ fontFamily })));
-const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
