@@ -1,5 +1,8 @@
 import { MIN_KEY_LENGTH, WILDCARD, foldLookAlikes, toQueryGroups } from './keys';
 
+/** More than any code has. Without a bound, a query of 100 words would have 5,000 phrases. */
+const MAX_PHRASE_GROUPS = 12;
+
 export interface CodeQuery {
   /** Includes wildcards. */
   key: string;
@@ -15,7 +18,8 @@ export function parseCodeQuery(query: string): CodeQuery {
   const foldedGroups = groups.map(foldLookAlikes);
   const phrases = new Set<string>();
   for (let start = 0; start < groups.length; start++) {
-    for (let end = start + 1; end <= groups.length; end++) {
+    const maxEnd = Math.min(groups.length, start + MAX_PHRASE_GROUPS);
+    for (let end = start + 1; end <= maxEnd; end++) {
       const phrase = foldedGroups.slice(start, end).join('');
       if (phrase.length >= MIN_KEY_LENGTH && phrase.length < key.length) phrases.add(phrase);
     }

@@ -23,7 +23,10 @@ function translateCharacters(text: string, { from, to }: CharacterMap): string {
   return translated;
 }
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 function normalizeCode(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.toUpperCase();
   return translateCharacters(removeAccents(text).toUpperCase(), CYRILLIC_TO_LATIN);
 }
 

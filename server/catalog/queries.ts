@@ -11,18 +11,21 @@ export type CatalystRow = Omit<
   'manufacturer' | 'monolithType' | 'bodyMetal' | 'updatedAt'
 >;
 
-// The driver parses JSON arrays several times faster than PostgreSQL array literals.
+// Rows travel as JSON, which the driver parses faster than separate columns and array literals.
+// Decimals are cast to text, so that they do not become JavaScript numbers.
 const ROW_COLUMNS = `
   id, code, brand,
-  to_json(serial_aliases) as "serialAliases",
-  to_json(car_models) as "carModels",
-  to_json(photo_ids) as "photoIds",
-  monolith_weight_kg as "monolithWeightKg", pt_gpt as "ptGpt", pd_gpt as "pdGpt", rh_gpt as "rhGpt"`;
+  serial_aliases as "serialAliases", car_models as "carModels", photo_ids as "photoIds",
+  monolith_weight_kg::text as "monolithWeightKg",
+  pt_gpt::text as "ptGpt", pd_gpt::text as "pdGpt", rh_gpt::text as "rhGpt"`;
+
+/** The SQL expression for a `CatalystRow`, in a query on `catalysts`. */
+export const CATALYST_ROW = `(select to_json(fields) from (select ${ROW_COLUMNS}) fields)`;
 
 const SELECT_ROWS = {
   name: 'select_catalyst_rows',
   text: `
-    select ${ROW_COLUMNS}
+    select ${CATALYST_ROW} as catalyst
     from unnest($1::uuid[]) with ordinality requested (id, position) join catalysts using (id)
     where removed_at is null
     order by position`,
@@ -31,10 +34,13 @@ const SELECT_ROWS = {
 const SELECT_CATALYST = {
   name: 'select_catalyst',
   text: `
-    select ${ROW_COLUMNS}, manufacturer, monolith_type as "monolithType", body_metal as "bodyMetal",
+    select ${CATALYST_ROW} as catalyst,
+      manufacturer, monolith_type as "monolithType", body_metal as "bodyMetal",
       updated_at as "updatedAt", content_revised_at as "contentRevisedAt"
     from catalysts where id = $1 and removed_at is null`,
 };
+
+type DetailRow = Omit<StoredCatalyst, keyof CatalystRow> & { catalyst: CatalystRow };
 
 /** In the order of `ids`, without unknown and removed catalysts. */
 export async function selectCatalystRows(
@@ -42,12 +48,13 @@ export async function selectCatalystRows(
   ids: string[],
 ): Promise<CatalystRow[]> {
   if (ids.length === 0) return [];
-  const { rows } = await pool.query<CatalystRow>({ ...SELECT_ROWS, values: [ids] });
-  return rows;
+  const { rows } = await pool.query<{ catalyst: CatalystRow }>({ ...SELECT_ROWS, values: [ids] });
+  return rows.map((row) => row.catalyst);
 }
 
 export async function requireCatalyst(pool: PreparedPool, id: string): Promise<StoredCatalyst> {
-  const { rows } = await pool.query<StoredCatalyst>({ ...SELECT_CATALYST, values: [id] });
+  const { rows } = await pool.query<DetailRow>({ ...SELECT_CATALYST, values: [id] });
   if (!rows[0]) throw createNotFoundError('This catalyst is no longer in the catalog.');
-  return rows[0];
+  const { catalyst, ...details } = rows[0];
+  return Object.assign(catalyst, details);
 }

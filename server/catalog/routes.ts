@@ -12,7 +12,11 @@ export function registerCatalogRoutes(
     async handler(request) {
       const catalyst = await requireCatalyst(preparedPool, request.params.id);
       const valuation = await marketCache.getValuation(request);
-      return { ...catalyst, ...valueCatalyst(catalyst, valuation), ...getPricingInputs(valuation) };
+      return Object.assign(
+        catalyst,
+        valueCatalyst(catalyst, valuation),
+        getPricingInputs(valuation),
+      );
     },
   });
 
@@ -21,7 +25,7 @@ export function registerCatalogRoutes(
     async handler(request) {
       const rows = await selectCatalystRows(preparedPool, request.query.ids);
       const valuation = await marketCache.getValuation(request);
-      return { items: rows.map((row) => ({ ...row, ...valueCatalyst(row, valuation) })) };
+      return { items: rows.map((row) => Object.assign(row, valueCatalyst(row, valuation))) };
     },
   });
 }

@@ -1,7 +1,9 @@
 /** The statements here only fetch candidates from indexes; `rankCandidates` holds the rules. */
+import { SEARCH_PAGE_SIZE } from '@troyline/domain/api/search';
 import type { CodeQuery } from '@troyline/domain/search/codeQuery';
 import { MIN_KEY_LENGTH, WILDCARD } from '@troyline/domain/search/keys';
-import { rankCandidates, type Candidate, type CodeMatch } from '@troyline/domain/search/matchCode';
+import { rankCandidates, type Candidate, type MatchKind } from '@troyline/domain/search/matchCode';
+import { CATALYST_ROW, type CatalystRow } from '../catalog/queries';
 import type { PreparedPool } from '../database/preparedPool';
 
 /** Sorts after every key that starts with the text before it. */
@@ -12,35 +14,42 @@ const MAX_PREFIX_CANDIDATES = 20;
 const MAX_VARIANT_CANDIDATES = 200;
 const MAX_WILDCARD_SCAN = 5000;
 
+const CANDIDATES = `
+  with direct as materialized (
+    (select catalyst_id, key as code from search_keys
+      where key >= $1 and key < $1 || ${LAST_CHARACTER}
+      order by key, catalyst_id limit $4)
+    union all
+    (select catalyst_id, null from search_suffixes
+      where suffix >= $1 and suffix < $1 || ${LAST_CHARACTER}
+      order by suffix, catalyst_id limit $4)
+    limit $4
+  )
+  select catalyst_id as id, code, true as "isDirect" from direct
+  union all
+  select *, false from (
+    (select catalyst_id, code from search_keys
+      where folded_key >= $2 and folded_key < $2 || ${LAST_CHARACTER} and not starts_with(key, $1)
+      order by folded_key, catalyst_id limit ${MAX_PREFIX_CANDIDATES})
+    union all
+    (select catalyst_id, code from search_keys
+      where folded_key = any($3) limit ${MAX_VARIANT_CANDIDATES})
+    union all
+    (select catalyst_id, code from search_keys
+      where list_key_variants(folded_code) && list_key_variants($2) and strpos(key, $1) = 0
+      limit ${MAX_VARIANT_CANDIDATES})
+    order by code, catalyst_id
+  ) close
+  where (select count(*) from direct) < $4`;
+
+/** The first candidates come with their catalysts, so most searches need no second round trip. */
 const SELECT_CANDIDATES = {
   name: 'select_code_candidates',
   text: `
-    with direct as materialized (
-      (select catalyst_id, key as code from search_keys
-        where key >= $1 and key < $1 || ${LAST_CHARACTER}
-        order by key, catalyst_id limit $4)
-      union all
-      (select catalyst_id, null from search_suffixes
-        where suffix >= $1 and suffix < $1 || ${LAST_CHARACTER}
-        order by suffix, catalyst_id limit $4)
-      limit $4
-    )
-    select catalyst_id as id, code, true as "isDirect" from direct
-    union all
-    select *, false from (
-      (select catalyst_id, code from search_keys
-        where folded_key >= $2 and folded_key < $2 || ${LAST_CHARACTER} and not starts_with(key, $1)
-        order by folded_key, catalyst_id limit ${MAX_PREFIX_CANDIDATES})
-      union all
-      (select catalyst_id, code from search_keys
-        where folded_key = any($3) limit ${MAX_VARIANT_CANDIDATES})
-      union all
-      (select catalyst_id, code from search_keys
-        where list_key_variants(folded_code) && list_key_variants($2) and strpos(key, $1) = 0
-        limit ${MAX_VARIANT_CANDIDATES})
-      order by code, catalyst_id
-    ) close
-    where (select count(*) from direct) < $4`,
+    select *, case when row_number() over () <= ${SEARCH_PAGE_SIZE} then (
+      select ${CATALYST_ROW} from catalysts where id = candidate.id and removed_at is null
+    ) end as catalyst
+    from (${CANDIDATES}) candidate`,
 };
 
 const SELECT_WILDCARD_CANDIDATES = {
@@ -65,13 +74,24 @@ const SELECT_WILDCARD_CANDIDATES = {
     limit ${MAX_VARIANT_CANDIDATES}`,
 };
 
-export type Hit = Pick<CodeMatch, 'id' | 'kind'>;
+interface Hit {
+  id: string;
+  /** Absent in car-model mode. */
+  kind?: MatchKind;
+}
+
+export interface SearchHits {
+  hits: Hit[];
+  /** The catalysts that were fetched along with the hits. */
+  prefetchedRows: CatalystRow[];
+}
 
 interface CandidateRow {
   id: string;
   /** `null` for a partial match, which is found by a suffix of its key. */
   code: string | null;
   isDirect: boolean;
+  catalyst: CatalystRow | null;
 }
 
 async function findByWildcard(pool: PreparedPool, query: CodeQuery): Promise<Hit[]> {
@@ -103,17 +123,22 @@ export async function findByCode(
   pool: PreparedPool,
   query: CodeQuery,
   count: number,
-): Promise<Hit[]> {
-  if (query.hasWildcard) return findByWildcard(pool, query);
+): Promise<SearchHits> {
+  if (query.hasWildcard) return { hits: await findByWildcard(pool, query), prefetchedRows: [] };
 
   // One catalyst can fill several rows, through its aliases, so `count` rows may be too few.
-  for (let rowLimit = count + 2; ; rowLimit *= 2) {
+  for (let rowLimit = Math.ceil(count * 1.1); ; rowLimit *= 2) {
     const { rows } = await pool.query<CandidateRow>({
       ...SELECT_CANDIDATES,
       values: [query.key, query.foldedKey, query.foldedPhrases, rowLimit],
     });
     const hits = toHits(query, rows);
     const isTruncated = rows[rowLimit - 1]?.isDirect ?? false;
-    if (hits.length >= count || !isTruncated) return hits;
+    if (hits.length >= count || !isTruncated) {
+      return {
+        hits,
+        prefetchedRows: rows.map((row) => row.catalyst).filter((row) => row !== null),
+      };
+    }
   }
 }

@@ -13,7 +13,7 @@ export function registerSearchRoutes(
       const { items, nextPage } = await searchCatalog(preparedPool, request.query);
       const valuation = await marketCache.getValuation(request);
       return {
-        items: items.map((item) => ({ ...item, ...valueCatalyst(item, valuation) })),
+        items: items.map((item) => Object.assign(item, valueCatalyst(item, valuation))),
         nextPage,
       };
     },

@@ -1,10 +1,10 @@
 import { MAX_PAGE } from '@troyline/domain/api/fields';
 import { SEARCH_PAGE_SIZE, type SearchMode, type SearchResult } from '@troyline/domain/api/search';
 import { parseCodeQuery } from '@troyline/domain/search/codeQuery';
-import { findMatchedAlias, type MatchKind } from '@troyline/domain/search/matchCode';
+import { findMatchedAlias } from '@troyline/domain/search/matchCode';
 import { selectCatalystRows, type CatalystRow } from '../catalog/queries';
 import type { PreparedPool } from '../database/preparedPool';
-import { findByCode } from './findByCode';
+import { findByCode, type SearchHits } from './findByCode';
 import { findByVehicle } from './findByVehicle';
 
 interface FoundPage {
@@ -18,19 +18,24 @@ export async function searchCatalog(
 ): Promise<FoundPage> {
   const pageEnd = page * SEARCH_PAGE_SIZE;
   const codeQuery = mode === 'code' ? parseCodeQuery(q) : null;
-  const hits: { id: string; kind?: MatchKind }[] = codeQuery
+  const { hits, prefetchedRows }: SearchHits = codeQuery
     ? await findByCode(pool, codeQuery, pageEnd + 1)
-    : await findByVehicle(pool, q, pageEnd + 1);
+    : { hits: await findByVehicle(pool, q, pageEnd + 1), prefetchedRows: [] };
 
   const pageHits = hits.slice(pageEnd - SEARCH_PAGE_SIZE, pageEnd);
-  const kindsById = new Map(pageHits.map((hit) => [hit.id, hit.kind]));
-  const rows = await selectCatalystRows(pool, [...kindsById.keys()]);
-  return {
-    items: rows.map((row) => ({
-      ...row,
-      match: kindsById.get(row.id) ?? null,
+  const rowsById = new Map(prefetchedRows.map((row) => [row.id, row]));
+  const missingIds = pageHits.map((hit) => hit.id).filter((id) => !rowsById.has(id));
+  for (const row of await selectCatalystRows(pool, missingIds)) rowsById.set(row.id, row);
+
+  const items: FoundPage['items'] = [];
+  for (const { id, kind = null } of pageHits) {
+    const row = rowsById.get(id);
+    if (!row) continue;
+    items.push({
+      match: kind,
       matchedAlias: codeQuery && findMatchedAlias(codeQuery, row),
-    })),
-    nextPage: hits.length > pageEnd && page < MAX_PAGE ? page + 1 : null,
-  };
+      ...row,
+    });
+  }
+  return { items, nextPage: hits.length > pageEnd && page < MAX_PAGE ? page + 1 : null };
 }
