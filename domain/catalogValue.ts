@@ -36,8 +36,8 @@ export function computeCatalogValue(payable: Payable, prices: CurrentPrices): Ca
   if (value === null) return null;
   const quoteTimes = payable.metals.map(({ metal }) => prices.quotes[metal]?.quotedAt);
   return {
-    ...toValueFigures(value),
     currency: prices.currency,
     quotedAt: findOldestTimestamp(quoteTimes),
+    ...toValueFigures(value),
   };
 }

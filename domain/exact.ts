@@ -15,10 +15,18 @@ const GRAM_DECIMALS = 30;
 const AMOUNT_DECIMALS = 4;
 const PERCENT_DECIMALS = 6;
 
+const powersOfTen: bigint[] = [];
+
+function getPowerOfTen(exponent: number): bigint {
+  return (powersOfTen[exponent] ??= BigInt(`1${'0'.repeat(exponent)}`));
+}
+
 /** Digits past `decimals` are truncated. */
 function toScaledInteger(value: DecimalString, decimals: number): bigint {
-  const [integerPart = '', fractionPart = ''] = value.split('.');
-  return BigInt(integerPart + fractionPart.padEnd(decimals, '0').slice(0, decimals));
+  const pointIndex = value.indexOf('.');
+  if (pointIndex === -1) return BigInt(value) * getPowerOfTen(decimals);
+  const fraction = value.slice(pointIndex + 1, pointIndex + 1 + decimals);
+  return BigInt(value.slice(0, pointIndex) + fraction) * getPowerOfTen(decimals - fraction.length);
 }
 
 export const scaleGrams = (grams: DecimalString) => toScaledInteger(grams, GRAM_DECIMALS);

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { Timestamp } from './days';
 import type { DecimalString } from './decimal';
 import { scalePrice, scaleRate } from './exact';
+import { memoizeByIdentity } from './memoize';
 import { mapMetals, type Metal } from './metals';
 import type { ScaledPrices } from './value';
 
@@ -19,18 +20,18 @@ export interface CurrentPrices {
 
 const STALE_AFTER_HOURS = 24;
 
-export function scalePrices(prices: {
+interface UnscaledPrices {
   quotes: Record<Metal, Pick<Quote, 'usdPerOz'> | null>;
   perUsd: DecimalString | null;
-}): ScaledPrices {
-  return {
-    usdPerOz: mapMetals((metal) => {
-      const quote = prices.quotes[metal];
-      return quote && scalePrice(quote.usdPerOz);
-    }),
-    perUsd: prices.perUsd === null ? null : scaleRate(prices.perUsd),
-  };
 }
+
+export const scalePrices = memoizeByIdentity((prices: UnscaledPrices): ScaledPrices => ({
+  usdPerOz: mapMetals((metal) => {
+    const quote = prices.quotes[metal];
+    return quote && scalePrice(quote.usdPerOz);
+  }),
+  perUsd: prices.perUsd === null ? null : scaleRate(prices.perUsd),
+}));
 
 /** A figure is as old as the oldest quote that it uses. */
 export function findOldestTimestamp(

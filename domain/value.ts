@@ -1,7 +1,8 @@
 /** The value formula. Every screen, route, page and job values metal through this module. */
 import { Decimal, type DecimalString } from './decimal';
 import { GRAMS_PER_TROY_OUNCE, scaleCost, scaleGrams, type ExactAmount } from './exact';
-import { METALS, type Metal } from './metals';
+import { memoizeByIdentity } from './memoize';
+import { METALS, mapMetals, type Metal } from './metals';
 
 export interface Assay {
   monolithWeightKg: DecimalString;
@@ -38,22 +39,35 @@ export const RECOVERY_FIELDS = { Pt: 'recoveryPt', Pd: 'recoveryPd', Rh: 'recove
 const TONNES_PER_KG = new Decimal('0.001');
 const ONE_PERCENT = new Decimal('0.01');
 
+const toTonnes = (weightKg: Decimal | DecimalString) => TONNES_PER_KG.times(weightKg);
+
 export function computeGrams(assay: Assay, metal: Metal): Decimal {
-  return TONNES_PER_KG.times(assay.monolithWeightKg).times(assay[CONTENT_FIELDS[metal]]);
+  return toTonnes(assay.monolithWeightKg).times(assay[CONTENT_FIELDS[metal]]);
 }
+
+/** Every catalyst of a page or a list is valued with the same deductions. */
+const parseDeductions = memoizeByIdentity((deductions: Deductions) => {
+  const dryFraction = Decimal.sub(100, deductions.moisturePct).times(ONE_PERCENT);
+  return {
+    payableFractions: mapMetals((metal) => dryFraction.times(deductions[RECOVERY_FIELDS[metal]])),
+    recyclingCostPerKg: new Decimal(deductions.recyclingCostPerKg),
+    logisticsPerUnit: new Decimal(deductions.logisticsPerUnit),
+  };
+});
 
 /** Step 1, once per catalyst: the grams left after refining loss and moisture, and the costs. */
 export function computePayable(assay: Assay, deductions: Deductions): Payable {
-  const dryFraction = Decimal.sub(100, deductions.moisturePct).times(ONE_PERCENT);
+  const { payableFractions, recyclingCostPerKg, logisticsPerUnit } = parseDeductions(deductions);
+  const weightKg = new Decimal(assay.monolithWeightKg);
+  const weightTonnes = toTonnes(weightKg);
   const metals: Payable['metals'] = [];
   for (const metal of METALS) {
-    const grams = computeGrams(assay, metal);
+    const grams = weightTonnes.times(assay[CONTENT_FIELDS[metal]]);
     if (grams.isZero()) continue;
-    const payableGrams = grams.times(deductions[RECOVERY_FIELDS[metal]]).times(dryFraction);
-    metals.push({ metal, grams: scaleGrams(payableGrams.toFixed()) });
+    metals.push({ metal, grams: scaleGrams(grams.times(payableFractions[metal]).toFixed()) });
   }
-  const recyclingUsd = Decimal.mul(deductions.recyclingCostPerKg, assay.monolithWeightKg);
-  return { metals, cost: scaleCost(recyclingUsd.plus(deductions.logisticsPerUnit).toFixed()) };
+  const costUsd = weightKg.times(recyclingCostPerKg).plus(logisticsPerUnit);
+  return { metals, cost: scaleCost(costUsd.toFixed()) };
 }
 
 /** A metal's price is the value of one troy ounce of it. */
