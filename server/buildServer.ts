@@ -1,16 +1,11 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { createNotFoundError } from '@troyline/domain/api/errors';
 import Fastify from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { registerAccountRoutes } from './accounts/routes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
@@ -22,6 +17,7 @@ import { createPreparedPool } from './database/preparedPool';
 import { registerHistoryRoutes } from './history/routes';
 import { handleError } from './http/errorHandler';
 import { createLoggingOptions, type LogStream } from './http/logging';
+import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import type { RouteContext, Server } from './http/server';
 import { registerServiceRoutes } from './http/serviceRoutes';
 import { createRateLimitError } from './http/slidingWindow';
@@ -45,10 +41,14 @@ export interface ServerDependencies extends Pick<
 async function registerPlugins(server: Server, { settings }: RouteContext): Promise<void> {
   // Tokens travel in a header, never in a cookie, so any origin may call the API.
   await server.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
-  await server.register(helmet, {
+  // Built once here; @fastify/helmet builds it from its options on every request.
+  const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: { directives: { scriptSrc: "'none'", upgradeInsecureRequests: null } },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await server.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
     timeWindow: 60_000,
@@ -79,8 +79,8 @@ export async function buildServer({ logStream, ...services }: ServerDependencies
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setValidatorCompiler(compileValidator);
+  server.setSerializerCompiler(compileSerializer);
   server.setErrorHandler(handleError);
   server.addHook('onClose', () => context.preparedPool.end());
   server.addHook('onRequest', (_request, reply, done) => {

@@ -5,6 +5,7 @@ import {
   findLastDayWithoutRate,
 } from '@troyline/domain/history';
 import type { Market } from '@troyline/domain/market';
+import { memoizeByIdentity } from '@troyline/domain/memoize';
 import { METALS, type Metal } from '@troyline/domain/metals';
 import { createPriceListAsset } from '@troyline/domain/priceLists/totals';
 import { sliceRange, type Range } from '@troyline/domain/ranges';
@@ -15,18 +16,17 @@ import { requireCatalyst } from '../catalog/queries';
 import type { RouteContext, Server } from '../http/server';
 import { requireOwnList, selectItems } from '../priceLists/queries';
 import { findRevision } from '../snapshots/findRevision';
+import { serializeHistory } from './serializeHistory';
 
 export function registerHistoryRoutes(
   server: Server,
   { db, preparedPool, marketCache }: RouteContext,
 ): void {
   // A metal's series is the same for every viewer of a market, and is dropped with that market.
-  const metalSeriesByMarket = new WeakMap<Market, Record<string, HistorySeries>>();
+  const getSeriesCache = memoizeByIdentity<Market, Record<string, HistorySeries>>(() => ({}));
 
   function getMetalSeries(metal: Metal, market: Market, range: Range): HistorySeries {
-    const cachedSeries = metalSeriesByMarket.get(market) ?? {};
-    metalSeriesByMarket.set(market, cachedSeries);
-    return (cachedSeries[`${metal}:${range}`] ??= buildMetalSeries(metal, market, range));
+    return (getSeriesCache(market)[`${metal}:${range}`] ??= buildMetalSeries(metal, market, range));
   }
 
   async function loadCatalystSeries(
@@ -61,6 +61,7 @@ export function registerHistoryRoutes(
 
   server.route({
     ...getHistoryEndpoint,
+    serializerCompiler: () => serializeHistory,
     async handler(request) {
       const { range, catalystId: catalystIds = [], priceListId: listIds = [] } = request.query;
       const hasOtherSeries = catalystIds.length + listIds.length > 0;
