@@ -1,5 +1,6 @@
 import { countDaysBetween, listRangeDays, toDay, type Day } from './days';
 import type { DecimalString } from './decimal';
+import { scaleRate } from './exact';
 import { METALS, mapMetals, type Metal } from './metals';
 import { scalePrices, type CurrentPrices, type Quote } from './prices';
 import { YEAR_RANGE } from './ranges';
@@ -40,6 +41,20 @@ export interface Market {
 function findCarriedRecord<Dated extends { day: Day }>(records: Dated[], day: Day): Dated | null {
   const latest = records.findLast((record) => record.day <= day);
   return latest && countDaysBetween(latest.day, day) <= MAX_CARRY_DAYS ? latest : null;
+}
+
+/** Each metal's lowest USD price, over the market's days and its current quotes. */
+export function findLowestPrices(market: Market): ScaledPrices {
+  const allPrices = [...market.days, scalePrices(market.current)];
+  const usdPerOz = mapMetals((metal) => {
+    let lowest: bigint | null = null;
+    for (const prices of allPrices) {
+      const price = prices.usdPerOz[metal];
+      if (price !== null && (lowest === null || price < lowest)) lowest = price;
+    }
+    return lowest;
+  });
+  return { usdPerOz, perUsd: scaleRate('1') };
 }
 
 /** Falls back to USD if `records.currency` has no rate today; a rate is never assumed to be 1. */

@@ -2,7 +2,6 @@
 import type { CatalystSummary } from './api/catalog';
 import type { HistorySeries } from './api/history';
 import type { LatestQuote, LatestQuotes, PricingInputs } from './api/market';
-import type { PriceListItem } from './api/priceLists';
 import { computeCatalogValue } from './catalogValue';
 import type { DecimalString } from './decimal';
 import { applyDiscount, toAmount, toOptionalAmount } from './exact';
@@ -15,7 +14,11 @@ import {
 } from './history';
 import type { Market } from './market';
 import { METAL_NAMES, METALS, type Metal } from './metals';
-import { computeListTotal, createPriceListAsset } from './priceLists/totals';
+import {
+  computeListTotal,
+  createPriceListAssetForMarket,
+  type ItemFigures,
+} from './priceLists/totals';
 import { scalePrices } from './prices';
 import type { Range } from './ranges';
 import { computeNetValue, computePayable, type Assay } from './value';
@@ -41,8 +44,8 @@ export function valueCatalyst(
   };
 }
 
-export function valuePriceList(items: PriceListItem[], { market, deductions }: Valuation) {
-  const asset = createPriceListAsset(items, deductions);
+export function valuePriceList(items: ItemFigures[], { market, deductions }: Valuation) {
+  const asset = createPriceListAssetForMarket(items, deductions, market);
   return {
     itemCount: items.length,
     sparkline: computeSparkline(asset, market),

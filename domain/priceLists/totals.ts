@@ -5,10 +5,17 @@ import type { Timestamp } from '../days';
 import type { DecimalString } from '../decimal';
 import { HUNDRED_PERCENT, applyDiscount, scaleRemainder, toAmount } from '../exact';
 import { computeCurrentValue, type Asset } from '../history';
-import { METALS } from '../metals';
+import { findLowestPrices, type Market } from '../market';
+import { METALS, type Metal } from '../metals';
 import { scalePrices, type CurrentPrices } from '../prices';
 import { describeVehicle } from '../search/vehicleWords';
-import { computeNetValue, computePayable, type Deductions } from '../value';
+import {
+  computeNetValue,
+  computePayable,
+  type Assay,
+  type Deductions,
+  type Payable,
+} from '../value';
 
 export const TOTAL_FOOTNOTE =
   'The total is added up before rounding, so it can be a few cents more than the lines.';
@@ -20,14 +27,40 @@ export interface ListTotal {
   quotedAt: Timestamp | null;
 }
 
-/** A list's total comes from unrounded values, and leaves out withdrawn catalysts. */
-export function createPriceListAsset(items: PriceListItem[], deductions: Deductions): Asset {
-  const holdings = items
+/** The fields of an item that its value depends on. */
+export type ItemFigures = Pick<PriceListItem, 'quantity' | 'markdownPct'> & {
+  catalyst: Assay & { isWithdrawn: boolean };
+};
+
+interface Holding {
+  payable: Payable;
+  /** The quantity times the scaled percentage that the markdown leaves. */
+  multiplier: bigint;
+}
+
+function listHoldings(items: ItemFigures[], deductions: Deductions): Holding[] {
+  return items
     .filter((item) => !item.catalyst.isWithdrawn)
     .map((item) => ({
       payable: computePayable(item.catalyst, deductions),
       multiplier: BigInt(item.quantity) * scaleRemainder(item.markdownPct),
     }));
+}
+
+function sumHoldings(holdings: Holding[]): Holding {
+  const gramsByMetal = new Map<Metal, bigint>();
+  let cost = 0n;
+  for (const { payable, multiplier } of holdings) {
+    cost += payable.cost * multiplier;
+    for (const { metal, grams } of payable.metals) {
+      gramsByMetal.set(metal, (gramsByMetal.get(metal) ?? 0n) + grams * multiplier);
+    }
+  }
+  const metals = [...gramsByMetal].map(([metal, grams]) => ({ metal, grams }));
+  return { payable: { metals, cost }, multiplier: 1n };
+}
+
+function createHoldingsAsset(holdings: Holding[]): Asset {
   return {
     metals: METALS.filter((metal) =>
       holdings.some(({ payable }) => payable.metals.some((part) => part.metal === metal)),
@@ -42,6 +75,31 @@ export function createPriceListAsset(items: PriceListItem[], deductions: Deducti
       return sum / HUNDRED_PERCENT;
     },
   };
+}
+
+/** A list's total comes from unrounded values, and leaves out withdrawn catalysts. */
+export function createPriceListAsset(items: ItemFigures[], deductions: Deductions): Asset {
+  return createHoldingsAsset(listHoldings(items, deductions));
+}
+
+/**
+ * Equals `createPriceListAsset` at the prices of `market`, and only at those. Items that never
+ * reach the limit at zero are linear in the prices, so they are summed once rather than each day.
+ */
+export function createPriceListAssetForMarket(
+  items: ItemFigures[],
+  deductions: Deductions,
+  market: Market,
+): Asset {
+  const lowestPrices = findLowestPrices(market);
+  const linearHoldings: Holding[] = [];
+  const otherHoldings: Holding[] = [];
+  for (const holding of listHoldings(items, deductions)) {
+    const lowestValue = computeNetValue(holding.payable, lowestPrices);
+    if (lowestValue !== null && lowestValue > 0n) linearHoldings.push(holding);
+    else otherHoldings.push(holding);
+  }
+  return createHoldingsAsset([sumHoldings(linearHoldings), ...otherHoldings]);
 }
 
 export function computeListTotal(listAsset: Asset, prices: CurrentPrices): ListTotal {

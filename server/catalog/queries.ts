@@ -11,16 +11,20 @@ export type CatalystRow = Omit<
   'manufacturer' | 'monolithType' | 'bodyMetal' | 'updatedAt'
 >;
 
-// Rows travel as JSON, which the driver parses faster than separate columns and array literals.
-// Decimals are cast to text, so that they do not become JavaScript numbers.
-const ROW_COLUMNS = `
-  id, code, brand,
-  serial_aliases as "serialAliases", car_models as "carModels", photo_ids as "photoIds",
+/** Cast to text, so that decimals do not pass through JSON numbers. */
+export const ASSAY_COLUMNS = `
   monolith_weight_kg::text as "monolithWeightKg",
   pt_gpt::text as "ptGpt", pd_gpt::text as "pdGpt", rh_gpt::text as "rhGpt"`;
 
-/** The SQL expression for a `CatalystRow`, in a query on `catalysts`. */
-export const CATALYST_ROW = `(select to_json(fields) from (select ${ROW_COLUMNS}) fields)`;
+/** The driver parses one JSON object faster than separate columns and array literals. */
+export function toJsonExpression(columns: string): string {
+  return `(select to_json(fields) from (select ${columns}) fields)`;
+}
+
+/** A `CatalystRow`, in a query on `catalysts`. */
+export const CATALYST_ROW = toJsonExpression(`
+  id, code, brand, ${ASSAY_COLUMNS},
+  serial_aliases as "serialAliases", car_models as "carModels", photo_ids as "photoIds"`);
 
 const SELECT_ROWS = {
   name: 'select_catalyst_rows',

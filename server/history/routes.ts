@@ -7,14 +7,14 @@ import {
 import type { Market } from '@troyline/domain/market';
 import { memoizeByIdentity } from '@troyline/domain/memoize';
 import { METALS, type Metal } from '@troyline/domain/metals';
-import { createPriceListAsset } from '@troyline/domain/priceLists/totals';
+import { createPriceListAssetForMarket } from '@troyline/domain/priceLists/totals';
 import { sliceRange, type Range } from '@troyline/domain/ranges';
 import { buildMetalSeries, type Valuation } from '@troyline/domain/valuation';
 import { computePayable } from '@troyline/domain/value';
 import { requireUser } from '../auth/authentication';
 import { requireCatalyst } from '../catalog/queries';
 import type { RouteContext, Server } from '../http/server';
-import { requireOwnList, selectItems } from '../priceLists/queries';
+import { requireOwnList, selectItemFigures } from '../priceLists/queries';
 import { findRevision } from '../snapshots/findRevision';
 import { serializeHistory } from './serializeHistory';
 
@@ -49,13 +49,13 @@ export function registerHistoryRoutes(
     { market, deductions }: Valuation,
     range: Range,
   ): Promise<HistorySeries> {
-    const items = await selectItems(db, list.id);
+    const items = await selectItemFigures(db, list.id);
     return {
       key: list.id,
       kind: 'priceList',
       label: list.title,
       revision: null,
-      ...computeHistory(createPriceListAsset(items, deductions), market, range),
+      ...computeHistory(createPriceListAssetForMarket(items, deductions, market), market, range),
     };
   }
 

@@ -1,6 +1,8 @@
-import type { PriceListItem } from '@troyline/domain/api/priceLists';
+import type { ListedCatalyst, PriceListItem } from '@troyline/domain/api/priceLists';
 import { createListNotFoundError } from '@troyline/domain/priceLists/merge';
+import type { ItemFigures } from '@troyline/domain/priceLists/totals';
 import { sql } from 'kysely';
+import { ASSAY_COLUMNS, toJsonExpression } from '../catalog/queries';
 import type { Database } from '../database/connect';
 
 const LIST_VERSION = sql<string>`concat(revision, ':', (
@@ -28,29 +30,34 @@ export function requireOwnList(db: Database, ownerId: string, listId: string) {
 
 export type StoredList = Awaited<ReturnType<typeof requireOwnList>>;
 
-/** In the order in which they were added. The join leaves out tombstones. */
-export async function selectItems(
+const FIGURE_COLUMNS = `${ASSAY_COLUMNS}, removed_at is not null as "isWithdrawn"`;
+const CATALYST_FIGURES = sql.raw<ItemFigures['catalyst']>(toJsonExpression(FIGURE_COLUMNS));
+const LISTED_CATALYST = sql.raw<ListedCatalyst>(
+  toJsonExpression(`code, brand, car_models as "carModels", ${FIGURE_COLUMNS}`),
+);
+
+/** The join leaves out tombstones. */
+function selectListItems(db: Database, listId: string) {
+  return db
+    .selectFrom('priceListItems as item')
+    .innerJoin('catalysts', 'catalysts.id', 'item.catalystId')
+    .select(['quantity', 'markdownPct'])
+    .where('listId', '=', listId);
+}
+
+export function selectItemFigures(db: Database, listId: string): Promise<ItemFigures[]> {
+  return selectListItems(db, listId).select(CATALYST_FIGURES.as('catalyst')).execute();
+}
+
+/** In the order in which they were added. */
+export function selectItems(
   db: Database,
   listId: string,
   onlyItemId?: string,
 ): Promise<PriceListItem[]> {
-  let query = db
-    .selectFrom('priceListItems as item')
-    .innerJoin('catalysts', 'catalysts.id', 'item.catalystId')
-    .select(['item.id', 'catalysts.id as catalystId', 'quantity', 'markdownPct', 'item.updatedAt'])
-    .select(['code', 'brand', 'carModels', 'monolithWeightKg', 'ptGpt', 'pdGpt', 'rhGpt'])
-    .select(sql<boolean>`removed_at is not null`.as('isWithdrawn'))
-    .where('listId', '=', listId)
+  const query = selectListItems(db, listId)
+    .select(['item.id', 'catalysts.id as catalystId', 'item.updatedAt'])
+    .select(LISTED_CATALYST.as('catalyst'))
     .orderBy('sequence');
-  if (onlyItemId) query = query.where('item.id', '=', onlyItemId);
-
-  const rows = await query.execute();
-  return rows.map(({ id, catalystId, quantity, markdownPct, updatedAt, ...catalyst }) => ({
-    id,
-    catalystId,
-    catalyst,
-    quantity,
-    markdownPct,
-    updatedAt,
-  }));
+  return (onlyItemId ? query.where('item.id', '=', onlyItemId) : query).execute();
 }

@@ -9,15 +9,20 @@ import {
   putPriceListItemEndpoint,
   renamePriceListEndpoint,
   type PriceList,
-  type PriceListItem,
   type PriceListSummary,
 } from '@troyline/domain/api/priceLists';
-import { priceItem } from '@troyline/domain/priceLists/totals';
+import { priceItem, type ItemFigures } from '@troyline/domain/priceLists/totals';
 import { getPricingInputs, valuePriceList, type Valuation } from '@troyline/domain/valuation';
 import { requireUser } from '../auth/authentication';
 import type { RouteContext, Server } from '../http/server';
 import { getShareUrl } from '../sharing/shareUrl';
-import { requireOwnList, selectItems, selectOwnLists, type StoredList } from './queries';
+import {
+  requireOwnList,
+  selectItemFigures,
+  selectItems,
+  selectOwnLists,
+  type StoredList,
+} from './queries';
 import { saveEdit } from './saveEdit';
 
 export function registerPriceListRoutes(server: Server, context: RouteContext): void {
@@ -25,7 +30,7 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
 
   function summarizeList(
     { shareToken, ...list }: StoredList,
-    items: PriceListItem[],
+    items: ItemFigures[],
     valuation: Valuation,
   ): PriceListSummary {
     return {
@@ -55,7 +60,7 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
       const valuation = await marketCache.getValuation(request);
       const summaries = [];
       for (const list of await selectOwnLists(db, requireUser(request).id).execute()) {
-        summaries.push(summarizeList(list, await selectItems(db, list.id), valuation));
+        summaries.push(summarizeList(list, await selectItemFigures(db, list.id), valuation));
       }
       return { items: summaries, ...getPricingInputs(valuation) };
     },
