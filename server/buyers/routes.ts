@@ -5,10 +5,10 @@ import {
   type BuyerProfile,
 } from '@troyline/domain/api/buyerProfile';
 import { ApiError, createNotFoundError } from '@troyline/domain/api/errors';
-import { sortByDistance } from '@troyline/domain/distance';
 import { getSubscriptionStatus } from '@troyline/domain/subscription';
 import { requireUser } from '../auth/authentication';
 import type { RouteContext, Server } from '../http/server';
+import { listBuyers } from './listBuyers';
 import { getBuyerPageUrl } from './page';
 import { createBuyerNotFoundError, selectListedBuyers } from './queries';
 import { saveBuyerProfile } from './saveBuyerProfile';
@@ -29,14 +29,8 @@ export function registerBuyerRoutes(server: Server, { db, clock, settings }: Rou
       if (!region) {
         throw new ApiError(400, { code: 'invalid_request', message: 'region: is required' });
       }
-      const buyers = await selectListedBuyers(db, clock.now())
-        .select(['id', 'companyName', 'discountPct', 'lat', 'lng'])
-        .where('regionCode', '=', region)
-        .orderBy('sortName')
-        .orderBy('id')
-        .execute();
       const origin = lat === undefined || lng === undefined ? null : { lat, lng };
-      return { items: sortByDistance(buyers, origin).slice(0, limit) };
+      return { items: await listBuyers(db, clock.now(), { region, origin, limit }) };
     },
   });
 
