@@ -1,4 +1,5 @@
 import { useEffect, useMemo } from 'react';
+import type { ViewProps } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -15,9 +16,10 @@ export function useScrubGesture(
   { sharedIndex, indexStore }: Scrub,
   { plot, dayWidth }: ChartGeometry,
 ) {
-  // Shared, so that a change of range does not rebuild the native gesture handlers.
+  // Shared, so that a change of range does not rebuild the native gesture handler.
   const xAxis = useSharedValue({ ...plot, dayWidth });
   useEffect(() => xAxis.set({ ...plot, dayWidth }), [xAxis, plot, dayWidth]);
+  const holdTimeout = useSharedValue<ReturnType<typeof setTimeout> | undefined>(undefined);
 
   return useMemo(() => {
     const publishIndex = (index: number | null) => indexStore.setState(index);
@@ -28,26 +30,33 @@ export function useScrubGesture(
       sharedIndex.set(index);
       scheduleOnRN(publishIndex, index);
     };
-    const selectDayAt = ({ x }: { x: number }) => {
+    const selectDayAt = (x: number) => {
       'worklet';
       const axis = xAxis.get();
       const clampedX = Math.min(Math.max(x, axis.left), axis.right);
       selectIndex(Math.round((clampedX - axis.left) / axis.dayWidth));
     };
-    const returnToNow = () => {
-      'worklet';
-      selectIndex(null);
-    };
 
-    const drag = Gesture.Pan()
-      .withTestId('scrub')
+    const gesture = Gesture.Pan()
       .activeOffsetX([-SIDEWAYS_THRESHOLD, SIDEWAYS_THRESHOLD])
       .failOffsetY([-VERTICAL_THRESHOLD, VERTICAL_THRESHOLD])
-      .onStart(selectDayAt)
-      .onUpdate(selectDayAt)
-      .onFinalize(returnToNow);
-    const hold = Gesture.LongPress().minDuration(HOLD_DURATION_MS).onStart(selectDayAt);
-    const hover = Gesture.Hover().onStart(selectDayAt).onUpdate(selectDayAt).onEnd(returnToNow);
-    return Gesture.Simultaneous(drag, hold, hover);
-  }, [sharedIndex, indexStore, xAxis]);
+      .onBegin(({ x }) => holdTimeout.set(setTimeout(() => selectDayAt(x), HOLD_DURATION_MS)))
+      .onStart(({ x }) => {
+        clearTimeout(holdTimeout.get());
+        selectDayAt(x);
+      })
+      .onUpdate(({ x }) => selectDayAt(x))
+      .onFinalize(() => {
+        clearTimeout(holdTimeout.get());
+        selectIndex(null);
+      });
+
+    const hoverProps: ViewProps = {
+      onPointerMove({ nativeEvent }) {
+        if (nativeEvent.buttons === 0) selectDayAt(nativeEvent.offsetX);
+      },
+      onPointerLeave: () => selectIndex(null),
+    };
+    return { gesture, hoverProps };
+  }, [sharedIndex, indexStore, xAxis, holdTimeout]);
 }

@@ -1,19 +1,17 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../context/services';
+import { useAccount } from '../context/session';
 import { useColors } from '../context/theme';
 import { CrashScreen } from '../screens/CrashScreen';
-import { AddToPriceListScreen } from '../screens/AddToPriceListScreen';
 import { BuyersScreen } from '../screens/BuyersScreen';
 import { CalculationScreen } from '../screens/CalculationScreen';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { CatalystScreen } from '../screens/CatalystScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { PriceHistoryScreen } from '../screens/PriceHistoryScreen';
-import { PriceListEditorScreen } from '../screens/PriceListEditorScreen';
-import { PriceListsScreen } from '../screens/PriceListsScreen';
 import { RegionScreen } from '../screens/RegionScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SharedListScreen } from '../screens/SharedListScreen';
@@ -33,6 +31,12 @@ export function RootNavigator() {
   const { api } = useServices();
   const { background } = useColors();
   const linking = useMemo(() => createLinking(api.baseUrl), [api.baseUrl]);
+
+  // In a browser, price lists open offline only if their screens were downloaded beforehand.
+  const isSignedIn = useAccount() !== null;
+  useEffect(() => {
+    if (isSignedIn) void Promise.allSettled([import('./accountScreens')]);
+  }, [isSignedIn]);
 
   return (
     <NavigationContainer
@@ -55,9 +59,9 @@ export function RootNavigator() {
         <Stack.Screen name="PriceHistory" component={PriceHistoryScreen} />
         <Stack.Screen name="SignIn" component={DeferredScreen} />
         <Stack.Screen name="Account" component={DeferredScreen} />
-        <Stack.Screen name="PriceLists" component={PriceListsScreen} />
-        <Stack.Screen name="PriceListEditor" component={PriceListEditorScreen} />
-        <Stack.Screen name="AddToPriceList" component={AddToPriceListScreen} />
+        <Stack.Screen name="PriceLists" component={DeferredScreen} />
+        <Stack.Screen name="PriceListEditor" component={DeferredScreen} />
+        <Stack.Screen name="AddToPriceList" component={DeferredScreen} />
         <Stack.Screen name="SharedList" component={SharedListScreen} />
         <Stack.Screen name="Buyers" component={BuyersScreen} />
         <Stack.Screen name="Buyer" component={DeferredScreen} />

@@ -1,6 +1,7 @@
 import type { Day, Timestamp } from '@troyline/domain/days';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import memoize from 'lodash/memoize';
 
 dayjs.extend(utc);
 
@@ -13,10 +14,14 @@ const DAY_FORMATS = {
   year: 'YYYY',
 };
 
-/** A day is a UTC calendar day, and never passes through the phone's time zone. */
-export function formatDay(day: Day, format: keyof typeof DAY_FORMATS): string {
-  return dayjs.utc(day).format(DAY_FORMATS[format]);
-}
+/**
+ * A day is a UTC calendar day, and never passes through the phone's time zone. Results are kept,
+ * because scrubbing a chart formats the same days again on every frame.
+ */
+export const formatDay = memoize(
+  (day: Day, format: keyof typeof DAY_FORMATS) => dayjs.utc(day).format(DAY_FORMATS[format]),
+  (day, format) => day + format,
+);
 
 /** Names the year only if it differs from that of `today`. */
 export function formatRecentDay(day: Day, today: Day): string {

@@ -1,11 +1,12 @@
+import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 import { createThemedStyles, useColors } from '../../context/theme';
 import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
 import type { ChartGeometry, ChartLine } from '../../utils/chart/chartGeometry';
 import { formatDay } from '../../utils/dates';
 import { Text } from '../ui/Text';
-import { useStore } from 'zustand';
 
 const DOT_SIZE = 12;
 const LABEL_WIDTH = 120;
@@ -25,31 +26,23 @@ export function ChartCursor(props: ChartCursorProps) {
 function MovingCursor({ scrub, geometry, days }: ChartCursorProps) {
   const styles = useStyles();
   const { sharedIndex } = scrub;
-  const { plot, dayWidth, width, lines } = geometry;
+  const { plot, dayWidth, lines } = geometry;
 
   const cursorStyle = useAnimatedStyle(() => ({
     opacity: sharedIndex.get() === null ? 0 : 1,
     transform: [{ translateX: plot.left + (sharedIndex.get() ?? 0) * dayWidth }],
   }));
-  const labelStyle = useAnimatedStyle(() => {
-    const x = plot.left + (sharedIndex.get() ?? 0) * dayWidth;
-    const labelLeft = Math.min(Math.max(x - LABEL_WIDTH / 2, 0), width - LABEL_WIDTH);
-    return { transform: [{ translateX: labelLeft - x }] };
-  });
 
   return (
-    <Animated.View
-      style={[StyleSheet.absoluteFill, styles.cursor, cursorStyle]}
-      testID="chart-cursor"
-    >
-      <View style={[styles.rule, { top: plot.top - 4, height: plot.bottom - plot.top + 4 }]} />
-      {lines.map((line) => (
-        <CursorDot key={line.key} line={line} sharedIndex={sharedIndex} />
-      ))}
-      <Animated.View style={[styles.label, labelStyle]}>
-        <CursorDate scrub={scrub} days={days} />
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.cursor, cursorStyle]}>
+        <View style={[styles.rule, { top: plot.top - 4, height: plot.bottom - plot.top + 4 }]} />
+        {lines.map((line) => (
+          <CursorDot key={line.key} line={line} sharedIndex={sharedIndex} />
+        ))}
       </Animated.View>
-    </Animated.View>
+      <CursorDate scrub={scrub} geometry={geometry} days={days} />
+    </>
   );
 }
 
@@ -69,10 +62,20 @@ function CursorDot({
   return <Animated.View style={[useStyles().dot, { backgroundColor }, positionStyle]} />;
 }
 
-function CursorDate({ scrub, days }: Omit<ChartCursorProps, 'geometry'>) {
-  const day = days[useScrubbedIndex(scrub) ?? -1];
+function CursorDate({ scrub, geometry, days }: ChartCursorProps) {
+  const dayIndex = useScrubbedIndex(scrub) ?? -1;
+  const day = days[dayIndex];
+  const x = geometry.plot.left + dayIndex * geometry.dayWidth;
+  const left = clamp(x - LABEL_WIDTH / 2, 0, geometry.width - LABEL_WIDTH);
   return (
-    <Text size="caption" font="bold" align="center" allowFontScaling={false}>
+    <Text
+      size="caption"
+      font="bold"
+      align="center"
+      allowFontScaling={false}
+      style={[useStyles().label, { left }]}
+      testID="chart-cursor"
+    >
       {day && formatDay(day, 'full')}
     </Text>
   );

@@ -38,10 +38,10 @@ function ScrubbableChart({
   scrub,
   geometry,
 }: Pick<PriceChartProps, 'model' | 'scrub'> & { geometry: ChartGeometry }) {
-  const gesture = useScrubGesture(scrub, geometry);
+  const { gesture, hoverProps } = useScrubGesture(scrub, geometry);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View {...hoverProps} collapsable={false} style={StyleSheet.absoluteFill}>
         <ChartPlot geometry={geometry} />
         <ChartCursor scrub={scrub} geometry={geometry} days={model.days} />
         <DayStepper model={model} scrub={scrub} />

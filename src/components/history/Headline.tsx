@@ -14,20 +14,27 @@ interface HeadlineProps {
 }
 
 /** Always three lines, so that the chart does not move under the finger. */
-export function Headline({ model, series, scrub }: HeadlineProps) {
-  const dayIndex = useScrubbedIndex(scrub);
-  const { value, change } = getReading(series, dayIndex);
+export function Headline(props: HeadlineProps) {
   return (
     <Column testID="headline">
+      <HeadlineReading {...props} />
+      <Text size="caption" color="muted">
+        {describePeriod(props.model, props.series)}
+      </Text>
+    </Column>
+  );
+}
+
+function HeadlineReading({ model, series, scrub }: HeadlineProps) {
+  const { value, change } = getReading(series, useScrubbedIndex(scrub));
+  return (
+    <>
       <HeroAmount>{formatPrice(value, model.currency)}</HeroAmount>
       {change ? (
         <ChangeText size="body" change={change} currency={model.currency} />
       ) : (
         <Text color="muted">–</Text>
       )}
-      <Text size="caption" color="muted">
-        {describePeriod(model, series, dayIndex)}
-      </Text>
-    </Column>
+    </>
   );
 }

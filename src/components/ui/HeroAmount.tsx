@@ -5,12 +5,14 @@ import { Text } from './Text';
 /** The screen's main number. It shrinks to stay on one line, and keeps its line height. */
 export function HeroAmount({ children: text }: { children: string }) {
   const availableWidth = useTextColumnWidth() - 3 * CARD_PADDING;
-  const fontSize = Math.min(
-    FONT_SIZES.hero,
-    Math.floor(availableWidth / estimateTextWidth(text, 1)),
-  );
+  const fontSize = Math.floor(availableWidth / estimateTextWidth(text, 1));
   return (
-    <Text size="hero" font="bold" style={{ fontSize }} testID="hero-amount">
+    <Text
+      size="hero"
+      font="bold"
+      style={fontSize < FONT_SIZES.hero && { fontSize }}
+      testID="hero-amount"
+    >
       {text}
     </Text>
   );

@@ -1,15 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createDecimalSchema } from '@troyline/domain/api/fields';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { useState } from 'react';
 import { createNumberTextSchema } from '../../utils/formSchemas';
 import type { Target } from '../../utils/watchlist';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { FormField } from '../ui/FormField';
+import { TextField } from '../ui/TextField';
 
 const amountSchema = createDecimalSchema({ min: '0.01', max: '999999999999', decimals: 2 });
-const formSchema = z.object({ amount: createNumberTextSchema('large', amountSchema) });
+const amountTextSchema = createNumberTextSchema('large', amountSchema);
 
 interface TargetDialogProps {
   /** An empty amount starts a new target. */
@@ -19,11 +17,15 @@ interface TargetDialogProps {
 }
 
 export function TargetDialog({ target, onSave, onCancel }: TargetDialogProps) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: target,
-  });
-  const submitForm = handleSubmit(({ amount }) => onSave({ ...target, amount }));
+  const [text, setText] = useState(target.amount);
+  const [error, setError] = useState<string>();
+
+  function submitForm(): void {
+    const amount = amountTextSchema.safeParse(text);
+    if (amount.success) onSave({ ...target, amount: amount.data });
+    else setError(amount.error.issues[0]?.message);
+  }
+
   return (
     <Dialog
       title="Target value"
@@ -31,13 +33,14 @@ export function TargetDialog({ target, onSave, onCancel }: TargetDialogProps) {
       confirm={{ label: 'Save', onPress: submitForm }}
       onCancel={onCancel}
     >
-      <FormField
-        control={control}
-        name="amount"
+      <TextField
+        value={text}
+        onChangeText={setText}
+        error={error}
         label="Target"
         number={{ unit: target.currency, magnitude: 'large' }}
         autoFocus
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
       {target.amount !== '' && (
         <Button variant="danger" label="Remove target" onPress={() => onSave(null)} />

@@ -100,7 +100,7 @@ test('the headline equals the last point', () => {
 test('if the last point is a gap, the headline keeps the latest value and dates it', () => {
   const { model, series } = buildChart((daysAgo) => ({ Pt: daysAgo >= 10 && 1000 }));
   expect(getReading(series, null).value).toBe('1000.0000');
-  expect(describePeriod(model, series, null)).toContain('last quoted 20 Sep');
+  expect(describePeriod(model, series)).toContain('last quoted 20 Sep');
 });
 
 test('a cursor left beyond a shorter range reads no price, not NaN', () => {

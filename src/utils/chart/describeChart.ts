@@ -1,4 +1,4 @@
-import { toDay, type Day } from '@troyline/domain/days';
+import { toDay } from '@troyline/domain/days';
 import { formatMoney } from '@troyline/domain/format';
 import type { RangeSummary } from '@troyline/domain/history';
 import { YEAR_RANGE, type Range } from '@troyline/domain/ranges';
@@ -11,24 +11,13 @@ function describeRange(range: Range): string {
   return range === YEAR_RANGE ? 'a year' : `${range} days`;
 }
 
-/** The days that the headline's change spans. A value older than the last point is dated. */
-export function describePeriod(
-  model: ChartModel,
-  series: ChartSeries,
-  dayIndex: number | null,
-): string {
+/** The day that the headline's change is measured from. A value older than the chart is dated. */
+export function describePeriod(model: ChartModel, series: ChartSeries): string {
   const { start, current, values, kind } = series;
-  const formatChartDay = (day: Day) => formatRecentDay(day, model.today);
-  const scrubbedDay = model.days[dayIndex ?? -1];
   const parts = kind === 'metal' ? ['per troy oz'] : [];
-
-  if (start && scrubbedDay) {
-    parts.push(`${formatChartDay(start.day)} to ${formatChartDay(scrubbedDay)}`);
-  } else if (start) {
-    parts.push(`since ${formatChartDay(start.day)}`);
-  }
-  if (!scrubbedDay && current?.quotedAt && values.at(-1) === null) {
-    parts.push(`last quoted ${formatChartDay(toDay(current.quotedAt))}`);
+  if (start) parts.push(`change since ${formatRecentDay(start.day, model.today)}`);
+  if (current?.quotedAt && values.at(-1) === null) {
+    parts.push(`last quoted ${formatRecentDay(toDay(current.quotedAt), model.today)}`);
   }
   return upperFirst(parts.join(' · '));
 }
