@@ -8,12 +8,12 @@ import { startHttpServer } from './httpServer';
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const DEV_WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
 
-/** Builds the dev entry for the web, minified like a release. */
-export async function exportDevWebApp() {
+/** Builds the Expo project in `projectDirectory` for the web, minified like a release. */
+export async function exportWebApp(projectDirectory, { args = [], environment = {} } = {}) {
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  await promisify(execFile)(process.execPath, [expoCli, 'export', '--platform', 'web'], {
-    cwd: path.dirname(DEV_WEB_DIRECTORY),
-    env: { ...process.env, EXPO_OFFLINE: '1' },
+  await promisify(execFile)(process.execPath, [expoCli, 'export', '--platform', 'web', ...args], {
+    cwd: projectDirectory,
+    env: { ...process.env, EXPO_OFFLINE: '1', ...environment },
   });
 }
 
