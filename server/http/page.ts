@@ -32,10 +32,10 @@ const renderLayout = compileTemplate(`<!doctype html>
   small, dt { color: var(--muted); font-size: 13px; font-weight: 400; }
   dd { margin: 0 0 12px; }
   code { font: 600 17px "IBM Plex Mono", ui-monospace, monospace; }
-  table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 12px 0; text-align: left; vertical-align: top; }
-  td { padding-left: 12px; text-align: right; white-space: nowrap; }
-  tr + tr { border-top: 1px solid var(--line); }
+  ul { list-style: none; }
+  li { display: flex; flex-wrap: wrap; column-gap: 12px; padding: 12px 0; }
+  li > :last-child { margin-left: auto; text-align: right; }
+  li + li { border-top: 1px solid var(--line); }
   .card { margin: 12px 0; padding: 4px 16px; border: 1px solid var(--line); border-radius: 14px;
     background: var(--card); }
   .button { display: block; padding: 12px; border-radius: 14px; background: var(--brand);

@@ -9,17 +9,15 @@ import { SHARE_PATH } from './shareUrl';
 const renderContent = compileTemplate(`
 <h1><%= it.title %></h1>
 <% if (it.isStale) { %><p><strong>Stale prices:</strong> they are more than 24 hours old.</p><% } %>
-<div class="card">
-  <table>
-    <% for (const item of it.items) { %>
-    <tr>
-      <th scope="row"><code><%= item.code %></code><br><small><%= item.vehicle %></small></th>
-      <td><strong><%= item.total %></strong><br><small><%= item.breakdown %></small></td>
-    </tr>
-    <% } %>
-    <tr><th scope="row">Total</th><td><strong><%= it.total %></strong></td></tr>
-  </table>
-</div>
+<ul class="card">
+  <% for (const item of it.items) { %>
+  <li>
+    <div><code><%= item.code %></code><br><small><%= item.vehicle %></small></div>
+    <div><strong><%= item.total %></strong><br><small><%= item.breakdown %></small></div>
+  </li>
+  <% } %>
+  <li><strong>Total</strong><strong><%= it.total %></strong></li>
+</ul>
 <p><small>
   <% if (it.quoteTime) { %>Prices from <%= it.quoteTime %> UTC. <% } %><%= it.footnote %>
 </small></p>

@@ -77,7 +77,7 @@ test.describe('order of buyers', () => {
       geolocation: { latitude: -29.9, longitude: 31 },
     });
     await expect(phone.getByRole('button', /below catalog/)).toHaveText([
-      /Zulu Metals4 km/,
+      /Zulu Metals.*4 km/,
       /alpha Cats/,
     ]);
   });

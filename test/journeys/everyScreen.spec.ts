@@ -58,7 +58,7 @@ async function seedEveryScreen({ seed, settings }) {
 /** Runs in the page. Returns each text that reaches past the screen's right edge. */
 function listOverflowingTexts() {
   const { document, innerWidth } = globalThis;
-  return [...document.querySelectorAll('[dir=auto], td')]
+  return [...document.querySelectorAll('[dir=auto], li > *')]
     .filter((element) => element.getBoundingClientRect().right > innerWidth - 4)
     .map((element) => element.textContent);
 }

@@ -50,12 +50,12 @@ export function MovedCard({ model, series }: { model: ChartModel; series: ChartS
   const largestSize = Math.max(...rows.map(({ size }) => Math.abs(size))) || 1;
 
   return (
-    <Card style={styles.card}>
+    <Card gap={8}>
       <SplitRow testID="moved-total">
         <Text role="heading" font="bold">
           What moved it {describeSpan(model, series.summary)}
         </Text>
-        <Text font="bold">
+        <Text font="bold" style={styles.total}>
           {formatSignedMoney(computeChange(first.value, last.value).amount, model.currency)}
         </Text>
       </SplitRow>
@@ -89,7 +89,7 @@ function Bar({ length, color }: { length: number; color: ColorName }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: 8 },
+  total: { marginLeft: 'auto' },
   axis: {
     position: 'absolute',
     left: '50%',

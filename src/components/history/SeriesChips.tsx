@@ -22,7 +22,7 @@ export const SeriesChips = memo(function SeriesChips({
   onAdd,
 }: SeriesChipsProps) {
   return (
-    <Row wrap gap={6} style={styles.chips}>
+    <Row wrap gap={6} rowGap={0} style={styles.chips}>
       {styleSeries(history).map(({ key, kind, label, style }) => (
         <Chip
           key={key}
@@ -49,6 +49,6 @@ export const SeriesChips = memo(function SeriesChips({
 });
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, marginVertical: -4 },
+  chips: { marginVertical: -4 },
   label: { flexShrink: 1 },
 });

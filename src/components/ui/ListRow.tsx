@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../../utils/theme';
 import { Icon } from './Icon';
-import { Row, SplitRow } from './layout';
+import { Column, Row, SplitRow } from './layout';
 import { Text, type TextProps } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,28 +23,30 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <Row gap={10} style={styles.row} testID={props.testID}>
       {leading}
-      <SplitRow style={styles.texts}>
-        <View style={styles.label}>
-          <Text {...titleProps}>{title}</Text>
+      <Column fill>
+        <SplitRow>
+          <Text {...titleProps} style={styles.label}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text font="bold" align="right" {...valueProps} style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </SplitRow>
+        <SplitRow>
           {caption ? (
-            <Text size="caption" color="muted">
+            <Text size="caption" color="muted" style={styles.label}>
               {caption}
             </Text>
           ) : null}
-        </View>
-        {value !== undefined && (
-          <View style={styles.value}>
-            <Text font="bold" align="right" {...valueProps}>
-              {value}
+          {valueCaption ? (
+            <Text size="caption" color="muted" style={styles.value}>
+              {valueCaption}
             </Text>
-            {valueCaption ? (
-              <Text size="caption" color="muted" align="right">
-                {valueCaption}
-              </Text>
-            ) : null}
-          </View>
-        )}
-      </SplitRow>
+          ) : null}
+        </SplitRow>
+      </Column>
       {onPress && <Icon name="chevron-right" size={18} color="muted" />}
     </Row>
   );
@@ -65,7 +67,6 @@ export function FactRow({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, paddingVertical: 8 },
-  texts: { flex: 1 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   value: { maxWidth: '100%', marginLeft: 'auto' },
 });

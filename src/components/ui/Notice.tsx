@@ -30,7 +30,7 @@ export function Notice({ message, icon, isWarning, children }: NoticeProps) {
       <Column fill>
         <Text size="caption">{message}</Text>
         {children ? (
-          <Row gap={24} wrap style={styles.buttons}>
+          <Row gap={24} rowGap={0} wrap style={styles.buttons}>
             {children}
           </Row>
         ) : null}
@@ -51,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.well,
   },
   warning: { backgroundColor: colors.brandTint },
-  buttons: { marginBottom: -CARD_PADDING, rowGap: 0 },
+  buttons: { marginBottom: -CARD_PADDING },
 }));

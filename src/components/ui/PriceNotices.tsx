@@ -21,7 +21,7 @@ export function PriceNotices({ quotedAt, isOutdated, currency }: PriceNoticesPro
   return (
     <>
       {quoteTime !== null && isOutdated && (
-        <Notice icon="wifi-off" message={`No connection. Showing prices from ${quoteTime}.`} />
+        <Notice icon="wifi-off" message={`Can't connect. Showing prices from ${quoteTime}.`} />
       )}
       {quotedAt && isStale(quotedAt, now) ? (
         <Notice

@@ -10,11 +10,23 @@ export function Column({ gap, fill, style, ...props }: LayoutProps) {
   return <View {...props} style={[{ gap }, fill && styles.fill, style]} />;
 }
 
-export function Row({ gap = 8, fill, wrap, style, ...props }: LayoutProps & { wrap?: boolean }) {
+interface RowProps extends LayoutProps {
+  wrap?: boolean;
+  /** The gap between wrapped lines. */
+  rowGap?: number;
+}
+
+export function Row({ gap = 8, rowGap = gap, fill, wrap, style, ...props }: RowProps) {
   return (
     <View
       {...props}
-      style={[styles.row, { gap }, fill && styles.fill, wrap && styles.wrap, style]}
+      style={[
+        styles.row,
+        { columnGap: gap, rowGap },
+        fill && styles.fill,
+        wrap && styles.wrap,
+        style,
+      ]}
     />
   );
 }
