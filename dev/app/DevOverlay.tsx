@@ -21,7 +21,7 @@ export function DevOverlay({ isSampleData }: { isSampleData: boolean }) {
       )}
       {smsText !== null && (
         <Touchable onPress={() => smsPreviewStore.setState(null)} style={styles.sms}>
-          <Notice icon="message-square" message={`Stand-in SMS: ${smsText}`} />
+          <Notice icon="message-square" message={`Stand-in SMS: ${smsText.split('.')[0]}`} />
         </Touchable>
       )}
       {sandboxSheet && <SandboxDialog {...sandboxSheet} />}

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../server/database/connect';
+import { DatabaseSetupError } from '../database/localServer';
 import { generateCatalysts, type SampleCatalyst } from './generateCatalysts';
 import { insertBuyers } from './insertBuyers';
 import { insertCatalysts } from './insertCatalysts';
@@ -43,14 +44,24 @@ async function insertCatalog(db: Database, now: Date): Promise<void> {
  * Returns false, and writes nothing, for a database that holds imported data.
  */
 export async function fillSampleData(db: Database, now: Date): Promise<boolean> {
-  const { rows } = await sql<{ isSample: boolean; isEmpty: boolean }>`
+  const { rows } = await sql<{ isSample: boolean; isEmpty: boolean; hasImportedPrices: boolean }>`
     select
       to_regclass('sample_data_marker') is not null as is_sample,
       not exists (
         select from catalysts union all select from metal_quotes union all select from fx_rates
-      ) as is_empty`.execute(db);
-  const { isSample = false, isEmpty = false } = rows[0] ?? {};
+      ) as is_empty,
+      exists (
+        select from metal_quotes where not is_from_feed
+        union all select from fx_rates where not is_from_feed
+      ) as has_imported_prices`.execute(db);
+  const { isSample, isEmpty, hasImportedPrices } = rows[0] ?? {};
   if (!isSample && !isEmpty) return false;
+  if (hasImportedPrices) {
+    throw new DatabaseSetupError(
+      'Prices were imported into a database that holds invented sample prices.\n' +
+        'Import them into a new database, and set DATABASE_URL to that one.',
+    );
+  }
 
   if (!isSample) {
     await db.transaction().execute(async (transaction) => {

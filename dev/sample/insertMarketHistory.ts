@@ -16,7 +16,7 @@ export async function insertMarketHistory(db: Database, now: Date): Promise<void
     METALS.map((metal) => ({
       metal,
       quotedAt,
-      isFromFeed: false,
+      isFromFeed: true,
       usdPerOz: getSampleQuote(metal, quotedAt).toFixed(2),
     })),
   );
@@ -24,7 +24,7 @@ export async function insertMarketHistory(db: Database, now: Date): Promise<void
     SAMPLE_CURRENCIES.map((currency) => ({
       currency,
       asOf,
-      isFromFeed: false,
+      isFromFeed: true,
       perUsd: getSampleRate(currency, asOf).toFixed(5),
     })),
   );

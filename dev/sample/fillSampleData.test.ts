@@ -1,0 +1,28 @@
+import { MS_PER_DAY } from '@troyline/domain/days';
+import { expect } from 'vitest';
+import { test } from '../../test/support/serverTest';
+import { fillSampleData } from './fillSampleData';
+
+test('a sample database reopened a month later has no gap in its year', async ({
+  db,
+  clock,
+  sendRequest,
+}) => {
+  await fillSampleData(db, clock.now());
+  clock.advanceBy(30 * MS_PER_DAY);
+  expect(await fillSampleData(db, clock.now())).toBe(true);
+  const { body } = await sendRequest('GET /history?range=365&currency=ZAR');
+  expect(body.series.flatMap(({ values }) => values)).not.toContain(null);
+});
+
+test('a database with imported data gets no sample data', async ({ db, clock, seed }) => {
+  await seed.addCatalyst();
+  expect(await fillSampleData(db, clock.now())).toBe(false);
+  expect(await db.selectFrom('metalQuotes').selectAll().execute()).toEqual([]);
+});
+
+test('a sample database with imported prices is refused', async ({ db, clock, seed }) => {
+  await fillSampleData(db, clock.now());
+  await seed.addPrices();
+  await expect(fillSampleData(db, clock.now())).rejects.toThrow('invented sample prices');
+});
