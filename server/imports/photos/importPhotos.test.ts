@@ -67,11 +67,23 @@ test('importing a photo twice changes nothing', async () => {
 
 test.each([
   ['XX99.jpg', 'is not named after any catalyst'],
-  ['K685.jpg', 'fits 2 catalysts'],
+  ['K685.jpg', 'is ambiguous: it fits 2 catalysts'],
   ['notes.txt', 'is not a .jpg'],
 ])('the file %s is listed as unmatched', async (name, expectedReason) => {
   const { stdout } = await importPhotos({ [name]: createImage(400) });
   expect(stdout).toContain(`Unmatched: "${name}" ${expectedReason}`);
+});
+
+test('a number after an underscore can be the end of the code', async () => {
+  await importCsv('catalog', ['code,weight,pt,pd,rh', 'GM 25,1,0,0,0']);
+  await importPhotos({ 'GM_25.jpg': createImage(400) });
+  expect((await listCatalysts()).find(({ code }) => code === 'GM 25').photoIds).toHaveLength(1);
+});
+
+test("a name that is both a code and another code's numbered photo is ambiguous", async () => {
+  await importCsv('catalog', ['code,weight,pt,pd,rh', '1K0 178 EA 53,1,0,0,0']);
+  const { stdout } = await importPhotos({ '1K0_178_EA_53.jpg': createImage(400) });
+  expect(stdout).toContain('"1K0_178_EA_53.jpg" is ambiguous');
 });
 
 test('a file named after an id goes to that catalyst', async () => {

@@ -2,6 +2,7 @@ import { idSchema } from '@troyline/domain/api/fields';
 import { toSearchKey } from '@troyline/domain/search/keys';
 import { sql } from 'kysely';
 import sortBy from 'lodash/sortBy.js';
+import union from 'lodash/union.js';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Database } from '../../database/connect';
@@ -13,7 +14,7 @@ export interface MatchedPhoto {
   fileName: string;
   catalystId: string;
   /** 2 for `1K0 178 EA_2.jpg`. */
-  number: number;
+  sequenceNumber: number;
 }
 
 /** The catalysts whose id or code is `name`, else those that have it as an alias. */
@@ -30,10 +31,15 @@ async function findCatalystIds(db: Database, name: string): Promise<string[]> {
   return (codeMatches.length > 0 ? codeMatches : rows).map(({ id }) => id);
 }
 
-async function matchName(db: Database, name: string): Promise<{ ids: string[]; number: number }> {
+/** `GM_25` is either the code GM 25 or photo 25 of the code GM, so both readings are matched. */
+async function matchName(db: Database, name: string) {
+  const wholeNameIds = await findCatalystIds(db, name);
   const [, code, suffixNumber, bracketedNumber] = NUMBERED_NAME.exec(name) ?? [];
-  if (code === undefined) return { ids: await findCatalystIds(db, name), number: 0 };
-  return { ids: await findCatalystIds(db, code), number: Number(suffixNumber ?? bracketedNumber) };
+  const numberedIds = code === undefined ? [] : await findCatalystIds(db, code);
+  return {
+    ids: union(wholeNameIds, numberedIds),
+    sequenceNumber: numberedIds.length > 0 ? Number(suffixNumber ?? bracketedNumber) : 0,
+  };
 }
 
 /** Pairs the files in `directory` with catalysts, in gallery order, and explains the others. */
@@ -51,17 +57,17 @@ export async function matchPhotos(
       notes.push(`Unmatched: "${fileName}" is not a .jpg, .png or .webp file`);
       continue;
     }
-    const { ids, number } = await matchName(db, name);
+    const { ids, sequenceNumber } = await matchName(db, name);
     const [catalystId] = ids;
     if (catalystId === undefined) {
       notes.push(`Unmatched: "${fileName}" is not named after any catalyst`);
     } else if (ids.length > 1) {
       notes.push(
-        `Unmatched: "${fileName}" fits ${ids.length} catalysts; name it after one id: ${ids.join(', ')}`,
+        `Unmatched: "${fileName}" is ambiguous: it fits ${ids.length} catalysts; name it after one id: ${ids.join(', ')}`,
       );
     } else {
-      photos.push({ fileName, catalystId, number });
+      photos.push({ fileName, catalystId, sequenceNumber });
     }
   }
-  return { photos: sortBy(photos, 'number'), notes };
+  return { photos: sortBy(photos, 'sequenceNumber'), notes };
 }
