@@ -171,6 +171,27 @@ describe('identity', () => {
     expect(await listCatalysts()).toMatchObject([{ id, ref: '7' }]);
   });
 
+  test.each([
+    ['a brand', 'code,brand', 'AB1,VW'],
+    ['a brand and a ref', 'code,brand,ref', 'AB1,VW,7'],
+  ])('a catalyst keeps its id when it gains %s', async (_, header, row) => {
+    await importNames('code', ['AB1']);
+    const [{ id }] = await listCatalysts();
+    await importNames(header, [row]);
+    expect(await listCatalysts()).toMatchObject([{ id, brand: 'VW' }]);
+  });
+
+  test.each([
+    ['two brands have its code', ['AB1,,'], ['AB1,Audi,', 'AB1,VW,'], ['', 'Audi', 'VW']],
+    ['a row without a brand matches it', ['AB1,,'], ['AB1,,', 'AB1,VW,'], ['', 'VW']],
+    ['a row matches it by ref', ['AB1,,7'], ['AB1,,7', 'AB1,VW,'], ['', 'VW']],
+    ['another has its code and no brand', ['AB1,,7', 'AB1,,8'], ['AB1,VW,'], ['', '', 'VW']],
+  ])('a catalyst gains no brand if %s', async (_, storedRows, rows, expectedBrands) => {
+    await importNames('code,brand,ref', storedRows);
+    await importNames('code,brand,ref', rows);
+    expect((await listCatalysts()).map(({ brand }) => brand)).toEqual(expectedBrands);
+  });
+
   test('a row with an id can correct the code', async () => {
     await importNames('ref,code', ['7,K685']);
     const [{ id }] = await listCatalysts();
