@@ -7,7 +7,7 @@ interface OutputStream {
   write(text: string): unknown;
 }
 
-/** The outside world of the operator command. */
+/** The process-level dependencies of the operator command. */
 export interface OperatorContext {
   environment: Record<string, string | undefined>;
   /** Relative paths in arguments start here. */
@@ -21,10 +21,10 @@ export function printLines(stream: OutputStream, lines: string[]): void {
   for (const line of lines) stream.write(`${line}\n`);
 }
 
-/** Connects to DATABASE_URL, migrates it, runs `work`, and disconnects. */
+/** Connects to DATABASE_URL, migrates it, runs `operation`, and disconnects. */
 export async function runWithDatabase<Result>(
   { environment }: OperatorContext,
-  work: (db: Database) => Promise<Result>,
+  operation: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   const settings = readSettings(settingsSchema.pick({ DATABASE_URL: true }), environment);
   const db = connectDatabase(settings.DATABASE_URL);
@@ -32,7 +32,7 @@ export async function runWithDatabase<Result>(
     await migrateDatabase(db).catch((cause: unknown) => {
       throw new Error('Cannot open the database at DATABASE_URL', { cause });
     });
-    return await work(db);
+    return await operation(db);
   } finally {
     await db.destroy();
   }

@@ -9,7 +9,7 @@ const MAX_WORKBOOK_ROWS = 100_000;
 const TEXT_FORMAT = '@';
 const COLUMN_WIDTH = 18;
 
-export interface OutputColumn {
+interface OutputColumn {
   header: string;
   isNumeric?: boolean;
 }

@@ -72,19 +72,19 @@ function findBaseline(price: ComparedPrice, fileBaseline?: Baseline): Baseline |
 
 function describeJump(price: ComparedPrice, baseline?: Baseline): string | undefined {
   const { symbol, value, replacedValue } = price;
-  const describeFrom = (previous: string) =>
+  const formatReason = (previous: string) =>
     `makes ${symbol} jump to ${value} from ${previous}; if that is right, add --accept-jumps`;
   if (replacedValue !== null && isPriceJump(replacedValue, value)) {
-    return describeFrom(`the ${replacedValue} that it replaces`);
+    return formatReason(`the ${replacedValue} that it replaces`);
   }
   if (baseline && isPriceJump(baseline.value, value)) {
-    return describeFrom(`the ${baseline.value} before it`);
+    return formatReason(`the ${baseline.value} before it`);
   }
   return undefined;
 }
 
-/** Returns a function that judges prices in the order of `selectComparedPrices`. */
-function createPriceJudge(acceptJumps: boolean) {
+/** Returns a function that classifies prices in the order of `selectComparedPrices`. */
+function createPriceClassifier(acceptJumps: boolean) {
   let lastAccepted: FilePrice | undefined;
   let fileBaseline: Baseline | undefined;
 
@@ -123,14 +123,14 @@ export async function reviewPrices(
   series: PriceSeries,
   acceptJumps: boolean,
 ): Promise<{ counts: ImportCounts; faults: Fault[] }> {
-  const judgePrice = createPriceJudge(acceptJumps);
+  const classifyPrice = createPriceClassifier(acceptJumps);
   const counts = { added: 0, changed: 0, unchanged: 0 };
   const faults: Fault[] = [];
 
   for await (const prices of readBatches(transaction, selectComparedPrices(series))) {
     const discardedRowIds: string[] = [];
     for (const price of prices) {
-      const outcome = judgePrice(price);
+      const outcome = classifyPrice(price);
       if (typeof outcome === 'string') counts[outcome]++;
       else faults.push(outcome);
       if (outcome !== 'added' && outcome !== 'changed') discardedRowIds.push(price.rowId);
