@@ -67,5 +67,8 @@ export type CatalogColumn = keyof typeof CATALOG_FIELDS;
 
 export const CATALOG_COLUMNS = Object.keys(CATALOG_FIELDS) as CatalogColumn[];
 
-/** For files that give the unit of the weight in each row instead of in the header. */
-export const WEIGHT_UNIT_FIELD: Field = { name: 'weight_unit', synonyms: ['unit', 'uom'] };
+/** For files that give the unit of the weight, or of the contents, in each row. */
+export const UNIT_FIELD: Field = {
+  name: 'weight_unit',
+  synonyms: ['weight units', 'weight uom', 'wt unit', 'unit', 'units', 'uom', 'unit of measure'],
+};

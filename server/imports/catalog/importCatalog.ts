@@ -6,7 +6,7 @@ import {
   type WriteOptions,
 } from '../importRun';
 import { openTable, type TableOptions } from '../table/openTable';
-import { CATALOG_COLUMNS, CATALOG_FIELDS, WEIGHT_UNIT_FIELD } from './catalogFields';
+import { CATALOG_COLUMNS, CATALOG_FIELDS, UNIT_FIELD } from './catalogFields';
 import { matchCatalysts } from './matchCatalysts';
 import { rejectConflicts } from './rejectConflicts';
 import { stageCatalog } from './stageCatalog';
@@ -17,7 +17,7 @@ export async function importCatalog(
   filePath: string,
   options: TableOptions & WriteOptions,
 ): Promise<ImportReport> {
-  const fields = [...Object.values(CATALOG_FIELDS), WEIGHT_UNIT_FIELD];
+  const fields = [...Object.values(CATALOG_FIELDS), UNIT_FIELD];
   const table = await openTable(filePath, fields, options, reportProgress);
   const fileColumns = CATALOG_COLUMNS.filter((column) => table.columns.has(CATALOG_FIELDS[column]));
 

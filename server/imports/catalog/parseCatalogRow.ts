@@ -2,12 +2,19 @@ import type { MonolithType } from '@troyline/domain/api/catalog';
 import { idSchema } from '@troyline/domain/api/fields';
 import { MAX_KEY_LENGTH, MIN_KEY_LENGTH, toSearchKey } from '@troyline/domain/search/keys';
 import { CellError } from '../errors';
-import type { Columns } from '../table/fields';
+import type { Columns, QuantityField } from '../table/fields';
 import { resolveUnitFactor } from '../table/numbers';
-import { getCellText, type Cell } from '../table/sheet';
+import { getCellText, isDateCell, type Cell } from '../table/sheet';
 import type { TableRow } from '../table/tableRow';
-import { isUnitWord, splitWords } from '../table/units';
-import { CATALOG_FIELDS, WEIGHT_UNIT_FIELD } from './catalogFields';
+import {
+  CONTENT_UNITS,
+  isUnitWord,
+  matchUnit,
+  splitWords,
+  WEIGHT_UNITS,
+  type Units,
+} from '../table/units';
+import { CATALOG_FIELDS, UNIT_FIELD } from './catalogFields';
 
 const MAX_TEXT_LENGTH = 200;
 const MAX_LIST_LENGTH = 2000;
@@ -17,11 +24,11 @@ const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
 const CODE_AS_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d+\.0)$/i;
 /** A number cell drops trailing decimal zeros, and digits past the fifteenth. */
-const INTACT_NUMBER = /^\d{1,15}$/;
+const LOSSLESS_NUMBER = /^\d{1,15}$/;
 const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
 
 function parseText(cell: Cell, maxLength = MAX_TEXT_LENGTH): string {
-  if (typeof cell !== 'string' && cell.type === 'date') {
+  if (isDateCell(cell)) {
     throw new CellError('was turned into a date; format the column as text and type it again');
   }
   const text = getCellText(cell).replace(FORMULA_ESCAPE, '');
@@ -36,9 +43,9 @@ function parseList(cell: Cell): string[] {
 }
 
 function assertNotConvertedToNumber(cell: Cell): void {
-  const isDamaged =
-    typeof cell !== 'string' && cell.type === 'number' && !INTACT_NUMBER.test(cell.value);
-  if (isDamaged || CODE_AS_NUMBER.test(getCellText(cell))) {
+  const isTruncated =
+    typeof cell !== 'string' && cell.type === 'number' && !LOSSLESS_NUMBER.test(cell.value);
+  if (isTruncated || CODE_AS_NUMBER.test(getCellText(cell))) {
     throw new CellError('was turned into a number; format the column as text and type it again');
   }
 }
@@ -83,15 +90,32 @@ function parseMonolithType(cell: Cell): MonolithType {
   throw new CellError('must be ceramic or metallic');
 }
 
-function readWeight(row: TableRow, columns: Columns) {
-  const field = CATALOG_FIELDS.monolithWeightKg;
-  // A "Unit" column can also hold a unit of sale, such as "pcs".
-  const unitText = row.getText(WEIGHT_UNIT_FIELD);
-  if (unitText === '' || !splitWords(unitText).some(isUnitWord)) return row.readQuantity(field);
-  const factor = row.readCell(WEIGHT_UNIT_FIELD, () =>
-    resolveUnitFactor(unitText, field.quantity, columns.get(field)?.factor),
-  );
-  return row.readQuantity(field, factor);
+/** Returns `undefined` for a blank cell, and for a unit of sale such as "pcs". */
+function classifyUnit(unitText: string): Units | undefined {
+  const words = splitWords(unitText);
+  if (matchUnit(words, CONTENT_UNITS).type === 'known') return CONTENT_UNITS;
+  return words.some(isUnitWord) ? WEIGHT_UNITS : undefined;
+}
+
+/** Reads the weight and the contents, and applies the unit column to those of its dimension. */
+function readAssay(row: TableRow, columns: Columns) {
+  const unitText = row.getText(UNIT_FIELD);
+  const rowUnits = classifyUnit(unitText);
+
+  function readQuantity(field: QuantityField) {
+    if (field.quantity.units !== rowUnits) return row.readQuantity(field);
+    const factor = row.readCell(UNIT_FIELD, () =>
+      resolveUnitFactor(unitText, field.quantity, columns.get(field)?.factor),
+    );
+    return row.readQuantity(field, factor);
+  }
+
+  return {
+    monolithWeightKg: readQuantity(CATALOG_FIELDS.monolithWeightKg),
+    ptGpt: readQuantity(CATALOG_FIELDS.ptGpt),
+    pdGpt: readQuantity(CATALOG_FIELDS.pdGpt),
+    rhGpt: readQuantity(CATALOG_FIELDS.rhGpt),
+  };
 }
 
 /** Returns `null` for a row with a fault. Optional values are empty where the file has none. */
@@ -111,10 +135,7 @@ export function parseCatalogRow(row: TableRow, columns: Columns) {
       ? row.readCell(fields.monolithType, parseMonolithType)
       : null,
     bodyMetal: row.readCell(fields.bodyMetal, parseText) ?? '',
-    monolithWeightKg: readWeight(row, columns),
-    ptGpt: row.readQuantity(fields.ptGpt),
-    pdGpt: row.readQuantity(fields.pdGpt),
-    rhGpt: row.readQuantity(fields.rhGpt),
+    ...readAssay(row, columns),
   };
   return row.isValid ? catalyst : null;
 }

@@ -31,6 +31,15 @@ test.each([
   ]);
 });
 
+test.each([
+  ['0', '0'],
+  ['0.5', '0.5'],
+  ['0.1%', '0.1'],
+])('a moisture of %s is accepted', async (text, expectedPct) => {
+  await importCsv('deductions', [HEADER, `ZA,3.5,${text},0.96,0.95,0.8,7`]);
+  expect(await listRegions()).toMatchObject([{ moisturePct: expectedPct }]);
+});
+
 test('regions are counted as added, changed or unchanged', async () => {
   await importCsv('deductions', [HEADER, ROW]);
   const rows = ['NA', 'ZA', 'Default'].map((region) => `${region},4.00,1,0.95,0.95,0.85,6`);
@@ -46,6 +55,9 @@ test.each([
     'column "recovery_pt": "95"',
   ],
   ['a fraction as a percentage', [PERCENT_HEADER, ROW], 'a recovery of 1% or less'],
+  ['moisture as a fraction', [HEADER, 'ZA,4,0.01,0.95,0.95,0.85,6'], 'a moisture of 0.01%'],
+  ['a moisture of 100', [HEADER, 'ZA,4,100,0.95,0.95,0.85,6'], 'outside the range 0 to 50'],
+  ['a currency column of ZAR', [`${HEADER},currency`, `${ROW},ZAR`], 'currency "ZAR"'],
   ['an unknown region', [HEADER, ROW.replace('ZA', 'Africa')], '"Africa" must be an ISO 3166'],
   ['costs in euros', [HEADER.replace('logistics_per_unit', 'Logistics EUR'), ROW], 'is in EUR'],
   ['two different rows for a region', [HEADER, ROW, `${ROW}0`], 'differs from line 2'],

@@ -12,6 +12,7 @@ import {
   type WriteOptions,
 } from '../importRun';
 import type { Field, QuantityField } from '../table/fields';
+import { splitNumber } from '../table/numbers';
 import { openTable, type Table, type TableOptions } from '../table/openTable';
 import { getCellText, type Cell } from '../table/sheet';
 import type { TableRow } from '../table/tableRow';
@@ -25,7 +26,10 @@ import {
 const LIMITS = { min: '0', decimals: 6 };
 
 /** A fraction under a header that says %, such as 0.95%, is at most this. */
-const MISREAD_RECOVERY = '0.01';
+const MAX_MISREAD_RECOVERY = '0.01';
+
+/** A moisture up to this, without a % sign in its cell, may be a fraction: 0.01 for 1%. */
+const MAX_MISREAD_MOISTURE = '0.2';
 
 function createRecoveryField(metal: Metal): QuantityField {
   const metalName = METAL_NAMES[metal];
@@ -54,7 +58,7 @@ const DEDUCTION_FIELDS: Record<keyof Deductions, QuantityField> = {
     name: 'moisture_pct',
     synonyms: ['moisture'],
     isRequired: true,
-    quantity: { ...LIMITS, max: '100', units: PERCENT_UNITS, storedUnit: '%' },
+    quantity: { ...LIMITS, max: '50', units: PERCENT_UNITS, storedUnit: '%' },
   },
   recoveryPt: createRecoveryField('Pt'),
   recoveryPd: createRecoveryField('Pd'),
@@ -79,9 +83,14 @@ function parseRegion(cell: Cell): string {
 function readDeductions(row: TableRow): Deductions | null {
   const deductions = mapValues(DEDUCTION_FIELDS, (field) => {
     const value = row.readQuantity(field);
-    const isRecovery = field.quantity.units === FRACTION_UNITS;
-    if (isRecovery && value && value !== '0' && new Decimal(value).lte(MISREAD_RECOVERY)) {
+    if (value === undefined || value === '0') return value;
+    if (field.quantity.units === FRACTION_UNITS && new Decimal(value).lte(MAX_MISREAD_RECOVERY)) {
       row.rejectCell(field, 'reads as a recovery of 1% or less; check the unit');
+    }
+    const isUnitlessMoisture =
+      field === DEDUCTION_FIELDS.moisturePct && !row.readCell(field, splitNumber)?.unit;
+    if (isUnitlessMoisture && new Decimal(value).lte(MAX_MISREAD_MOISTURE)) {
+      row.rejectCell(field, `reads as a moisture of ${value}%; write the percentage with a % sign`);
     }
     return value;
   });

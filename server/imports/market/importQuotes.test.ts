@@ -6,6 +6,14 @@ const { db, importCsv, importWorkbook, setTime } = await setUpOperator();
 const importPlatinum = (rows, ...options) =>
   importCsv('quotes', ['Date,Platinum', ...rows], ...options);
 
+function importPlatinumWorkbook(rows, numberFormat = 'General') {
+  return importWorkbook('quotes', (workbook) => {
+    const sheet = workbook.addWorksheet();
+    sheet.addRows([['Date', 'Pt'], ...rows]);
+    sheet.getColumn('B').numFmt = numberFormat;
+  });
+}
+
 async function listQuotes() {
   const rows = await db
     .selectFrom('metalQuotes')
@@ -58,37 +66,98 @@ describe('layouts', () => {
   });
 
   test("a workbook's date cells are days", async () => {
-    await importWorkbook('quotes', (workbook) =>
-      workbook.addWorksheet().addRows([
-        ['Date', 'Pt'],
-        [new Date('2024-09-02'), 930],
-      ]),
-    );
+    await importPlatinumWorkbook([[new Date('2024-09-02'), 930]]);
     expect(await listQuotes()).toEqual(['Pt 930 2024-09-02T12:00']);
   });
 
-  test('a workbook cell formatted in euros is refused', async () => {
-    const { stderr } = await importWorkbook('quotes', (workbook) => {
-      const sheet = workbook.addWorksheet();
-      sheet.addRows([
-        ['Date', 'Pt'],
-        ['2024-09-02', 930],
-      ]);
-      sheet.getCell('B2').numFmt = '#,##0.00\\ [$€-407]';
-    });
-    expect(stderr).toContain('is in €');
+  test('a workbook that mixes date cells with day-first text is refused', async () => {
+    const { stderr } = await importPlatinumWorkbook([
+      [new Date('2023-12-01'), 1080],
+      ['13/01/2023', 1070],
+    ]);
+    expect(stderr).toContain('mixes date cells with text, such as "13/01/2023" on line 3');
   });
+
+  test('a workbook may mix date cells with ISO dates', async () => {
+    await importPlatinumWorkbook([
+      [new Date('2023-01-12'), 1080],
+      ['2023-01-13', 1070],
+    ]);
+    expect(await listQuotes()).toEqual(['Pt 1080 2023-01-12T12:00', 'Pt 1070 2023-01-13T12:00']);
+  });
+
+  test('a formula with an empty result is a day without a price', async () => {
+    await importPlatinumWorkbook([
+      ['2024-09-26', 990],
+      ['2024-09-27', { formula: 'IFERROR(X1,"")', result: '' }],
+    ]);
+    expect(await listQuotes()).toEqual(['Pt 990 2024-09-26T12:00']);
+  });
+
+  test.each([
+    ['#,##0.00\\ [$€-407]', 'is in €'],
+    ['[$$-1009]#,##0.00', '"$ of locale 1009"; expected USD'],
+    ['[$$-en-AU]#,##0.00', 'expected USD'],
+  ])('a workbook cell with the format %s is refused', async (numberFormat, expectedMessage) => {
+    const { stderr } = await importPlatinumWorkbook([['2024-09-02', 930]], numberFormat);
+    expect(stderr).toContain(expectedMessage);
+  });
+
+  test('a workbook cell formatted in US dollars is read', async () => {
+    await importPlatinumWorkbook([['2024-09-02', 930]], '[$$-409]#,##0.00');
+    expect(await listQuotes()).toEqual(['Pt 930 2024-09-02T12:00']);
+  });
+
+  test.each(['Iridium', 'ruthenium', 'Gold', 'XAG'])(
+    'a row of %s is skipped and listed',
+    async (name) => {
+      const { stdout } = await importCsv('quotes', [
+        'Date,Metal,Price',
+        '2024-09-27,Platinum,995',
+        `2024-09-27,${name},4700`,
+      ]);
+      expect(stdout).toContain(`Ignored rows: "${name}"`);
+      expect(await listQuotes()).toEqual(['Pt 995 2024-09-27T12:00']);
+    },
+  );
+
+  test.each([
+    ['Prices in Canadian dollars per ounce', 'Canadian dollars'],
+    ['PGM prices (A$/oz)', 'A$'],
+    ['Prices in pounds per troy ounce', 'pounds'],
+    ['PGM prices (R/oz)', 'R'],
+  ])('the title "%s" is refused', async (title, expectedCurrency) => {
+    const { stderr } = await importCsv('quotes', [title, 'Date,Platinum ($)', '2024-09-27,1350']);
+    expect(stderr).toContain(`The title names the currency ${expectedCurrency},`);
+  });
+
+  test.each(['Platinum CA$', 'Platinum A$/oz', 'Platinum Canadian dollars', 'Platinum R/oz'])(
+    '--column does not make "%s" a USD column',
+    async (header) => {
+      const { stderr } = await importCsv(
+        'quotes',
+        [`Date,${header}`, '2024-09-27,1350'],
+        '--column',
+        `Pt=${header}`,
+      );
+      expect(stderr).toContain('expected USD');
+    },
+  );
 
   test.each([
     ['euros in a header', ['Date,Platinum_EUR', '2024-09-27,910'], 'is in EUR'],
     ['euros in the title', ['Prices in EUR', 'Date,Platinum', '2024-09-27,910'], 'currency EUR'],
     ['euros in a column', ['Date,Platinum,Currency', '2024-09-27,910,EUR'], 'is in EUR'],
-    ['grams in the title', ['USD per gram', 'Date,Platinum', '2024-09-27,32'], 'unit "gram"'],
+    ['grams in the title', ['USD per gram', 'Date,Platinum', '2024-09-27,32'], 'unit "usd/gram"'],
+    ['Canadian dollars in a header', ['Date,Platinum CA$', '2024-09-27,1350'], 'is in CA $'],
+    ['a "Currency Code" of EUR', ['Date,Pt,Currency Code', '2024-09-27,910,EUR'], 'is in EUR'],
+    ['euros in an ignored column', ['Date,Pt,Basis', '2024-09-27,910,EUR/oz'], '"EUR/oz"'],
+    ['grams in an ignored column', ['Date,Pt,Per', '2024-09-27,32,gram'], '"Per" holds'],
     ['no metal', ['Date,Close', '2024-09-27,1014'], '--metal'],
     [
       'an unknown metal',
-      ['metal,price,date', 'Gold,2650,2024-09-27'],
-      '"Gold" must be Pt, Pd or Rh',
+      ['metal,price,date', 'Copper,2650,2024-09-27'],
+      '"Copper" must be Pt, Pd or Rh',
     ],
     ['an undecidable date order', ['Date,Pt', '01/02/2024,920'], '--dates dmy|mdy'],
     ['a future date', ['Date,Pt', '2024-10-01,1000'], '"2024-10-01" is in the future'],

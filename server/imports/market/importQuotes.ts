@@ -13,11 +13,11 @@ import {
   type RowPrice,
   type RowPriceReader,
 } from './importPrices';
-import { findMetal, listMetalNames } from './metalNames';
+import { findMetal, isOtherMetal, listMetalNames } from './metalNames';
 import { QUOTE_SERIES } from './priceSeries';
 import { createDateField } from './priceTime';
 
-export interface QuoteOptions extends PriceOptions {
+interface QuoteOptions extends PriceOptions {
   metal?: Metal;
 }
 
@@ -47,8 +47,8 @@ const METAL_PRICE_FIELDS = mapMetals<QuantityField>((metal) => ({
 
 /** For files that give the currency or the unit in each row instead of in the header. */
 const UNIT_FIELDS: Field[] = [
-  { name: 'currency', synonyms: ['ccy'] },
-  { name: 'unit', synonyms: ['units', 'uom'] },
+  { name: 'currency', synonyms: ['currency code', 'price currency', 'ccy'] },
+  { name: 'unit', synonyms: ['price unit', 'weight unit', 'units', 'uom', 'unit of measure'] },
 ];
 
 const FIELDS = [
@@ -71,6 +71,22 @@ function readQuote(table: Table, row: TableRow, metal: Metal, field: QuantityFie
   }
   const value = row.readQuantity(field, factor);
   return value === undefined ? [] : [{ symbol: metal, value, field }];
+}
+
+/** Reads a row that names its metal. Other precious metals are listed in `table.notes`. */
+function readNamedQuote(table: Table, row: TableRow, chosenMetal?: Metal): RowPrice[] {
+  const name = row.getText(METAL_FIELD);
+  const metal = findMetal(name);
+  if (metal && (!chosenMetal || metal === chosenMetal))
+    return readQuote(table, row, metal, PRICE_FIELD);
+
+  if (isOtherMetal(name)) {
+    const note = `Ignored rows: "${name}"`;
+    if (!table.notes.includes(note)) table.notes.push(note);
+  } else {
+    row.rejectCell(METAL_FIELD, `must be ${chosenMetal ?? 'Pt, Pd or Rh'}`);
+  }
+  return [];
 }
 
 function chooseLayout(table: Table, chosenMetal?: Metal): RowPriceReader {
@@ -96,15 +112,7 @@ function chooseLayout(table: Table, chosenMetal?: Metal): RowPriceReader {
     );
   }
 
-  if (columns.has(METAL_FIELD)) {
-    return (row) => {
-      const metal = findMetal(row.getText(METAL_FIELD));
-      if (metal && (!chosenMetal || metal === chosenMetal))
-        return readQuote(table, row, metal, PRICE_FIELD);
-      row.rejectCell(METAL_FIELD, `must be ${chosenMetal ?? 'Pt, Pd or Rh'}`);
-      return [];
-    };
-  }
+  if (columns.has(METAL_FIELD)) return (row) => readNamedQuote(table, row, chosenMetal);
 
   if (!chosenMetal) {
     throw new ImportError(

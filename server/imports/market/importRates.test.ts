@@ -41,6 +41,19 @@ test('the USD column may have dollar signs, under a title that names the euro', 
   expect(await getRates()).toEqual({ EUR: '0.8' });
 });
 
+test('a day at parity is accepted among other days', async () => {
+  const lines = ['Date,USD', '2022-08-31,1', '2022-09-01,1.0004'];
+  expect((await importCsv('fx', lines, '--base', 'EUR')).stdout).toContain('2 added');
+});
+
+test.each(['Rand per US dollar', 'Rates per USD (ZAR, EUR)'])(
+  'rates under the title "%s" are per USD',
+  async (title) => {
+    await importCsv('fx', [title, 'Currency,Rate,Date', 'ZAR,17.17,2024-09-27']);
+    expect(await getRates()).toEqual({ ZAR: '17.17' });
+  },
+);
+
 test('rates per USD are stored as they are', async () => {
   await importCsv('fx', ['Date,EUR,ZAR', '2024-09-30,0.89,17.17'], '--base', 'USD');
   expect(await getRates()).toEqual({ EUR: '0.89', ZAR: '17.17' });
@@ -52,6 +65,36 @@ test.each([
     ['date,currency,Rate per EUR', '2024-09-30,ZAR,19.2'],
     [],
     'is in EUR',
+  ],
+  [
+    'a rate a row under a euro title',
+    ['Euro reference rates (per EUR)', 'Currency,Rate,Date', 'ZAR,19.2258,2024-09-27'],
+    [],
+    'The title names the currency EUR',
+  ],
+  [
+    'a --base that its title contradicts',
+    ['Rates per EUR', 'Date,ZAR', '2024-09-27,19.2258'],
+    ['--base', 'USD'],
+    'The title names the currency EUR',
+  ],
+  [
+    'a "From" column of EUR',
+    ['From,Currency,Rate,Date', 'EUR,ZAR,19.2258,2024-09-27'],
+    [],
+    '"EUR" must be USD',
+  ],
+  [
+    'an ignored column of EUR',
+    ['Versus,Currency,Rate,Date', 'EUR,ZAR,19.2258,2024-09-27'],
+    [],
+    '"Versus" holds',
+  ],
+  [
+    '--base EUR and a USD column of ones',
+    ['Date,USD,ZAR', '2024-09-26,1,17.2', '2024-09-27,1.00,17.17'],
+    ['--base', 'EUR', '--skip-invalid'],
+    'The USD column is 1 in every row',
   ],
   ['no --base', RATES_PER_EURO, [], 'Add --base'],
   [

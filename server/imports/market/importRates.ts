@@ -1,13 +1,14 @@
 import { Decimal } from '@troyline/domain/decimal';
 import { RATE_DECIMALS } from '@troyline/domain/exact';
 import { BASE_CURRENCY } from '@troyline/domain/market';
-import { CURRENCY_CODES, isCurrencyCode } from '@troyline/domain/regions';
+import { isCurrencyCode } from '@troyline/domain/regions';
 import { ImportError } from '../errors';
 import type { ImportReport, ImportServices } from '../importRun';
+import { findForeignCurrency, FOREIGN_CURRENCY_CODES, mentionsUsd } from '../table/currencies';
 import type { Field, Quantity, QuantityField } from '../table/fields';
 import { openTable, type Table } from '../table/openTable';
 import type { TableRow } from '../table/tableRow';
-import { findForeignCurrency, RATE_UNITS, splitWords } from '../table/units';
+import { RATE_UNITS } from '../table/units';
 import {
   importPrices,
   type PriceOptions,
@@ -17,7 +18,7 @@ import {
 import { RATE_SERIES } from './priceSeries';
 import { createDateField } from './priceTime';
 
-export interface RateOptions extends PriceOptions {
+interface RateOptions extends PriceOptions {
   /** The currency of which one unit buys the amounts in a file with a column per currency. */
   base?: string;
 }
@@ -32,9 +33,27 @@ const RATE: Quantity = {
   hasFineDecimals: true,
 };
 
+/** The words of a title that state the base, as in "per EUR" or "against the Swiss franc". */
+const TITLE_BASE = /\b(per|against|base)\b\S*( \S+){0,3}/i;
+const USD_TITLE_BASE = /\b(per|against|base( currency)?)\W+(the |1 )?(usd|u\.?s)\b/i;
+
 const DATE_FIELD = createDateField('asOf');
-const CURRENCY_FIELD: Field = { name: 'currency', synonyms: ['currency code', 'ccy', 'code'] };
-const BASE_FIELD: Field = { name: 'base', synonyms: ['base currency'] };
+const CURRENCY_FIELD: Field = {
+  name: 'currency',
+  synonyms: [
+    'currency code',
+    'quote currency',
+    'target currency',
+    'to currency',
+    'ccy',
+    'code',
+    'to',
+  ],
+};
+const BASE_FIELD: Field = {
+  name: 'base',
+  synonyms: ['base currency', 'base ccy', 'source currency', 'from currency', 'from'],
+};
 const PER_USD_FIELD: QuantityField = {
   name: 'perUsd',
   synonyms: ['units per usd', 'exchange rate', 'rate'],
@@ -44,9 +63,10 @@ const USD_FIELD: QuantityField = {
   name: BASE_CURRENCY,
   quantity: { ...RATE, units: { ...RATE_UNITS, isUsd: true } },
 };
-const FOREIGN_CURRENCY_FIELDS: QuantityField[] = CURRENCY_CODES.filter(
-  (code) => code !== BASE_CURRENCY,
-).map((name) => ({ name, quantity: RATE }));
+const FOREIGN_CURRENCY_FIELDS: QuantityField[] = FOREIGN_CURRENCY_CODES.map((name) => ({
+  name,
+  quantity: RATE,
+}));
 
 const FIELDS = [
   DATE_FIELD,
@@ -111,10 +131,23 @@ function readRateColumns(row: TableRow, fields: QuantityField[], base: string): 
   }));
 }
 
-function chooseLayout({ columns, notes }: Table, base?: string): RowPriceReader {
+/** Throws if `titleText` names a foreign currency, for rates that are about to be read as per USD. */
+function assertUsdTitle(titleText: string): void {
+  const currency = findForeignCurrency(titleText);
+  if (!currency || USD_TITLE_BASE.test(titleText)) return;
+  throw new ImportError(
+    `The title names the currency ${currency}, but the rates would be read as per USD. ` +
+      'If they are, write "per USD" in the title. Other rates need a column per currency and --base.',
+  );
+}
+
+function chooseLayout({ columns, notes, title }: Table, base?: string): RowPriceReader {
+  const titleBase = TITLE_BASE.exec(title)?.[0] ?? '';
   const rateHeader = columns.get(PER_USD_FIELD)?.header;
   if (columns.has(CURRENCY_FIELD) && rateHeader !== undefined) {
-    const statedBase = splitWords(rateHeader).map(findForeignCurrency).find(Boolean) ?? base;
+    const isBaseExplicit = columns.has(BASE_FIELD) || mentionsUsd(rateHeader);
+    assertUsdTitle(isBaseExplicit ? titleBase : title);
+    const statedBase = findForeignCurrency(rateHeader) ?? base;
     if (statedBase === undefined || statedBase === BASE_CURRENCY) return readSingleRate;
     throw new ImportError(
       `Rates per ${statedBase} need a column per currency. A file with one rate a row must be per USD.`,
@@ -136,7 +169,24 @@ function chooseLayout({ columns, notes }: Table, base?: string): RowPriceReader 
   if (base !== BASE_CURRENCY && !columns.has(USD_FIELD)) {
     throw new ImportError(`--base ${base} needs a USD column, to convert the rates to per USD.`);
   }
+  if (base === BASE_CURRENCY) assertUsdTitle(titleBase);
   return (row) => readRateColumns(row, fields, base);
+}
+
+/** One day at parity is possible, but a USD column that is 1 throughout means rates per USD. */
+async function assertNotPerUsd(table: Table, base: string): Promise<void> {
+  let hasUsdRate = false;
+  // The import's own pass reports the faults.
+  for await (const row of table.readRows([])) {
+    const rate = row.readQuantity(USD_FIELD);
+    if (rate === undefined) continue;
+    if (rate !== '1') return;
+    hasUsdRate = true;
+  }
+  if (!hasUsdRate) return;
+  throw new ImportError(
+    `The USD column is 1 in every row, so the rates are per USD, not per ${base}. Use --base USD.`,
+  );
 }
 
 export async function importRates(
@@ -146,6 +196,7 @@ export async function importRates(
 ): Promise<ImportReport> {
   const table = await openTable(filePath, FIELDS, options, services.reportProgress);
   const readRowPrices = chooseLayout(table, options.base);
+  if (options.base && options.base !== BASE_CURRENCY) await assertNotPerUsd(table, options.base);
   return importPrices(
     services,
     { table, series: RATE_SERIES, dateField: DATE_FIELD, readRowPrices },

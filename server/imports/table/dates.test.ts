@@ -44,7 +44,7 @@ test.each([
   expect(() => parseWithOrder(text)).toThrow('is not a date');
 });
 
-test('an ambiguous date names the option that settles it', () => {
+test('an ambiguous date names the option that resolves it', () => {
   expect(() => parseWithOrder('01/02/2024')).toThrow('--dates dmy|mdy');
 });
 

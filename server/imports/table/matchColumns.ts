@@ -20,7 +20,7 @@ export interface Candidate extends HeaderMatch {
 
 const MAX_HEADER_LENGTH = 200;
 
-export function quoteAll(texts: string[]): string {
+export function quoteTexts(texts: string[]): string {
   return texts.map((text) => `"${text}"`).join(', ');
 }
 
@@ -117,8 +117,8 @@ export function matchColumns(
     .map((field) => mappedHeaders.get(field) ?? field.name);
   if (missingNames.length > 0) {
     throw new ImportError(
-      `Missing columns: ${quoteAll(missingNames)}. ` +
-        `The header has: ${quoteAll(headers.filter(Boolean)).slice(0, 1000)}. ` +
+      `Missing columns: ${quoteTexts(missingNames)}. ` +
+        `The header has: ${quoteTexts(headers.filter(Boolean)).slice(0, 1000)}. ` +
         'Map a column with --column NAME=HEADER.',
     );
   }

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual.js';
+import { findForeignCurrency } from './currencies';
 import type { Field, Quantity } from './fields';
 import { isUnitWord, matchUnit, splitWords, type UnitMatch } from './units';
 
@@ -17,21 +19,29 @@ export function toHeaderKey(header: string): string {
 /** Returns `words` without the consecutive ones that spell `nameKey`, or `null` if none do. */
 function removeName(words: string[], nameKey: string): string[] | null {
   for (let start = 0; start < words.length; start++) {
-    let spelled = '';
-    for (let end = start; end < words.length && nameKey.startsWith(spelled); end++) {
-      spelled += words[end];
-      if (spelled === nameKey) return [...words.slice(0, start), ...words.slice(end + 1)];
+    let prefix = '';
+    for (let end = start; end < words.length && nameKey.startsWith(prefix); end++) {
+      prefix += words[end];
+      if (prefix === nameKey) return [...words.slice(0, start), ...words.slice(end + 1)];
     }
   }
   return null;
 }
 
+/** Matches one unit in two spellings, such as `ppm (g/t)`. */
+function matchRepeatedUnit(words: string[], { units }: Quantity): UnitMatch | undefined {
+  for (let index = 1; index < words.length; index++) {
+    const first = matchUnit(words.slice(0, index), units);
+    if (first.type === 'known' && isEqual(first, matchUnit(words.slice(index), units)))
+      return first;
+  }
+  return undefined;
+}
+
 function matchUnitWords(words: string[], quantity: Quantity): UnitMatch {
   const neutralWords = ['in', ...(quantity.neutralWords ?? [])];
-  return matchUnit(
-    words.filter((word) => !neutralWords.includes(word)),
-    quantity.units,
-  );
+  const unitWords = words.filter((word) => !neutralWords.includes(word));
+  return matchRepeatedUnit(unitWords, quantity) ?? matchUnit(unitWords, quantity.units);
 }
 
 function matchName(words: string[], name: string, quantity?: Quantity): UnitMatch | null {
@@ -52,10 +62,14 @@ function matchName(words: string[], name: string, quantity?: Quantity): UnitMatc
 /** Splits a header into the words that state a unit and all the others. */
 function partitionUnitWords(header: string): [string[], string[]] {
   const bracketedWords = splitWords(/[([].*[)\]]/.exec(header)?.[0] ?? '');
+  const currencyWords = splitWords(findForeignCurrency(header) ?? '');
   const words = splitWords(header);
   const unitWords = words.filter(
     (word, index) =>
-      isUnitWord(word) || bracketedWords.includes(word) || [word, words[index - 1]].includes('per'),
+      isUnitWord(word) ||
+      bracketedWords.includes(word) ||
+      currencyWords.includes(word) ||
+      [word, words[index - 1]].includes('per'),
   );
   return [unitWords, words.filter((word) => !unitWords.includes(word))];
 }
@@ -86,7 +100,7 @@ export function matchHeader(header: string, field: Field): HeaderMatch | null {
   return matches.find(({ unit }) => unit.type !== 'unknown') ?? matches[0] ?? null;
 }
 
-/** Reads the unit of a header that `--column` assigned to `field`, whose other words are free. */
+/** Reads the unit of a header that `--column` assigned to `field`, and ignores its other words. */
 export function matchMappedHeader(header: string, field: Field): HeaderMatch {
   const unit = matchHeader(header, field)?.unit;
   return { rank: 0, unit: unit?.type === 'known' ? unit : findUnit(header, field) };

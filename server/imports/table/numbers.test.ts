@@ -51,7 +51,7 @@ test('a point is decimal where thousands would be out of range', () => {
   expect(parsePrice('987.125')).toBe('987.125');
 });
 
-test('a file with both decimal marks settles no ambiguous value', () => {
+test('a file with both decimal marks resolves no ambiguous value', () => {
   expect(() => parsePrice('1,050', ['980.5', '980,5'])).toThrow('uses both notations');
 });
 

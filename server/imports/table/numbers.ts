@@ -67,16 +67,22 @@ export function resolveUnitFactor(
   return unit.factor;
 }
 
-/** With nothing else to go by, `1.125` has a decimal point only where 1125 is not plausible. */
+/**
+ * Without other evidence, `1.125` and `1,125` are decimals only where 1125 is out of range.
+ * A comma-separated file never defaults to decimal commas.
+ */
 function findDefaultMark(
   { point, comma }: Readings<DecimalMark>,
   quantity: Quantity,
   factor: DecimalString,
   format: NumberFormat,
 ): DecimalMark | undefined {
-  if (comma === null || !point?.includes('.')) return undefined;
+  if (point === null || comma === null || point === comma) return undefined;
+  const exceedsMax = (reading: string) => Decimal.mul(reading, factor).greaterThan(quantity.max);
+  if (comma.includes('.'))
+    return !format.isCommaSeparated && exceedsMax(point) ? 'comma' : undefined;
   if (format.isCommaSeparated && quantity.hasFineDecimals) return 'point';
-  return Decimal.mul(comma, factor).greaterThan(quantity.max) ? 'point' : undefined;
+  return exceedsMax(comma) ? 'point' : undefined;
 }
 
 /** Returns the cell's value in the stored unit. */

@@ -36,6 +36,15 @@ describe('a CSV file', () => {
     ['a row of units', ['code,weight,pt,pd,rh', ',g,%,ppm,ppm', 'K685,1200,0.085,3120,310']],
     ['units in the cells', ['code,weight,pt,pd,rh', 'K685,1200 g,0.085%,3120 ppm,310']],
     ['a unit column', ['code,weight,unit,pt,pd,rh', 'K685,1200,g,850,3120,310']],
+    ['a "Units" column', ['code,weight,Units,pt,pd,rh', 'K685,1200,g,850,3120,310']],
+    ['a "Weight UOM" column', ['code,weight,Weight UOM,pt,pd,rh', 'K685,1200,g,850,3120,310']],
+    ['a unit column of ppm', ['code,Weight (kg),pt,pd,rh,Unit', `${ROW},ppm`]],
+    ['a unit column of g/kg', ['code,weight,pt,pd,rh,Unit', 'K685,1.2,0.85,3.12,0.31,g/kg']],
+    ['an unnamed column of kg', ['code,weight,,pt,pd,rh', 'K685,1.2,kg,850,3120,310']],
+    ['the currency of an ignored price', [`${HEADER},Price,Currency`, `${ROW},120,EUR`]],
+    ['one unit in two spellings', ['code,weight,Pt ppm (g/t),Pd g/MT,rh', ROW]],
+    ['the stored units in the title', ['G & T assays in g/t', 'code,weight,pt,pd,rh', ROW]],
+    ['semicolons and a weight of 1,200', ['code;weight;pt;pd;rh', 'K685;1,200;850;3120;310']],
   ])('with %s reads like a clean one', async (_, lines) => {
     await importCsv('catalog', lines);
     expect(await listCatalysts()).toMatchObject([EXPECTED]);
@@ -55,6 +64,26 @@ describe('a CSV file', () => {
       'differs from the unit',
     ],
     ['pounds in the title', ['Weights in lbs', 'code,weight,pt,pd,rh', ROW], 'unit "lbs"'],
+    ['ounces in the title', ['Weights (oz)', 'code,weight,pt,pd,rh', ROW], 'unit "oz"'],
+    ['g/kg in the title', ['Assays in g/kg', 'code,Weight (kg),pt,pd,rh', ROW], 'unit "g/kg"'],
+    ['two content units in one header', ['code,weight,Pt ppm (%),pd,rh', ROW], 'unknown unit'],
+    [
+      'an unnamed column of pounds',
+      ['code,weight,,pt,pd,rh', 'K685,2.6,lbs,850,3120,310'],
+      'Column 3 holds the unit or currency "lbs"',
+    ],
+    ['an ignored column of g/kg', ['code,weight,pt,pd,rh,Basis', `${ROW},g/kg`], '"Basis" holds'],
+    [
+      'a missing cell before an ignored column',
+      ['Code,Pt,Pd,Rh,Weight,Analysis#', 'AB1,135,3035,186,0.96,576', 'AB2,3957,242,1.27,54'],
+      'line 3: the header has 6 columns, but this row has 5',
+    ],
+    [
+      'a missing cell before a trailing separator',
+      ['Code,Pt,Pd,Rh,Weight,Lot,', 'AB1,135,3035,186,0.96,576,', 'AB2,3957,242,1.27,54,'],
+      'line 3: the header has 7 columns, but this row has 6',
+    ],
+    ['both decimal marks equally often', [HEADER, 'K685,1.2,850,"31,20",310'], 'both notations'],
     ['two weight columns', ['code,Weight,pt,pd,rh,Mass', `${ROW},2`], '"Weight" and "Mass"'],
     ['a missing column', ['code,weight,pt,pd', 'K685,1.2,850,3120'], 'Missing columns: "rh_gpt"'],
     [
@@ -83,6 +112,18 @@ describe('a CSV file', () => {
       'K700;0,9;0;0;0',
     ]);
     expect((await listCatalysts())[0]).toMatchObject(EXPECTED);
+  });
+
+  test('has a fault in each cell with the less frequent decimal mark', async () => {
+    const rows = ['AB1,1.2,850,"3,120.5",310', 'AB2,1,850,"31,20",310'];
+    const { stderr } = await importCsv('catalog', [HEADER, ...rows], '--skip-invalid');
+    expect(stderr).toContain('line 3, column "pd_gpt": "31,20" does not fit the rest of the file');
+    expect(await listCatalysts()).toMatchObject([{ code: 'AB1', pdGpt: '3120.5' }]);
+  });
+
+  test('may have a grade G in an ignored column', async () => {
+    await importCsv('catalog', [`${HEADER},Grade`, `${ROW},A`, `${ROW},B`, `${ROW},G`]);
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
   });
 
   test('takes its decimal mark from --decimal', async () => {
@@ -154,6 +195,14 @@ describe('a workbook', () => {
       ]),
     );
     expect(await listCatalysts()).toMatchObject([{ monolithWeightKg: '0.3', ptGpt: '0' }]);
+  });
+
+  test('reads a formula with an empty result as a blank', async () => {
+    await importWorkbook('catalog', (workbook) => {
+      const sheet = addSheet(workbook, ['K685', 1.2, 850, 3120, 310]);
+      sheet.getCell('F3').value = { formula: 'IF(A3="","",1)', result: '' };
+    });
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
   });
 
   test('converts a cell formatted as a percentage', async () => {

@@ -8,12 +8,14 @@ import { estimateCsvRowCount, listCsvSheets } from './csvSheets';
 import { DATE_ORDERS, listDayReadings, type DateOrder } from './dates';
 import type { Columns, Field } from './fields';
 import { findHeader, type Header } from './findHeader';
-import { matchColumns, parseColumnMappings, quoteAll } from './matchColumns';
+import { IgnoredColumns } from './ignoredColumns';
+import { matchColumns, parseColumnMappings, quoteTexts } from './matchColumns';
 import { Notation } from './notation';
 import { DECIMAL_MARKS, splitNumber, type DecimalMark } from './numbers';
 import {
   getCellText,
   isBlankCell,
+  isDateCell,
   isWorkbookPath,
   type Cell,
   type Sheet,
@@ -33,12 +35,15 @@ export interface TableOptions {
 
 export interface Table {
   columns: Columns;
-  /** Ignored columns and sheets. */
+  /** The text above the header. */
+  title: string;
+  /** Ignored columns, sheets and rows. */
   notes: string[];
   /** Grows while rows are read. */
   faults: Fault[];
-  readRows(): AsyncGenerator<TableRow>;
-  /** Reports a step of the import, if the file is long enough for anyone to wait. */
+  /** Appends to `rowFaults`, which defaults to `faults`. */
+  readRows(rowFaults?: Fault[]): AsyncGenerator<TableRow>;
+  /** Reports a step of the import, if the file has at least `PROGRESS_INTERVAL_ROWS` rows. */
   reportStep(message: string): void;
 }
 
@@ -64,33 +69,53 @@ function isDataRow({ line, cells }: SheetRow, header: Header): boolean {
   return line > header.lastLine && !cells.every(isBlankCell);
 }
 
-/** The first pass: counts the rows, and shows `format` every number and date. */
+/** The first pass: counts rows and cells, collects evidence in `format`, and checks whole columns. */
 async function scanRows(header: Header, format: TableFormat) {
+  const ignoredColumns = new IgnoredColumns(header.headers, format.columns);
+  const cellCounts = new Set<number>();
   let rowCount = 0;
-  let minCellCount = Infinity;
+  let hasDateCell = false;
+  let orderDependentDate: string | undefined;
   for await (const row of header.sheet.readRows()) {
     if (!isDataRow(row, header)) continue;
     assertWithinRowLimit(++rowCount);
-    minCellCount = Math.min(minCellCount, row.cells.length);
+    cellCounts.add(row.cells.length);
+    ignoredColumns.observeRow(row.cells);
     for (const [field, { index }] of format.columns) {
       const cell = row.cells[index] ?? '';
       if (field.quantity) format.decimalMark.observeReadings(splitNumber(cell).readings);
-      if (field.isDate) format.dateOrder.observeReadings(listDayReadings(getCellText(cell)));
+      if (!field.isDate) continue;
+      const readings = listDayReadings(getCellText(cell));
+      format.dateOrder.observeReadings(readings);
+      hasDateCell ||= isDateCell(cell);
+      if (readings.dmy !== readings.mdy)
+        orderDependentDate ??= `"${getCellText(cell)}" on line ${row.line}`;
     }
   }
   if (rowCount === 0) throw new ImportError('The file has a header but no rows.');
-  return { rowCount, minCellCount };
+  if (hasDateCell && orderDependentDate) {
+    throw new ImportError(
+      `The date column mixes date cells with text, such as ${orderDependentDate}, so the ` +
+        'spreadsheet may have swapped day and month in the date cells. Import the original CSV file.',
+    );
+  }
+  ignoredColumns.assertNoConflictingUnit();
+  return { rowCount, cellCounts };
 }
 
-/** A lost or unquoted delimiter shifts numbers into the wrong columns, where they look valid. */
-function createAlignmentCheck({ sheet, headers }: Header, columns: Columns, minCellCount: number) {
-  const lastNumericIndex = Math.max(
-    ...[...columns].filter(([field]) => field.quantity).map(([, { index }]) => index),
-  );
+/**
+ * A missing or unquoted delimiter shifts numbers into the wrong columns, where they look valid.
+ * A row may differ from the header only by unnamed trailing cells, and only if every row does.
+ */
+function createAlignmentCheck({ sheet, headers }: Header, cellCounts: Set<number>) {
+  const minCellCount = Math.min(...cellCounts);
+  const maxCellCount = Math.max(...cellCounts);
   const namedColumnCount = headers.findLastIndex(Boolean) + 1;
   return (cells: Cell[]): boolean => {
-    if (sheet.delimiter === undefined) return true;
-    if (cells.length <= headers.length) return cells.length > lastNumericIndex;
+    if (sheet.delimiter === undefined || cells.length === headers.length) return true;
+    if (cells.length < headers.length) {
+      return cells.length === maxCellCount && cells.length >= namedColumnCount;
+    }
     return cells.length === minCellCount && cells.slice(namedColumnCount).every(isBlankCell);
   };
 }
@@ -102,8 +127,8 @@ function listIgnoredParts(header: Header, columns: Columns, sheets: Sheet[]): st
     sheet.name && sheet !== header.sheet ? [sheet.name] : [],
   );
   return [
-    ...(headers.length > 0 ? [`Ignored columns: ${quoteAll(headers)}`] : []),
-    ...(sheetNames.length > 0 ? [`Ignored sheets: ${quoteAll(sheetNames)}`] : []),
+    ...(headers.length > 0 ? [`Ignored columns: ${quoteTexts(headers)}`] : []),
+    ...(sheetNames.length > 0 ? [`Ignored sheets: ${quoteTexts(sheetNames)}`] : []),
   ];
 }
 
@@ -129,22 +154,22 @@ export async function openTable(
     dateOrder: new Notation('--dates', DATE_ORDERS, options.dates),
     isCommaSeparated: header.sheet.delimiter === ',',
   };
-  const { rowCount, minCellCount } = await scanRows(header, format);
-  const isAligned = createAlignmentCheck(header, columns, minCellCount);
+  const { rowCount, cellCounts } = await scanRows(header, format);
+  const isAligned = createAlignmentCheck(header, cellCounts);
   const faults: Fault[] = [];
 
-  async function* readRows(): AsyncGenerator<TableRow> {
+  async function* readRows(rowFaults = faults): AsyncGenerator<TableRow> {
     let readCount = 0;
     for await (const row of header.sheet.readRows()) {
       if (!isDataRow(row, header)) continue;
       const { line, cells } = row;
       if (isAligned(cells)) {
-        yield new TableRow(line, cells, format, faults);
+        yield new TableRow(line, cells, format, rowFaults);
       } else {
         const message =
           `line ${line}: the header has ${header.headers.length} columns, but this row has ` +
           `${cells.length}; look for a missing separator, or one inside a value without quotation marks`;
-        faults.push({ line, message });
+        rowFaults.push({ line, message });
       }
       if (++readCount % PROGRESS_INTERVAL_ROWS === 0) {
         reportProgress(`Read ${formatInteger(readCount)} of ${formatInteger(rowCount)} rows`);
@@ -154,6 +179,7 @@ export async function openTable(
 
   return {
     columns,
+    title: header.title,
     notes: listIgnoredParts(header, columns, sheets),
     faults,
     readRows,

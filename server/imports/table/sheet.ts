@@ -24,17 +24,21 @@ export function isWorkbookPath(filePath: string): boolean {
   return path.extname(filePath).toLowerCase() === '.xlsx';
 }
 
-const NEEDS_CLEANING = /[^ -~]| {2}/;
+const NEEDS_NORMALIZATION = /[^ -~]| {2}/;
 
 /** The cell's text on one line, without invisible characters or surrounding spaces. */
 export function getCellText(cell: Cell = ''): string {
   if (typeof cell !== 'string') return cell.text;
-  if (!NEEDS_CLEANING.test(cell)) return cell.trim();
+  if (!NEEDS_NORMALIZATION.test(cell)) return cell.trim();
   return cell
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+}
+
+export function isDateCell(cell: Cell): boolean {
+  return typeof cell !== 'string' && cell.type === 'date';
 }
 
 export function isBlankCell(cell?: Cell): boolean {

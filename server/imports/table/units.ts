@@ -1,9 +1,8 @@
 import { Decimal, type DecimalString } from '@troyline/domain/decimal';
 import { GRAMS_PER_TROY_OUNCE } from '@troyline/domain/exact';
-import { BASE_CURRENCY } from '@troyline/domain/market';
-import { isCurrencyCode } from '@troyline/domain/regions';
 import { removeAccents } from '@troyline/domain/text';
 import { GPT_PER_PERCENT, KG_PER_POUND } from '@troyline/domain/units';
+import { findForeignCurrency } from './currencies';
 
 export interface Units {
   /** The accepted units, for messages. */
@@ -16,11 +15,11 @@ export interface Units {
 
 const KILOGRAM = /^(kgs?|kilos?|kilogram(me)?s?)$/;
 const GRAM = /^(g|gr|gram(me)?s?)$/;
-export const POUND = /^(lbs?|pounds?)$/;
+const POUND = /^(lbs?|pounds?)$/;
 const OUNCE = /^((troy|tr?)?(oz|ounces?)|ozt)$/;
+const WEIGHT_PATTERNS = [KILOGRAM, GRAM, POUND, OUNCE, /^(t|ton(ne)?s?|dwt)$/];
 const PERCENT = /^(wt)?(%|pct|percent(age)?)$/;
 const OTHER_UNIT_WORD = /^(\p{Sc}|‰|usd|cents?|pp[mb]|gpt|mg|m?t|ton(ne)?s?|troy|dwt|stones?)$/u;
-const CURRENCY_NAME = /^(euros?|rands?|yen|yuan|rmb|sterling|francs?|rupees?|ro?ubles?|zloty)$/;
 
 export const WEIGHT_UNITS: Units = {
   description: 'kg, g or lb',
@@ -34,7 +33,7 @@ export const WEIGHT_UNITS: Units = {
 export const CONTENT_UNITS: Units = {
   description: 'g/t, ppm, g/kg or %',
   factors: [
-    [/^(gpt|ppm|mgkg|(g|grams?)(t|ton|tonne))$/, '1'],
+    [/^(gpt|ppm|mgkg|(g|grams?)(m?t|ton|tonne))$/, '1'],
     [/^(g|grams?)kg$/, '1000'],
     [PERCENT, GPT_PER_PERCENT],
   ],
@@ -86,18 +85,11 @@ export function splitWords(text: string): string[] {
   return spaced.toLowerCase().match(/[\p{L}\p{N}]+|[%‰\p{Sc}]/gu) ?? [];
 }
 
-/** Returns the currency that `word` names, unless it is the US dollar. */
-export function findForeignCurrency(word: string): string | undefined {
-  const code = word.toUpperCase();
-  if (code === BASE_CURRENCY || word === '$') return undefined;
-  return isCurrencyCode(code) || CURRENCY_NAME.test(word) || /\p{Sc}/u.test(word)
-    ? code
-    : undefined;
-}
-
 export function isUnitWord(word: string): boolean {
-  const patterns = [KILOGRAM, GRAM, POUND, OUNCE, PERCENT, OTHER_UNIT_WORD];
-  return patterns.some((pattern) => pattern.test(word)) || findForeignCurrency(word) !== undefined;
+  return (
+    [...WEIGHT_PATTERNS, PERCENT, OTHER_UNIT_WORD].some((pattern) => pattern.test(word)) ||
+    findForeignCurrency(word.toUpperCase()) !== undefined
+  );
 }
 
 export type UnitMatch =
@@ -105,17 +97,29 @@ export type UnitMatch =
   | { type: 'known'; factor: DecimalString }
   | { type: 'unknown'; reason: string };
 
-export function matchUnit(words: string[], units: Units): UnitMatch {
+function toUnitKey(words: string[], units: Units): string {
   // For a rate, "per EUR" is not the same column as "EUR".
   const fullKey =
     units.factors.length > 0 ? words.join('').replace(/per(?!cent)/g, '') : words.join('');
-  const key = units.isUsd ? fullKey.replace(/(us)?(dollars?|\$)|usd/g, '') : fullKey;
+  return units.isUsd ? fullKey.replace(/(us)?(dollars?|\$)|usd/g, '') : fullKey;
+}
+
+export function matchUnit(words: string[], units: Units): UnitMatch {
+  const key = toUnitKey(words, units);
   if (key === '') return { type: 'absent' };
 
   const factor = units.factors.find(([pattern]) => pattern.test(key))?.[1];
   if (factor !== undefined) return { type: 'known', factor };
 
-  const currency = words.map(findForeignCurrency).find(Boolean);
+  const currency = findForeignCurrency(words.join(' ').toUpperCase());
   const problem = currency ? `is in ${currency}` : `has the unknown unit "${words.join(' ')}"`;
   return { type: 'unknown', reason: `${problem}; expected ${units.description}` };
+}
+
+/** Whether `words` name a unit of the same dimension as `units`, but not the one with `factor`. */
+export function isOtherUnit(words: string[], units: Units, factor: DecimalString = '1'): boolean {
+  const unit = matchUnit(words, units);
+  if (unit.type === 'known') return unit.factor !== factor;
+  const isByWeight = units.factors.some(([pattern]) => pattern === KILOGRAM);
+  return isByWeight && WEIGHT_PATTERNS.some((pattern) => pattern.test(toUnitKey(words, units)));
 }

@@ -9,9 +9,14 @@ import type { Cell, Sheet, SheetRow } from './sheet';
 /** Spreadsheets keep 15 digits; any further ones are binary rounding error. */
 const SIGNIFICANT_DIGITS = 15;
 
+/** A dollar sign with a locale other than the United States (409), such as Canada's `[$$-1009]`. */
+const FOREIGN_DOLLAR_FORMAT = /\[\$\$-(?!(?:0*409|[a-z]+-US)\])([^\]]+)\]/i;
+
 /** The unit that a number format displays: `[$€-407]0.00`, `0.0 "lb"`, `£0`, `0\g`. */
 function findFormatUnit(numberFormat: string): string {
   const [positiveFormat = ''] = numberFormat.replace(/[_*]./g, '').split(';');
+  const locale = FOREIGN_DOLLAR_FORMAT.exec(positiveFormat)?.[1];
+  if (locale) return `$ of locale ${locale}`;
   const literals = positiveFormat.matchAll(/\[\$([^\]-]*)[^\]]*\]|"([^"]*)"|\\(.)|([%\p{Sc}])/gu);
   return [...literals].map((match) => match.slice(1).join('').trim()).join('');
 }
@@ -40,8 +45,8 @@ function toCell(value: CellValue, numberFormat = ''): Cell {
   if ('richText' in value) return value.richText.map((run) => run.text).join('');
   if ('error' in value) return value.error;
   if ('hyperlink' in value) return toCell(value.text);
-  // A formula that was saved without its result.
-  return '#VALUE!';
+  // The library omits the result of a formula that evaluates to the empty string.
+  return '';
 }
 
 function* readWorksheetRows(worksheet: Worksheet, previewCount = Infinity): Generator<SheetRow> {

@@ -1,0 +1,63 @@
+import partition from 'lodash/partition.js';
+import sum from 'lodash/sum.js';
+import { ImportError } from '../errors';
+import { findForeignCurrency } from './currencies';
+import type { Columns } from './fields';
+import { getCellText, type Cell } from './sheet';
+import { isOtherUnit, isUnitWord, RATE_UNITS, splitWords } from './units';
+
+/** A column with more distinct texts is not one of units. The limit bounds time and memory. */
+const MAX_DISTINCT_TEXTS = 200;
+
+function isUnitText(text: string): boolean {
+  const words = splitWords(text.replace(findForeignCurrency(text) ?? '', ''));
+  return words.every((word) => word === 'per' || isUnitWord(word));
+}
+
+/** Finds a unit or currency column that no field reads, and that would change a value if one did. */
+export class IgnoredColumns {
+  private readonly textCountsByIndex = new Map<number, Map<string, number>>();
+
+  constructor(
+    private readonly headers: string[],
+    private readonly columns: Columns,
+  ) {}
+
+  observeRow(cells: Cell[]): void {
+    for (const [index, cell] of cells.entries()) {
+      const textCounts = this.textCountsByIndex.get(index) ?? new Map<string, number>();
+      if (textCounts.size > MAX_DISTINCT_TEXTS) continue;
+      const text = getCellText(cell);
+      if (text !== '') textCounts.set(text, (textCounts.get(text) ?? 0) + 1);
+      this.textCountsByIndex.set(index, textCounts);
+    }
+  }
+
+  assertNoConflictingUnit(): void {
+    const usedIndexes = new Set([...this.columns.values()].map(({ index }) => index));
+    for (const [index, textCounts] of this.textCountsByIndex) {
+      if (usedIndexes.has(index)) continue;
+      const [unitTexts, otherTexts] = partition([...textCounts.keys()], isUnitText);
+      const countCells = (texts: string[]) => sum(texts.map((text) => textCounts.get(text)));
+      // A grade "G" among other grades is not grams.
+      if (countCells(unitTexts) < countCells(otherTexts)) continue;
+
+      const unit = unitTexts.find((text) => this.isConflictingUnit(text));
+      if (unit === undefined) continue;
+      const name = this.headers[index] ? `"${this.headers[index]}"` : index + 1;
+      throw new ImportError(
+        `Column ${name} holds the unit or currency "${unit}", which would be ignored. ` +
+          'Put it in the header of the figures that it applies to, and delete the column.',
+      );
+    }
+  }
+
+  private isConflictingUnit(text: string): boolean {
+    return [...this.columns].some(([{ quantity }, { factor }]) => {
+      if (!quantity) return false;
+      const isMoney = quantity.units.isUsd || quantity.units === RATE_UNITS;
+      if (isMoney && findForeignCurrency(text)) return true;
+      return isOtherUnit(splitWords(text), quantity.units, factor);
+    });
+  }
+}
