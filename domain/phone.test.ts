@@ -13,6 +13,6 @@ test.each([
   expect(normalizePhone(text)).toBe('+27821234567');
 });
 
-test.each(['082 123 4567', '+27 82', 'call me', ''])('"%s" is rejected', (text) => {
+test.each(['082 123 4567', '646 555 0123', '+27 82', 'call me', ''])('"%s" is rejected', (text) => {
   expect(normalizePhone(text)).toBeNull();
 });

@@ -1,5 +1,9 @@
 import { Decimal, type DecimalString } from './decimal';
 
+/** A metal price outside these bounds is in another unit. */
+export const MIN_USD_PER_OZ = '1';
+export const MAX_USD_PER_OZ = '100000';
+
 /**
  * More than double or under half. The metals' largest daily step in 30 years is 32%, so a jump
  * almost always means a changed unit or a typing error.

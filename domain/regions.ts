@@ -16,10 +16,15 @@ const currenciesByCode = new Map(Object.entries(currencies));
 
 export const REGION_CODES = [...countriesByCode.keys()];
 
+/** ISO 4217 units of account, which nobody is paid in. */
+const FUND_CODES = ['BOV', 'CHE', 'CHW', 'CLF', 'USN', 'UYI'];
+
 /** Currencies that a country uses today. ISO 4217 also has codes for metals and for testing. */
 export const CURRENCY_CODES: string[] = [
   ...new Set(Object.values(countries).flatMap((country) => country.currency)),
-].sort();
+]
+  .filter((code) => !FUND_CODES.includes(code))
+  .sort();
 
 export function isRegionCode(code: string): boolean {
   return countriesByCode.has(code);

@@ -31,6 +31,24 @@ test.each([
   ['after renewing in grace', { ...FAILED_RENEWAL, '03-25': 'renewed' }, '03-28', 'active'],
   ['cancelled, within the paid month', CANCELLATION, '03-31', 'active'],
   ['cancelled, after the paid month', CANCELLATION, '04-01', 'expired'],
+  [
+    'cancelled in grace after the paid month',
+    { ...PURCHASE, '04-02': 'cancelled' },
+    '04-02',
+    'expired',
+  ],
+  [
+    '6 days after a renewal failed late',
+    { ...PURCHASE, '04-02': 'renewal-failed' },
+    '04-08',
+    'grace',
+  ],
+  [
+    'a failure after a cancellation',
+    { ...CANCELLATION, '03-31': 'renewal-failed' },
+    '04-01',
+    'expired',
+  ],
   ['after resubscribing', { ...CANCELLATION, '06-01': 'purchased' }, '06-30', 'active'],
 ])('%s', (_, events, day, expected) => {
   expect(getSubscriptionStatus(applyEvents(events), toDate(day))).toBe(expected);

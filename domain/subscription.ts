@@ -63,8 +63,11 @@ export function applySubscriptionEvent(
     };
   }
 
-  if (status !== 'active') return subscription;
+  if (!isListed(status)) return subscription;
   if (event === 'renewal-failed') {
+    const isCancelled = subscription.subscriptionListedUntil === subscriptionExpiresAt;
+    const hasFailedBefore = subscription.subscriptionStatus === 'grace';
+    if (isCancelled || hasFailedBefore) return subscription;
     return {
       subscriptionStatus: 'grace',
       subscriptionExpiresAt,

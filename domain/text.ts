@@ -11,3 +11,7 @@ export function toSortKey(name: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+export function includesText(text: string, searchText: string): boolean {
+  return toSortKey(text).includes(toSortKey(searchText.trim()));
+}

@@ -61,7 +61,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     if (!(cause instanceof pg.DatabaseError && cause.code === UNDEFINED_DATABASE)) throw error;
     await executeStatement(
       replaceDatabaseName(databaseUrl, 'postgres'),
-      `create database ${quoteDatabaseName(databaseUrl)}`,
+      `create database ${quoteDatabaseName(databaseUrl)} template template0 encoding 'UTF8'`,
     );
   }
 }

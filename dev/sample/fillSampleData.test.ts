@@ -21,8 +21,8 @@ test('a database with imported data gets no sample data', async ({ db, clock, se
   expect(await db.selectFrom('metalQuotes').selectAll().execute()).toEqual([]);
 });
 
-test('a sample database with imported prices is refused', async ({ db, clock, seed }) => {
+test('a sample database refuses imported prices and catalysts', async ({ db, clock, seed }) => {
   await fillSampleData(db, clock.now());
-  await seed.addPrices();
-  await expect(fillSampleData(db, clock.now())).rejects.toThrow('invented sample prices');
+  await expect(seed.addPrices()).rejects.toThrow('invented sample data');
+  await expect(seed.addCatalyst()).rejects.toThrow('invented sample data');
 });

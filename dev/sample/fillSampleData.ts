@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import type { Database } from '../../server/database/connect';
-import { DatabaseSetupError } from '../database/localServer';
 import { generateCatalysts, type SampleCatalyst } from './generateCatalysts';
 import { insertBuyers } from './insertBuyers';
 import { insertCatalysts } from './insertCatalysts';
@@ -28,6 +27,19 @@ const FIXED_CATALYSTS: Partial<SampleCatalyst>[] = [
   { code: '1K0 178 CA', serialAliases: [], brand: 'Audi', carModels: ['A3'] },
 ];
 
+/** Marks the database as sample data, and keeps real catalysts and prices from mixing with it. */
+const REJECT_IMPORTS = sql`
+  create function reject_import_into_sample_data() returns trigger language plpgsql as $$
+  begin
+    raise 'This database holds invented sample data. Set DATABASE_URL to a new database.';
+  end $$;
+  create trigger reject_import before insert on catalysts
+    for each row execute function reject_import_into_sample_data();
+  create trigger reject_import before insert on metal_quotes
+    for each row when (not new.is_from_feed) execute function reject_import_into_sample_data();
+  create trigger reject_import before insert on fx_rates
+    for each row when (not new.is_from_feed) execute function reject_import_into_sample_data()`;
+
 async function insertCatalog(db: Database, now: Date): Promise<void> {
   const random = createRandom(SEED + 1);
   const photoIds = await insertPhotos(db, random, now);
@@ -44,29 +56,19 @@ async function insertCatalog(db: Database, now: Date): Promise<void> {
  * Returns false, and writes nothing, for a database that holds imported data.
  */
 export async function fillSampleData(db: Database, now: Date): Promise<boolean> {
-  const { rows } = await sql<{ isSample: boolean; isEmpty: boolean; hasImportedPrices: boolean }>`
+  const { rows } = await sql<{ isSample: boolean; isEmpty: boolean }>`
     select
-      to_regclass('sample_data_marker') is not null as is_sample,
+      to_regproc('reject_import_into_sample_data') is not null as is_sample,
       not exists (
         select from catalysts union all select from metal_quotes union all select from fx_rates
-      ) as is_empty,
-      exists (
-        select from metal_quotes where not is_from_feed
-        union all select from fx_rates where not is_from_feed
-      ) as has_imported_prices`.execute(db);
-  const { isSample, isEmpty, hasImportedPrices } = rows[0] ?? {};
+      ) as is_empty`.execute(db);
+  const { isSample, isEmpty } = rows[0] ?? {};
   if (!isSample && !isEmpty) return false;
-  if (hasImportedPrices) {
-    throw new DatabaseSetupError(
-      'Prices were imported into a database that holds invented sample prices.\n' +
-        'Import them into a new database, and set DATABASE_URL to that one.',
-    );
-  }
 
   if (!isSample) {
     await db.transaction().execute(async (transaction) => {
-      await sql`create table sample_data_marker ()`.execute(transaction);
       await insertCatalog(transaction, now);
+      await REJECT_IMPORTS.execute(transaction);
     });
     await insertBuyers(db, now);
   }

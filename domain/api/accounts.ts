@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { NO_CONTENT, SIGNED_IN_ONLY, type Endpoint } from './endpoint';
-import { currencyCodeSchema, regionCodeSchema } from './fields';
+import { currencyCodeSchema, regionOrDefaultSchema } from './fields';
 
 const userSchema = z.object({
   id: z.string(),
@@ -55,7 +55,7 @@ export const updateUserEndpoint = {
     summary: "Change the user's region or currency",
     security: SIGNED_IN_ONLY,
     body: z
-      .object({ regionCode: regionCodeSchema, currency: currencyCodeSchema })
+      .object({ regionCode: regionOrDefaultSchema, currency: currencyCodeSchema })
       .partial()
       .refine((body) => body.regionCode ?? body.currency, 'must have regionCode or currency'),
     response: { 200: userSchema },

@@ -13,9 +13,13 @@ import {
 import { phoneSchema } from './signIn';
 
 /** People type `example.com`; an address without a scheme is read as https. */
+function addDefaultScheme(address: string): string {
+  return /^[a-z][a-z0-9+-]*:/i.test(address) ? address : `https://${address}`;
+}
+
 const websiteSchema = createTextSchema(200)
-  .transform((text) => (/^[a-z][a-z0-9+-]*:/i.test(text) ? text : `https://${text}`))
-  .pipe(z.httpUrl('must be an http or https address, like https://example.com'));
+  .transform((text) => (text === '' ? null : addDefaultScheme(text)))
+  .pipe(z.httpUrl('must be an http or https address, like https://example.com').nullable());
 
 export const buyerProfileInputSchema = z.object({
   companyName: createRequiredTextSchema(80),
@@ -31,6 +35,7 @@ export const buyerProfileInputSchema = z.object({
 });
 
 const buyerProfileSchema = buyerSchema.extend({
+  ownerId: z.string(),
   subscriptionStatus: z.enum(SUBSCRIPTION_STATUSES),
   subscriptionExpiresAt: z.string().nullable(),
   subscriptionListedUntil: z.string().nullable(),

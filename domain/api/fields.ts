@@ -15,15 +15,16 @@ export const currencyCodeSchema = z
   .string()
   .refine(isCurrencyCode, 'must be an ISO 4217 currency code, such as ZAR');
 
+export const regionOrDefaultSchema = z
+  .string()
+  .refine(
+    (region) => region === DEFAULT_REGION || isRegionCode(region),
+    `must be an ISO 3166 country code, such as ZA, or "${DEFAULT_REGION}"`,
+  );
+
 /** Accepted by every route that returns amounts. */
 export const pricingQuerySchema = z.object({
-  region: z
-    .string()
-    .refine(
-      (region) => region === DEFAULT_REGION || isRegionCode(region),
-      `must be an ISO 3166 country code, such as ZA, or "${DEFAULT_REGION}"`,
-    )
-    .optional(),
+  region: regionOrDefaultSchema.optional(),
   currency: currencyCodeSchema.optional(),
 });
 

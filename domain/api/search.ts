@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_KEY_LENGTH, MIN_KEY_LENGTH, isSearchable, toQueryGroups } from '../search/keys';
 import { MATCH_KINDS } from '../search/matchCode';
 import { catalystSummarySchema } from './catalog';
-import type { Endpoint, EndpointResponse } from './endpoint';
+import type { Endpoint } from './endpoint';
 import { pageSchema, pricingQuerySchema } from './fields';
 
 export const SEARCH_MODES = ['code', 'model'] as const;
@@ -40,7 +40,6 @@ export const searchCatalystsEndpoint = {
 
 export type SearchMode = (typeof SEARCH_MODES)[number];
 export type SearchResult = z.infer<typeof searchResultSchema>;
-export type SearchPage = EndpointResponse<typeof searchCatalystsEndpoint>;
 
 export interface SearchRequest {
   q: string;

@@ -49,7 +49,7 @@ const DELETED_LIST = mergeList(mergeList(undefined, CREATION), {
 });
 
 test('replaying a creation does not restore a deleted list', () => {
-  expect(() => mergeList(DELETED_LIST, CREATION)).toThrow('no longer exists');
+  expect(mergeList(DELETED_LIST, CREATION)).toEqual(DELETED_LIST);
 });
 
 test('an edit newer than the deletion restores the list', () => {

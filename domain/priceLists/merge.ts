@@ -54,7 +54,7 @@ function isNewer(edit: Edit, storedAt: Timestamp): boolean {
   return isDeletion ? edit.updatedAt >= storedAt : edit.updatedAt > storedAt;
 }
 
-/** An edit newer than the list's deletion restores the list; an older one is rejected. */
+/** An edit newer than the list's deletion restores the list. */
 export function mergeList(stored: ListRecord | undefined, edit: Edit): ListRecord {
   const { updatedAt } = edit;
   if (!stored) {
@@ -71,8 +71,12 @@ export function mergeList(stored: ListRecord | undefined, edit: Edit): ListRecor
     merged.title = edit.title;
     merged.titleUpdatedAt = updatedAt;
   }
-  if (merged.isDeleted && edit.type !== 'deleteList') throw createListNotFoundError();
   return merged;
+}
+
+/** An edit to a deleted list is merged, in case a newer edit restores the list, but is a 404. */
+export function assertEditVisible(merged: ListRecord, edit: Edit): void {
+  if (merged.isDeleted && edit.type !== 'deleteList') throw createListNotFoundError();
 }
 
 export function mergeItem(stored: ItemRecord | undefined, edit: ItemEdit): ItemRecord {

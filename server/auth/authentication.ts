@@ -20,6 +20,8 @@ export function registerAuthentication(server: Server, context: RouteContext): v
   server.decorateRequest('user', null);
   // `preParsing` runs after the rate limiter and before the body is read.
   server.addHook('preParsing', async (request) => {
+    // A client may still send its expired token when it refreshes or signs out.
+    if (request.routeOptions.url?.startsWith('/auth/')) return;
     const accessToken = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
     if (accessToken) request.user = await sessions.authenticateToken(accessToken);
     if (request.routeOptions.schema?.security) requireUser(request);

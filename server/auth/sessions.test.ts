@@ -11,6 +11,13 @@ test('an access token expires after 15 minutes', async ({ seed, sendRequest, clo
   expect((await sendRequest('GET /me', { session })).status).toBe(401);
 });
 
+test('an expired access token does not stop a refresh', async ({ seed, sendRequest, clock }) => {
+  const session = await seed.addUser();
+  clock.advanceBy(15 * 60_000);
+  const body = { refreshToken: session.refreshToken };
+  expect((await sendRequest('POST /auth/refresh', { session, body })).status).toBe(200);
+});
+
 test('a refresh token ends once its successor has been used', async ({ seed, sendRequest }) => {
   const first = await seed.addUser();
   const second = (await refreshSession(sendRequest, first)).body;

@@ -142,7 +142,17 @@ describe('a failing gateway', () => {
     expect(await requestCode()).toMatchObject({ status: 502, body: { code: 'sms_failed' } });
   });
 
-  test("does not use up the number's codes", async () => {
+  test('a send that timed out counts toward the limits', async () => {
+    const { requestCode, gateway } = await startSignIn({
+      timeoutMs: 200,
+      environment: { SMS_TOTAL_PER_HOUR: '1' },
+    });
+    gateway.respond = () => {};
+    await requestCode();
+    expect((await requestCode()).status).toBe(429);
+  });
+
+  test("a refused send does not use up the number's codes", async () => {
     const { requestCode, gateway } = await startSignIn();
     gateway.respond = (response) => response.writeHead(500).end();
     await Promise.all(times(5, () => requestCode()));

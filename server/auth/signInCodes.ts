@@ -56,16 +56,20 @@ export async function sendSignInCode(
       .execute();
   });
 
+  const markSent = db.updateTable('signInCodes').set({ isSent: true }).where('id', '=', id);
   try {
     const text = `${code} is your Troyline code. It is good for ${CODE_LIFETIME_MINUTES} minutes.`;
     await smsSender.sendSms({ to: phone, text });
   } catch (error) {
     log.error(`SMS not sent: ${describeError(error)}`);
-    await db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    // A gateway that timed out may still deliver, so that code stays valid and counted.
+    const mayArrive = error instanceof Error && error.name === 'TimeoutError';
+    if (mayArrive) await markSent.execute();
+    else await db.deleteFrom('signInCodes').where('id', '=', id).execute();
     const message = "We couldn't send the text message. Check the number and try again.";
     throw new ApiError(502, { code: 'sms_failed', message });
   }
-  await db.updateTable('signInCodes').set({ isSent: true }).where('id', '=', id).execute();
+  await markSent.execute();
 }
 
 /** Uses up the phone's latest code if `code` matches it; otherwise records a miss and throws. */

@@ -8,9 +8,13 @@ export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const parseInstant = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ) as (
+  text: string,
+) => Date;
+
 // Days stay strings, so that they never pass through the process's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
-pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
 
 /**
  * A lost connection rejects the query that is using it, and the pool then replaces it. It also

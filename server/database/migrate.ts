@@ -23,6 +23,11 @@ const MIGRATIONS = {
 
 /** Safe to run from several processes at once; the migrator holds a lock. */
 export async function migrateDatabase(db: Database): Promise<void> {
+  const { rows } = await sql<{ serverEncoding: string }>`show server_encoding`.execute(db);
+  const encoding = rows[0]?.serverEncoding;
+  if (encoding !== 'UTF8')
+    throw new Error(`DATABASE_URL must name a UTF8 database, not ${encoding}`);
+
   const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error instanceof Error) throw error;

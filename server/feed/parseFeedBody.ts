@@ -3,6 +3,7 @@ import { Decimal, type DecimalString } from '@troyline/domain/decimal';
 import { RATE_DECIMALS } from '@troyline/domain/exact';
 import { BASE_CURRENCY } from '@troyline/domain/market';
 import type { Metal } from '@troyline/domain/metals';
+import { MAX_USD_PER_OZ, MIN_USD_PER_OZ } from '@troyline/domain/priceJump';
 import { isCurrencyCode } from '@troyline/domain/regions';
 import { z } from 'zod';
 
@@ -36,6 +37,7 @@ function toFeedPrice(code: string, perUsd: Decimal): FeedPrice | null {
   const value = metal
     ? Decimal.div(1, perUsd).toDecimalPlaces(FEED_PRICE_DECIMALS)
     : perUsd.toDecimalPlaces(RATE_DECIMALS);
+  if (metal && (value.lessThan(MIN_USD_PER_OZ) || value.greaterThan(MAX_USD_PER_OZ))) return null;
   return value.isZero() ? null : { symbol: metal ?? code, value: value.toFixed() };
 }
 

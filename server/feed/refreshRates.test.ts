@@ -65,7 +65,7 @@ test('fetching the same reply twice stores it once', async ({ backend }) => {
 
 test('other codes and unusable rates are dropped', async ({ backend }) => {
   await refreshFromBody(backend, {
-    rates: { XAU: 0.0004, BTC: 1e-5, XPT: 0, EUR: -1, GBP: null, ZAR: 17 },
+    rates: { XAU: 0.0004, BTC: 1e-5, XPT: 0, XRH: 4750, EUR: -1, GBP: null, ZAR: 17 },
   });
   expect(await selectFeedPrices(backend)).toEqual(['ZAR 17']);
 });

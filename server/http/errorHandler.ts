@@ -1,4 +1,4 @@
-import { ApiError, type ErrorBody } from '@troyline/domain/api/errors';
+import { ApiError, createInvalidRequestError, type ErrorBody } from '@troyline/domain/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 const INTERNAL_ERROR: ErrorBody = {
@@ -17,7 +17,7 @@ function describeValidationError({ validation = [], validationContext }: Fastify
 function toApiError(error: FastifyError): ApiError | null {
   if (error instanceof ApiError) return error;
   if (error.validation) {
-    return new ApiError(400, { code: 'invalid_request', message: describeValidationError(error) });
+    return createInvalidRequestError(describeValidationError(error));
   }
   const { statusCode = 500, message } = error;
   if (statusCode >= 500) return null;

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MS_PER_DAY } from '@troyline/domain/days';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { createSampleFeed } from '../../dev/sample/sampleMarket';
 import { test } from '../../test/support/serverTest';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { startJobs } from './startJobs';
 
+const QUEUE_POLL_INTERVAL_MS = 2000;
 const POLL_OPTIONS = { timeout: 30_000 };
 
 async function runOnTwoServers(backend, ratesFeed, assertOutcome) {
@@ -23,6 +25,22 @@ test('starting servers fetch the feed', async ({ backend, db, clock }) => {
     await expect
       .poll(() => db.selectFrom('metalQuotes').selectAll().execute(), POLL_OPTIONS)
       .toHaveLength(3);
+  });
+});
+
+test('servers that start while a job runs do not run it too', async ({ backend }) => {
+  let failFetch;
+  const pendingFetch = new Promise((_, reject) => (failFetch = reject));
+  const ratesFeed = { fetchRates: vi.fn(() => pendingFetch) };
+  await runOnTwoServers(backend, ratesFeed, async () => {
+    await expect
+      .poll(() => ratesFeed.fetchRates.mock.calls.length, POLL_OPTIONS)
+      .toBeGreaterThan(0);
+    await runOnTwoServers(backend, ratesFeed, async () => {
+      await sleep(2 * QUEUE_POLL_INTERVAL_MS);
+      expect(ratesFeed.fetchRates).toHaveBeenCalledOnce();
+      failFetch(new Error('stopped'));
+    });
   });
 });
 

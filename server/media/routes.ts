@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, createNotFoundError } from '@troyline/domain/api/errors';
+import {
+  ApiError,
+  createInvalidRequestError,
+  createNotFoundError,
+} from '@troyline/domain/api/errors';
 import { idParamsSchema } from '@troyline/domain/api/fields';
 import {
   MAX_UPLOADS_PER_DAY,
@@ -36,7 +40,7 @@ async function assertUploadAllowed(db: Database, userId: string, now: Date): Pro
 }
 
 function createInvalidFileError(reason: string): ApiError {
-  return new ApiError(400, { code: 'invalid_request', message: `file: ${reason}` });
+  return createInvalidRequestError(`file: ${reason}`);
 }
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {

@@ -1,4 +1,5 @@
 import {
+  assertEditVisible,
   assertItemLimit,
   assertListLimit,
   createListNotFoundError,
@@ -74,12 +75,12 @@ async function saveItem(db: Database, preparedPool: PreparedPool, edit: ItemEdit
 }
 
 /** Merges one edit into the owner's stored list. Exceeding a limit rolls the edit back. */
-export function saveEdit(
+export async function saveEdit(
   { db, preparedPool, clock }: RouteContext,
   ownerId: string,
   requestedEdit: Edit,
 ): Promise<void> {
-  return runAsUser(db, ownerId, async (transaction) => {
+  const savedList = await runAsUser(db, ownerId, async (transaction) => {
     const now = clock.now();
     const list = await transaction
       .selectFrom('priceLists')
@@ -94,7 +95,10 @@ export function saveEdit(
       now,
     });
     const edit = { ...requestedEdit, updatedAt };
-    await saveList(transaction, mergeList(list, edit), { id: edit.listId, ownerId, now });
+    const mergedList = mergeList(list, edit);
+    await saveList(transaction, mergedList, { id: edit.listId, ownerId, now });
     if ('itemId' in edit) await saveItem(transaction, preparedPool, edit);
+    return mergedList;
   });
+  assertEditVisible(savedList, requestedEdit);
 }

@@ -11,10 +11,7 @@ export const buyerFormSchema = buyerProfileInputSchema
   .omit({ lat: true, lng: true })
   .extend({
     pin: pinSchema.nullable().pipe(pinSchema),
-    website: z
-      .string()
-      .transform((text): string | null | undefined => text.trim() || null)
-      .pipe(website),
+    website: website.unwrap().unwrap(),
     discountPct: createNumberTextSchema('small', discountPct),
     description: description.unwrap(),
   })

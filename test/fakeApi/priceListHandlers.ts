@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { NO_LONGER_SHARED_MESSAGE } from '@troyline/domain/api/sharing';
 import {
+  assertEditVisible,
   assertItemLimit,
   assertListLimit,
   mergeItem,
@@ -49,6 +50,7 @@ export function createPriceListHandlers(state) {
 
     if (stored) Object.assign(stored, list);
     else lists.unshift(list);
+    assertEditVisible(list, edit);
     return toReply(list, request);
   }
 

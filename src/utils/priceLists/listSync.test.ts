@@ -136,12 +136,13 @@ test('a rejected edit is kept with its reason, and does not block later edits', 
 });
 
 test.for([0, 1])(
-  'an edit newer than a deletion keeps the list when device %i reconnects first',
+  'an edit newer than a deletion keeps the whole list when device %i reconnects first',
   async (firstIndex, { backend }) => {
-    const { listId, putEdit, devices } = await setUpList(backend);
+    const { random, listId, putEdit, devices } = await setUpList(backend);
+    await devices[1].editOffline({ ...putEdit, itemId: random.nextUuid() });
     await devices[0].editOffline({ type: 'deleteList', listId, title: 'Yard May' });
     await devices[1].editOffline(putEdit);
     for (const index of [firstIndex, 1 - firstIndex, firstIndex]) await devices[index].reconnect();
-    expect(devices.map((device) => device.getState().lists[0].items.length)).toEqual([1, 1]);
+    expect(devices.map((device) => device.getState().lists[0].items.length)).toEqual([2, 2]);
   },
 );
