@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { deleteUserEndpoint, signOutEndpoint } from '@troyline/domain/api/accounts';
 import { useDeviceState } from '../context/deviceState';
+import { useListSync } from '../context/priceLists';
 import { useServices } from '../context/services';
 import type { Account } from '../context/session';
 import { isRejection } from '../utils/errors';
@@ -9,6 +10,7 @@ import { createListStorage } from '../utils/priceLists/listStorage';
 export function useAccountActions({ user, api }: Account) {
   const services = useServices();
   const { sessionStore, storage } = useDeviceState();
+  const listSync = useListSync();
 
   const revocation = useMutation({
     mutationFn: (refreshToken: string) =>
@@ -31,5 +33,7 @@ export function useAccountActions({ user, api }: Account) {
     sessionStore.setState(null);
   }
 
-  return { signOut, deletion };
+  const countUnsentEdits = () => listSync?.store.getState().outbox.queue.length ?? 0;
+
+  return { signOut, countUnsentEdits, deletion };
 }

@@ -9,7 +9,7 @@ import { shouldRetry } from '../context/queries';
 import { getUserQueryKey, type Account } from '../context/session';
 import { mapNotFoundToNull } from '../utils/errors';
 import { pickLogo } from '../utils/pickLogo';
-import { useResource } from './useResource';
+import { setResourceValue, useResource } from './useResource';
 
 export function getBuyerProfileQueryKey(account: Account | null) {
   return [...getUserQueryKey(account?.user.id), 'buyer-profile'];
@@ -29,7 +29,8 @@ export function useSaveBuyerProfile(account: Account) {
   return useMutation({
     mutationFn: (body: BuyerProfileInput) => account.api.request(putBuyerProfileEndpoint, { body }),
     retry: shouldRetry,
-    onSuccess: (profile) => queryClient.setQueryData(getBuyerProfileQueryKey(account), profile),
+    onSuccess: (profile) =>
+      setResourceValue(queryClient, getBuyerProfileQueryKey(account), profile),
   });
 }
 

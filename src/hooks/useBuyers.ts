@@ -16,9 +16,9 @@ export function useBuyers(region: string, limit?: number) {
     lng: position?.lng.toFixed(POSITION_DECIMALS),
   };
   return useResource({
-    queryKey: ['buyers', querystring],
+    queryKey: ['buyers', region, querystring],
     load: async () => (await api.request(listBuyersEndpoint, { querystring })).items,
-    keepsPrevious: true,
+    canShowPrevious: (previousKey) => previousKey.includes(region),
   });
 }
 

@@ -1,4 +1,5 @@
 import type { SearchMode, SearchRequest } from '@troyline/domain/api/search';
+import { toSearchKey } from '@troyline/domain/search/keys';
 import { useState } from 'react';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useSearchResults, type SearchResults } from './useSearchResults';
@@ -11,6 +12,15 @@ function hasDirectMatch(results: SearchResults): boolean {
   return results.items.some((item) => item.match !== 'close');
 }
 
+/** Earlier results may stay on screen only while the user adds or deletes characters at the end. */
+function isSameTyping(earlier: SearchRequest, later: SearchRequest): boolean {
+  const [earlierKey, laterKey] = [toSearchKey(earlier.q), toSearchKey(later.q)];
+  return (
+    earlier.mode === later.mode &&
+    (laterKey.startsWith(earlierKey) || earlierKey.startsWith(laterKey))
+  );
+}
+
 /** The state of a search field: its text, its mode, and the results as the user types. */
 export function useCatalystSearch(initialRequest: Partial<SearchRequest> = {}) {
   const [text, setText] = useState(initialRequest.q ?? '');
@@ -18,7 +28,8 @@ export function useCatalystSearch(initialRequest: Partial<SearchRequest> = {}) {
   const q = useDebouncedValue(text.trim(), TYPING_DELAY_MS);
   const results = useSearchResults({ q, mode });
 
-  const shown = results.value;
+  const latest = results.value;
+  const shown = latest && isSameTyping(latest, { q: text, mode }) ? latest : undefined;
   const isCurrent = shown?.q === text.trim() && shown.mode === mode;
   const foundNothing = isCurrent && !hasDirectMatch(shown);
   const otherMode: SearchMode = mode === 'code' ? 'model' : 'code';
@@ -32,7 +43,7 @@ export function useCatalystSearch(initialRequest: Partial<SearchRequest> = {}) {
     q,
     mode,
     setMode,
-    results,
+    results: { ...results, value: shown },
     /** The results answer the text and mode as they are now. */
     isCurrent,
     suggestedMode: isOtherModeBetter ? otherMode : null,

@@ -1,8 +1,12 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
-export function useDebouncedValue(value: string, delayMs: number): string {
-  const [debouncedValue, setDebouncedValue] = useState(value);
+export function useDebouncedValue<Value>(
+  value: Value,
+  delayMs: number,
+  initialValue = value,
+): Value {
+  const [debouncedValue, setDebouncedValue] = useState(initialValue);
   const updateValue = useMemo(() => debounce(setDebouncedValue, delayMs), [delayMs]);
   useEffect(() => {
     updateValue(value);

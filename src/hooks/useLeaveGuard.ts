@@ -4,14 +4,14 @@ import { useState } from 'react';
 /** Holds back leaving the screen while a form has unsaved text. */
 export function useLeaveGuard(hasUnsavedText: boolean) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedText, ({ data }) => setHeldAction(data.action));
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedText, ({ data }) => setPendingAction(data.action));
   return {
-    isAsking: heldAction !== null,
-    cancelLeaving: () => setHeldAction(null),
+    isConfirming: pendingAction !== null,
+    cancelLeaving: () => setPendingAction(null),
     confirmLeaving: () => {
-      setHeldAction(null);
-      if (heldAction) navigation.dispatch(heldAction);
+      setPendingAction(null);
+      if (pendingAction) navigation.dispatch(pendingAction);
     },
   };
 }

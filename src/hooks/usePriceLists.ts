@@ -4,6 +4,7 @@ import type { CatalystSummary } from '@troyline/domain/api/catalog';
 import type { PriceListItem } from '@troyline/domain/api/priceLists';
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
+import { usePreferences } from '../context/preferences';
 import { REFRESH_INTERVAL_MS, useIsOnline } from '../context/queries';
 import { isRejection } from '../utils/errors';
 import { addUnit, createList, saveItem, setListShared } from '../utils/priceLists/listActions';
@@ -15,6 +16,7 @@ export type PriceLists = ReturnType<typeof usePriceLists>;
 /** At a limit, `createList` and `addUnit` return `null` and set `limitError`. */
 export function usePriceLists(sync: ListSync) {
   const { lists, snapshot, outbox, error } = useStore(sync.store);
+  const { currency } = usePreferences().pricing;
   const isOnline = useIsOnline();
   const [limitError, setLimitError] = useState<Error | null>(null);
 
@@ -45,6 +47,9 @@ export function usePriceLists(sync: ListSync) {
   return {
     lists,
     inputs: snapshot.inputs,
+    /** The currency of the amounts, once they answer the currency that the user has chosen. */
+    answeredCurrency:
+      snapshot.inputs?.requestedCurrency === currency ? snapshot.inputs.prices.currency : undefined,
     queuedCount: outbox.queue.length,
     rejections: outbox.rejections,
     error,

@@ -9,10 +9,10 @@ import { isSearchable, toQueryGroups } from '@troyline/domain/search/keys';
 import { searchInMemory } from '@troyline/domain/search/searchInMemory';
 import { useDeviceState } from '../context/deviceState';
 import { usePreferences } from '../context/preferences';
-import { REFRESH_INTERVAL_MS, useIsOnline } from '../context/queries';
+import { REFRESH_INTERVAL_MS } from '../context/queries';
 import { useServices } from '../context/services';
 import { CATALYST_CACHE } from './useCatalyst';
-import { getPricedCacheKey, type Resource } from './useResource';
+import { getPricedCacheKey, useFreshness, type Resource } from './useResource';
 
 const FIRST_PAGE_CACHE = {
   name: 'searches',
@@ -33,7 +33,6 @@ export function useSearchResults(
   const { api } = useServices();
   const { responseCache } = useDeviceState();
   const { pricing } = usePreferences();
-  const isOnline = useIsOnline();
   const isEnabled = isSearchable(request.q);
   const cacheKey = getPricedCacheKey(
     pricing,
@@ -57,7 +56,7 @@ export function useSearchResults(
   });
 
   const { data, error, hasNextPage, isPlaceholderData, fetchNextPage, refetch } = query;
-  const hasFailed = query.errorUpdatedAt > query.dataUpdatedAt;
+  const { hasFailed, isOutdated } = useFreshness(query);
   const needsSavedItems = hasFailed && (!data || isPlaceholderData);
   const { data: savedItems } = useQuery({
     queryKey: ['saved-search', request, pricing],
@@ -85,7 +84,7 @@ export function useSearchResults(
   return {
     value: getResults(),
     error: needsSavedItems && !savedItems ? null : error,
-    isOutdated: hasFailed || !isOnline,
+    isOutdated,
     refresh: async () => isEnabled && (await refetch()),
     loadMore: () => {
       if (hasNextPage && !isPlaceholderData) void fetchNextPage({ cancelRefetch: false });

@@ -12,12 +12,13 @@ import { useCountdown } from './useCountdown';
 
 export type SignIn = ReturnType<typeof useSignIn>;
 
-export function useSignIn(onSignedIn: (outcome: { isNewUser: boolean }) => void) {
+export function useSignIn(onSignedIn: (outcome: { needsRegionStep: boolean }) => void) {
   const { api } = useServices();
   const { sessionStore } = useDeviceState();
-  const { setPricing } = usePreferences();
+  const { pricing, isConfirmed, setPricing } = usePreferences();
   const { secondsLeft, startCountdown } = useCountdown();
   const [sentTo, setSentTo] = useState<string | null>(null);
+  const [sentCount, setSentCount] = useState(0);
   const [error, setError] = useState<Error | null>(null);
 
   function showError(nextError: Error | null): void {
@@ -29,7 +30,10 @@ export function useSignIn(onSignedIn: (outcome: { isNewUser: boolean }) => void)
   const codeRequest = useMutation({
     ...errorHandlers,
     mutationFn: (phone: string) => api.request(requestSignInCodeEndpoint, { body: { phone } }),
-    onSuccess: ({ phone }) => setSentTo(phone),
+    onSuccess({ phone }) {
+      setSentCount(phone === sentTo ? sentCount + 1 : 1);
+      setSentTo(phone);
+    },
   });
 
   const verification = useMutation({
@@ -38,10 +42,11 @@ export function useSignIn(onSignedIn: (outcome: { isNewUser: boolean }) => void)
       api.request(verifySignInCodeEndpoint, { body }),
     onSuccess(session) {
       const { regionCode: region, currency } = session.user;
-      const isNewUser = region === DEFAULT_REGION;
-      if (!isNewUser) setPricing({ region, currency });
+      const adoptsAccountPricing = region !== DEFAULT_REGION && !isConfirmed;
+      const isPricingAlike = region === pricing.region && currency === pricing.currency;
+      if (adoptsAccountPricing) setPricing({ region, currency });
       sessionStore.setState(session, true);
-      onSignedIn({ isNewUser });
+      onSignedIn({ needsRegionStep: !adoptsAccountPricing && !isPricingAlike });
     },
   });
 
@@ -57,6 +62,9 @@ export function useSignIn(onSignedIn: (outcome: { isNewUser: boolean }) => void)
     sentTo,
     errorMessage: describeError(),
     isLocked: secondsLeft > 0,
+    isCodeResent: codeRequest.isSuccess && sentCount > 1,
+    /** The number as last submitted, to correct it. */
+    lastPhone: codeRequest.variables,
     isRequesting: codeRequest.isPending,
     isVerifying: verification.isPending,
     requestCode: codeRequest.mutate,

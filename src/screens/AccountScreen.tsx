@@ -26,7 +26,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         </CardList>
         <CardList>
           <ListRow
-            title={buyerProfile ? 'Your buyer profile' : 'Register as a buyer'}
+            title={account && buyerProfile !== null ? 'Buyer profile' : 'Register as a buyer'}
             caption={buyerProfile?.companyName ?? 'Be found by sellers in your region'}
             onPress={() => navigation.navigate('BuyerRegistration')}
           />

@@ -3,14 +3,14 @@ import { Body } from '../components/ui/Body';
 import { PendingView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
 import { useCatalyst } from '../hooks/useCatalyst';
-import { useLatestQuotes } from '../hooks/useLatestQuotes';
+import { usePricingInputs } from '../hooks/usePricingInputs';
 import type { ScreenProps } from '../navigation/routes';
 
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>) {
   const catalystId = route.params?.catalystId;
   const catalyst = useCatalyst(catalystId);
-  const quotes = useLatestQuotes();
-  const source = catalystId ? catalyst : quotes;
+  const pricingInputs = usePricingInputs();
+  const source = catalystId ? catalyst : pricingInputs;
 
   return (
     <Screen

@@ -45,7 +45,10 @@ function Mailboxes({ route, navigation, account }: ScreenProps<'Inbox'> & { acco
   const mailbox = useMailbox(account, box);
   const statusChange = useSetRequestStatus(account);
   const now = useNow();
-  const requests = mailbox.value;
+  const pendingChange = statusChange.isPending ? statusChange.variables : null;
+  const requests = mailbox.value?.map((request) =>
+    request.id === pendingChange?.id ? { ...request, ...pendingChange } : request,
+  );
 
   return (
     <ListBody

@@ -5,6 +5,7 @@ import { AddCatalystSheet } from '../components/history/AddCatalystSheet';
 import { ChartView } from '../components/history/ChartView';
 import { DayRow } from '../components/history/DayRow';
 import { HistoryNotices } from '../components/history/HistoryNotices';
+import { MissingSeriesNotice } from '../components/history/MissingSeriesNotice';
 import { RangePicker } from '../components/history/RangePicker';
 import { SeriesChips } from '../components/history/SeriesChips';
 import { StartDayNote } from '../components/history/StartDayNote';
@@ -76,8 +77,12 @@ export function PriceHistoryScreen(props: ScreenProps<'PriceHistory'>) {
         history={history}
         activeKeys={activeKeys}
         onToggle={handleToggle}
+        isLoading={resource.missingSeries.some(({ error }) => !error)}
         onAdd={openAddSheet}
       />
+      {resource.missingSeries.map(({ key, error }) => (
+        <MissingSeriesNotice key={key} error={error} onRemove={() => handleToggle(key)} />
+      ))}
       <HistoryNotices
         model={model}
         isOutdated={resource.isOutdated}

@@ -9,9 +9,9 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { region } = usePreferences().pricing;
-  const signIn = useSignIn(({ isNewUser }) => {
+  const signIn = useSignIn(({ needsRegionStep }) => {
     if (!navigation.isFocused()) return;
-    if (isNewUser) navigation.replace('Region', { after: 'sign-in' });
+    if (needsRegionStep) navigation.replace('Region', { after: 'sign-in' });
     else navigation.goBack();
   });
   return (

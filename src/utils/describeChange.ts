@@ -15,7 +15,7 @@ export function formatChange(change: Change, currency?: string): string {
   return ARROWS[change.direction] + formatSize(change, currency);
 }
 
-export function speakChange(change: Change, currency?: string): string {
+export function formatChangeLabel(change: Change, currency?: string): string {
   if (change.direction === 'flat') return 'unchanged';
   return `${change.direction} ${formatSize(change, currency)}`;
 }

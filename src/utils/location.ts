@@ -18,7 +18,10 @@ export async function findPosition({
     if (!permission.granted) return null;
 
     const position = await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+      Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        mayShowUserSettingsDialog: mayPrompt,
+      }),
       new Promise<null>(
         (resolve) => (timeout = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS)),
       ),

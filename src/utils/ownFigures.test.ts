@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { CATALYST } from '../../test/support/fixtures';
-import { readOwnFigures } from './ownFigures';
+import { changeUnits, readOwnFigures } from './ownFigures';
 
 const QUOTE = { usdPerOz: '1035', quotedAt: '2024-09-30T12:00:00.000Z' };
 const MARKET_PRICES = { currency: 'USD', perUsd: '1', quotes: { Pt: QUOTE, Pd: QUOTE, Rh: null } };
@@ -27,6 +27,17 @@ test('switching a unit converts a prefilled figure without changing it', () => {
     value: '1.2',
     isOwn: false,
   });
+});
+
+test('switching a unit converts a typed figure too', () => {
+  const inputs = { weightUnit: 'kg', contentUnit: 'g/t', texts: { rhGpt: '90' } };
+  expect(changeUnits(inputs, readFigures(inputs), { contentUnit: '%' }).texts).toEqual({
+    rhGpt: '0.009',
+  });
+});
+
+test('a metal that is not contained does not date the value', () => {
+  expect(readFigures({ texts: { ptGpt: '0', pdGpt: '' } }).quotedAt).toBeNull();
 });
 
 test("retyping the catalog's figure does not make it the user's own", () => {

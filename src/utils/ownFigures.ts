@@ -24,9 +24,12 @@ const PREFILL_SIGNIFICANT_DIGITS = 9;
 /** A metal names the field of its price. */
 export type FigureName = keyof Assay | Metal;
 
-export interface FigureInputs {
+export interface Units {
   weightUnit: (typeof WEIGHT_UNITS)[number];
   contentUnit: (typeof CONTENT_UNITS)[number];
+}
+
+export interface FigureInputs extends Units {
   /** Only the fields that the user has typed in. The others follow the catalog and the market. */
   texts: Partial<Record<FigureName, string>>;
 }
@@ -47,10 +50,16 @@ export interface OwnFigures {
   contents: Record<Metal, Figure>;
   prices: Record<Metal, Figure>;
   isAnyOwn: boolean;
-  /** The oldest market quote that the user has not replaced. */
+  /** The oldest market quote that the value uses. */
   quotedAt: string | null;
   /** `null` until the figures are enough for a value. An empty content counts as none. */
   formulaInputs: { assay: Assay; prices: ScaledPrices } | null;
+}
+
+function formatInUnit(value: DecimalString, unit: keyof typeof UNITS): string {
+  const { factor, magnitude } = UNITS[unit];
+  const converted = Decimal.div(value, factor).toSignificantDigits(PREFILL_SIGNIFICANT_DIGITS);
+  return formatNumberInput(converted.toFixed(), magnitude);
 }
 
 function readFigure(
@@ -63,8 +72,7 @@ function readFigure(
 
   if (text === undefined) {
     if (prefill === undefined) return emptyFigure;
-    const shown = Decimal.div(prefill, factor).toSignificantDigits(PREFILL_SIGNIFICANT_DIGITS);
-    return { ...emptyFigure, text: formatNumberInput(shown.toFixed(), magnitude), value: prefill };
+    return { ...emptyFigure, text: formatInUnit(prefill, unit), value: prefill };
   }
   if (text.trim() === '') return { ...emptyFigure, isOwn: prefill !== undefined };
 
@@ -100,8 +108,11 @@ export function readOwnFigures(
 
   const allFigures = [weight, ...Object.values(contents), ...Object.values(prices)];
   const isAnyOwn = allFigures.some(({ isOwn }) => isOwn);
+  const marketPricedMetals = METALS.filter(
+    (metal) => !prices[metal].isOwn && !new Decimal(contents[metal].value ?? 0).isZero(),
+  );
   const quotedAt = findOldestTimestamp(
-    METALS.map((metal) => (prices[metal].isOwn ? null : marketPrices.quotes[metal]?.quotedAt)),
+    marketPricedMetals.map((metal) => marketPrices.quotes[metal]?.quotedAt),
   );
   const figures = { weight, contents, prices, isAnyOwn, quotedAt };
   const hasContent = METALS.some((metal) => contents[metal].value !== null);
@@ -121,4 +132,20 @@ export function readOwnFigures(
   });
   const scaledPrices = scalePrices({ quotes, perUsd: marketPrices.perUsd });
   return { ...figures, formulaInputs: { assay, prices: scaledPrices } };
+}
+
+/** Converts what was typed, as prefilled figures are, so that the value stays the same. */
+export function changeUnits(
+  inputs: FigureInputs,
+  { weight, contents }: OwnFigures,
+  units: Partial<Units>,
+): FigureInputs {
+  const changed = { ...inputs, ...units, texts: { ...inputs.texts } };
+  for (const figure of [weight, ...Object.values(contents)]) {
+    const unit = figure === weight ? changed.weightUnit : changed.contentUnit;
+    if (inputs.texts[figure.name] && figure.value !== null && unit !== figure.unit) {
+      changed.texts[figure.name] = formatInUnit(figure.value, unit);
+    }
+  }
+  return changed;
 }

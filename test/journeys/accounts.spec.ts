@@ -59,6 +59,7 @@ test("the next user of a phone neither sees nor sends the last user's lists", as
   await phone.createPriceList('Unsent');
   await phone.page.goto('/account');
   await phone.tapButton('Sign out');
+  await phone.tapButton('Sign out anyway');
   await phone.reconnectApi();
 
   await signIn(phone, nextSession.user.phone);

@@ -108,8 +108,10 @@ test("acceptance 10: an offer reaches the buyer's inbox, and the seller sees the
   await buyer.tapButton('Inbox 1 open');
   await expect(buyer.getByTestId('contact-request')).toContainText([`12 × 1K0 178 EA${MARKUP}`]);
   await expect(buyer.getByRole('radio', 'Open')).toBeChecked();
-  await buyer.getByRole('radio', 'Replied').tap();
-  await expect(buyer.getByRole('radio', 'Replied')).toBeChecked();
+  await Promise.all([
+    buyer.page.waitForResponse(/contact-requests\/[\w-]+$/),
+    buyer.getByRole('radio', 'Replied').tap(),
+  ]);
 
   await seller.tapButton('See what you sent');
   await expect(seller.getByTestId('contact-request')).toContainText(['Replied']);

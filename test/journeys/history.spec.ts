@@ -118,6 +118,18 @@ test('several series are compared in percent, and the legend follows the finger'
   await expect(phone.getByTestId('legend')).toContainText('PalladiumUS$1,065.000.00%');
 });
 
+test('a withdrawn catalyst leaves the rest of a comparison drawn', async ({
+  catalyst,
+  seed,
+  openPhone,
+}) => {
+  const withdrawn = await seed.addCatalyst({ code: 'KT 6043' });
+  await seed.withdrawCatalyst(withdrawn);
+  const phone = await openPhone(`/history?metal=Pt&catalystId=${withdrawn.id},${catalyst.id}`);
+  await expect(phone.getByRole('alert')).toContainText('no longer in the catalog');
+  await expect(phone.getByTestId('chart-line')).toHaveCount(2);
+});
+
 test('the choice is in the link, and is remembered', async ({ catalyst, openPhone }) => {
   const phone = await openPhone(`/catalysts/${catalyst.id}`);
   await phone.tapButton(/Price history/);

@@ -24,21 +24,34 @@ test('acceptance 11: a viewed catalyst reopens offline with its value and time',
 });
 
 test('a seen chart reopens offline after a restart', async ({ phone }) => {
+  const catalystId = phone.page.url().split('/').at(-1);
   await phone.tapButton(/Price history/);
-  await phone.waitUntilSaved('history:');
+  await phone.waitUntilSaved(`history:ZA:ZAR:${catalystId}`);
   await phone.disconnectApi();
   await phone.page.reload();
   await expect(phone.getByTestId('chart-line')).toBeVisible();
   await expect(phone.getByText(OFFLINE_MARK)).toBeVisible();
 });
 
-test('after the 15-second timeout the saved value is marked', async ({ phone }) => {
+test('a saved value is marked while the server does not answer', async ({ phone }) => {
   await phone.context.route(/currency=/, () => {});
-  await phone.page.clock.install();
   await phone.page.reload();
   await expect(phone.getByTestId('hero-amount')).toHaveText('R 3,177.17');
-  await phone.page.clock.fastForward(15_000);
   await expect(phone.getByText(OFFLINE_MARK)).toBeVisible();
+});
+
+test('a request times out after 15 seconds', async ({ phone }) => {
+  await phone.context.route(/quotes\/latest/, () => {});
+  await phone.page.clock.install();
+  await Promise.all([phone.page.waitForRequest(/quotes\/latest/), phone.page.goto('/')]);
+  await phone.page.clock.fastForward(15_000);
+  await expect(phone.getByText('No connection')).toBeVisible();
+});
+
+test('the calculator works offline with the prices of a viewed catalyst', async ({ phone }) => {
+  await phone.disconnectApi();
+  await phone.page.goto('/calculator');
+  await expect(phone.getField('Palladium price, US$/oz')).toHaveValue('1035');
 });
 
 test('an open screen picks up a new quote', async ({ phone, seed }) => {

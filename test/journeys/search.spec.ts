@@ -52,6 +52,15 @@ test('a slow earlier reply never replaces a later one', async ({ openPhone }) =>
   await expect(phone.getByTestId('result-code')).toHaveText(['KT 6043']);
 });
 
+test("one code's results are not shown while another code is searched", async ({ openPhone }) => {
+  const phone = await openPhone('/search?q=KT6043');
+  await expect(phone.getByTestId('result-code')).toHaveCount(1);
+  await phone.context.route(/catalysts\?q=1K0/, () => {});
+  await phone.getByRole('searchbox').fill('1K0');
+  await expect(phone.getByRole('progressbar')).toBeVisible();
+  await expect(phone.getByTestId('result-code')).toHaveCount(0);
+});
+
 test('sparklines arrive with the rows, in one request', async ({ backend, openPhone }) => {
   const phone = await openPhone('/search?q=1K0');
   await expect(phone.getByTestId('sparkline')).toHaveCount(3);

@@ -5,7 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { putBuyerProfileEndpoint } from '@troyline/domain/api/buyerProfile';
 import { createPriceListEndpoint, putPriceListItemEndpoint } from '@troyline/domain/api/priceLists';
 import { sharePriceListEndpoint } from '@troyline/domain/api/sharing';
-import { AppState, Linking, RefreshControl } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, RefreshControl } from 'react-native';
 import { App } from '../../App';
 import { runSandboxActionEndpoint } from '../../dev/devApi';
 import { openDeviceState } from '../../src/utils/storage/deviceState';
@@ -86,7 +86,7 @@ test.each([
   ['calculator?catalystId=:catalyst', 'Read as 1.2 kg'],
   ['history?catalystId=:catalyst', 'What moved it in 30 days'],
   ['sign-in', 'Welcome to Troyline'],
-  ['account', 'Your buyer profile'],
+  ['account', 'Sample Metals'],
   ['account/buyer', 'Active'],
   ['price-lists', 'R 9,531.53'],
   ['price-lists/:list', 'Send link'],
@@ -110,6 +110,15 @@ test("a screen reader's swipe steps the chart back a day", async () => {
     nativeEvent: { actionName: 'decrement' },
   });
   expect(await screen.findByText('R 17,154.82')).toBeTruthy();
+});
+
+test('with a screen reader on, a region is picked from a plain list', async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  await openLink('region');
+  fireEvent.press(await screen.findByRole('button', { name: /South Africa/ }));
+  fireEvent.changeText(screen.getByLabelText('Search'), 'pola');
+  fireEvent.press(screen.getByRole('button', { name: 'Poland' }));
+  expect(await screen.findByText(/^PLN/)).toBeTruthy();
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { formatCount } from '@troyline/domain/text';
 import { useState } from 'react';
 import type { Account } from '../../context/session';
 import { useAccountActions } from '../../hooks/useAccountActions';
@@ -7,13 +8,29 @@ import { Dialog } from '../ui/Dialog';
 import { ErrorNotice, Notice } from '../ui/Notice';
 
 export function AccountActions({ account }: { account: Account }) {
-  const { signOut, deletion } = useAccountActions(account);
+  const { signOut, countUnsentEdits, deletion } = useAccountActions(account);
   const { openStoreSettings } = useSubscription(account);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [unsentCount, setUnsentCount] = useState(0);
+
+  function signOutOrConfirm(): void {
+    const editCount = countUnsentEdits();
+    if (editCount > 0) setUnsentCount(editCount);
+    else signOut();
+  }
+
   return (
     <>
-      <Button icon="log-out" label="Sign out" onPress={signOut} />
+      <Button icon="log-out" label="Sign out" onPress={signOutOrConfirm} />
       <Button variant="danger" label="Delete account" onPress={() => setIsConfirming(true)} />
+      {unsentCount > 0 && (
+        <Dialog
+          title={`${formatCount(unsentCount, 'change')} not sent yet`}
+          message="If you sign out now, your price lists and their links stay as they were until you sign in on this phone again."
+          confirm={{ label: 'Sign out anyway', variant: 'danger', onPress: signOut }}
+          onCancel={() => setUnsentCount(0)}
+        />
+      )}
       {isConfirming && (
         <Dialog
           title="Delete your account?"

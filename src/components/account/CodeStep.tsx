@@ -27,7 +27,9 @@ export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }) {
       <Text size="title" font="bold">
         Check your messages
       </Text>
-      <Text color="muted">We sent a code to {formatPhone(phone)}.</Text>
+      <Text color="muted">
+        We sent {signIn.isCodeResent ? 'a new code' : 'a code'} to {formatPhone(phone)}.
+      </Text>
       <TextField
         label={`${SIGN_IN_CODE_LENGTH}-digit code`}
         hint={signIn.isVerifying ? 'Checking…' : 'It is good for 5 minutes.'}

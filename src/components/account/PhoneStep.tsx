@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 export function PhoneStep({ signIn, callingCode }: { signIn: SignIn; callingCode: string }) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(requestSignInCodeEndpoint.schema.body),
-    defaultValues: { phone: `${callingCode} ` },
+    defaultValues: { phone: signIn.lastPhone ?? `${callingCode} ` },
   });
   const submitForm = handleSubmit(({ phone }) => signIn.requestCode(phone));
   return (

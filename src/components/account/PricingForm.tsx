@@ -37,8 +37,9 @@ export function PricingForm({
   const [usesLocation, setUsesLocation] = useState(prefillsFromLocation);
   const [pickedPricing, setPickedPricing] = useState<Pricing | null>(null);
   const locatedRegion = useRegionAt(usesLocation ? locator.position : null);
-  const isElsewhere = locatedRegion !== null && locatedRegion !== initialPricing.region;
-  const pricing = pickedPricing ?? (isElsewhere ? getRegionPricing(locatedRegion) : initialPricing);
+  const isRegionDifferent = locatedRegion !== null && locatedRegion !== initialPricing.region;
+  const pricing =
+    pickedPricing ?? (isRegionDifferent ? getRegionPricing(locatedRegion) : initialPricing);
 
   async function fillFromLocation(): Promise<void> {
     setUsesLocation(true);

@@ -1,6 +1,7 @@
 import { REGION_CODES, getRegionName } from '@troyline/domain/regions';
 import { toSortKey } from '@troyline/domain/text';
-import { Select, type SelectProps } from '../ui/Select';
+import { Select } from '../ui/Select';
+import type { SelectProps } from '../ui/SheetSelect';
 
 const REGION_OPTIONS = REGION_CODES.map((code) => ({
   value: code,

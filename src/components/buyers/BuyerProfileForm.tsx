@@ -37,16 +37,17 @@ export function BuyerProfileForm({
   const saveProfile = handleSubmit((input) =>
     saving.mutate(input, { onSuccess: (saved) => reset(toBuyerFormValues(saved, userDefaults)) }),
   );
+  const fieldProps = { control, readOnly: saving.isPending };
 
   return (
     <>
-      <FormField control={control} name="companyName" label="Company name" autoCapitalize="words" />
+      <FormField {...fieldProps} name="companyName" label="Company name" autoCapitalize="words" />
       <Controller
         control={control}
         name="regionCode"
         render={({ field }) => <RegionSelect value={field.value} onChange={field.onChange} />}
       />
-      <FormField control={control} name="address" label="Address" autoComplete="street-address" />
+      <FormField {...fieldProps} name="address" label="Address" autoComplete="street-address" />
       <Controller
         control={control}
         name="pin"
@@ -59,9 +60,9 @@ export function BuyerProfileForm({
           />
         )}
       />
-      <FormField control={control} name="phone" label="Phone" inputMode="tel" />
+      <FormField {...fieldProps} name="phone" label="Phone" inputMode="tel" />
       <FormField
-        control={control}
+        {...fieldProps}
         name="website"
         label="Website"
         placeholder="Optional"
@@ -70,14 +71,14 @@ export function BuyerProfileForm({
         autoCorrect={false}
       />
       <FormField
-        control={control}
+        {...fieldProps}
         name="discountPct"
         label="Discount below catalog value"
         placeholder={`${MIN_DISCOUNT_PCT} to ${MAX_DISCOUNT_PCT}`}
         number={{ unit: '%', magnitude: 'small' }}
       />
       <FormField
-        control={control}
+        {...fieldProps}
         name="description"
         label="Description"
         placeholder="Optional"

@@ -3,7 +3,6 @@ import type { CatalystDetail } from '@troyline/domain/api/catalog';
 import { formatMoney } from '@troyline/domain/format';
 import { computeBuyerOffer } from '@troyline/domain/valuation';
 import type { Resource } from '../../hooks/useResource';
-import { getErrorMessage } from '../../utils/errors';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -25,14 +24,16 @@ function formatOffer(catalyst: CatalystDetail, buyer: BuyerSummary): string | un
 }
 
 export function RegionBuyers({ resource, catalyst, onOpenBuyer, onSeeAll }: RegionBuyersProps) {
-  const { value: buyers, error } = resource;
+  const { value: buyers, isOutdated } = resource;
+  // The screen's own notice already explains a failed connection.
+  if (!buyers && isOutdated) return null;
 
   function renderBuyers() {
-    if (!buyers && !error) return <Skeleton heights={[91]} />;
-    if (!buyers?.length) {
+    if (!buyers) return <Skeleton heights={[91]} />;
+    if (buyers.length === 0) {
       return (
         <Text size="caption" color="muted">
-          {buyers ? 'No buyers are listed here yet.' : getErrorMessage(error)}
+          No buyers are listed here yet.
         </Text>
       );
     }

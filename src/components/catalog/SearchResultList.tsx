@@ -58,7 +58,9 @@ export function SearchResultList({
     {
       key: 'direct',
       data: directMatches,
-      header: <SectionHeader title={matchCount} caption="30-day trend" />,
+      header: (
+        <SectionHeader title={isCurrent ? matchCount : 'Searching…'} caption="30-day trend" />
+      ),
     },
     {
       key: 'close',

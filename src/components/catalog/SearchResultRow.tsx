@@ -1,5 +1,6 @@
 import type { SearchResult } from '@troyline/domain/api/search';
 import { describeVehicle } from '@troyline/domain/search/vehicleWords';
+import { View } from 'react-native';
 import { Text, type TextProps } from '../ui/Text';
 import { CatalystRow } from './CatalystRow';
 import { MarkedCode } from './MarkedCode';
@@ -18,26 +19,28 @@ export function SearchResultRow({ result, query, isCurrent, onPress }: SearchRes
     match === 'close' ? <MarkedCode code={matchedCode} query={query} size={size} /> : matchedCode;
 
   return (
-    <CatalystRow summary={result} onPress={onPress}>
-      <Text font="monoBold" testID="result-code">
-        {matchedAlias === null ? renderMatchedCode(code) : code}
-      </Text>
-      {matchedAlias !== null && (
-        <Text size="caption" color="muted">
-          also{' '}
-          <Text size="caption" font="mono">
-            {renderMatchedCode(matchedAlias, 'caption')}
+    <View style={{ opacity: isCurrent ? 1 : 0.5 }}>
+      <CatalystRow summary={result} onPress={onPress}>
+        <Text font="monoBold" testID="result-code">
+          {matchedAlias === null ? renderMatchedCode(code) : code}
+        </Text>
+        {matchedAlias !== null && (
+          <Text size="caption" color="muted">
+            also{' '}
+            <Text size="caption" font="mono">
+              {renderMatchedCode(matchedAlias, 'caption')}
+            </Text>
           </Text>
+        )}
+        <Text size="caption" color="muted" numberOfLines={1}>
+          {describeVehicle(result)}
         </Text>
-      )}
-      <Text size="caption" color="muted" numberOfLines={1}>
-        {describeVehicle(result)}
-      </Text>
-      {match === 'exact' && (
-        <Text size="caption" font="bold" color="brand">
-          {isCurrent ? 'Exact match' : '…'}
-        </Text>
-      )}
-    </CatalystRow>
+        {match === 'exact' && (
+          <Text size="caption" font="bold" color="brand">
+            {isCurrent ? 'Exact match' : '…'}
+          </Text>
+        )}
+      </CatalystRow>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Scrub } from '../../hooks/useScrub';
 import type { ChartModel } from '../../utils/chart/chartModel';
-import { speakChart, speakDay } from '../../utils/chart/describeChart';
+import { formatChartLabel, formatDayLabel } from '../../utils/chart/describeChart';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -22,7 +22,7 @@ export function DayStepper({ model, scrub }: { model: ChartModel; scrub: Scrub }
   const [steppedDay, setSteppedDay] = useState('');
   const lastIndex = model.days.length - 1;
   const dayIndex = model.days.includes(steppedDay) ? model.days.indexOf(steppedDay) : lastIndex;
-  const summary = useMemo(() => speakChart(model), [model]);
+  const summary = useMemo(() => formatChartLabel(model), [model]);
 
   function selectIndex(index: number | null): void {
     setSteppedDay(model.days[index ?? -1] ?? '');
@@ -48,12 +48,13 @@ export function DayStepper({ model, scrub }: { model: ChartModel; scrub: Scrub }
       {...keyboardProps}
       accessible
       tabIndex={0}
-      role="slider"
+      // iOS offers the swipe actions for this role, but not for `role="slider"`.
+      accessibilityRole="adjustable"
       aria-label={summary}
       aria-valuemin={0}
       aria-valuemax={lastIndex}
       aria-valuenow={dayIndex}
-      aria-valuetext={speakDay(model, dayIndex)}
+      aria-valuetext={formatDayLabel(model, dayIndex)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => applyStep(nativeEvent.actionName)}
       onBlur={() => selectIndex(null)}

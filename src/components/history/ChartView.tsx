@@ -33,6 +33,9 @@ export function ChartView({ model, hasOfferBand, onOfferBandChange, rangePicker 
   const isOneCatalyst = onlySeries?.kind === 'catalyst';
   const takenHeight = HEIGHT_OF_OTHER_BLOCKS + (isOneCatalyst ? OFFER_SWITCH_HEIGHT : 0);
   const freeHeight = useWindowDimensions().height - takenHeight;
+  // The legend has to be in view while the chart is scrubbed.
+  const isShortScreen = freeHeight < MIN_CHART_HEIGHT;
+  const legend = model.isComparison && <Legend model={model} scrub={scrub} />;
 
   return (
     <>
@@ -54,8 +57,9 @@ export function ChartView({ model, hasOfferBand, onOfferBandChange, rangePicker 
           />
         )}
       </Card>
+      {isShortScreen && legend}
       {rangePicker}
-      {model.isComparison && <Legend model={model} scrub={scrub} />}
+      {!isShortScreen && legend}
       <SeriesFigures model={figuresModel} />
     </>
   );

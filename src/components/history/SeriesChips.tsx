@@ -1,6 +1,6 @@
 import type { History } from '@troyline/domain/api/history';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { styleSeries } from '../../utils/chart/chartModel';
 import { SeriesMarker } from '../chart/SeriesMarker';
 import { Chip } from '../ui/Chip';
@@ -11,6 +11,8 @@ import { Text } from '../ui/Text';
 interface SeriesChipsProps {
   history: History;
   activeKeys: string[];
+  /** A chosen catalyst has not arrived yet. */
+  isLoading: boolean;
   onToggle: (key: string) => void;
   onAdd: () => void;
 }
@@ -18,6 +20,7 @@ interface SeriesChipsProps {
 export const SeriesChips = memo(function SeriesChips({
   history,
   activeKeys,
+  isLoading,
   onToggle,
   onAdd,
 }: SeriesChipsProps) {
@@ -44,6 +47,7 @@ export const SeriesChips = memo(function SeriesChips({
       <Chip aria-label="Add a catalyst" onPress={onAdd}>
         <Icon name="plus" size={18} />
       </Chip>
+      {isLoading && <ActivityIndicator aria-label="Loading a catalyst" />}
     </Row>
   );
 });

@@ -1,8 +1,10 @@
+import { toDay } from '@troyline/domain/days';
 import { formatMoney, formatRounded } from '@troyline/domain/format';
 import { computePositionPct } from '@troyline/domain/money';
 import { YEAR_RANGE } from '@troyline/domain/ranges';
 import { View } from 'react-native';
 import { createThemedStyles, useColors } from '../../context/theme';
+import { useNow } from '../../hooks/useNow';
 import type { ChartModel, ChartSeries } from '../../utils/chart/chartModel';
 import { formatRecentDay } from '../../utils/dates';
 import { Column, SplitRow } from '../ui/layout';
@@ -14,12 +16,12 @@ const MARKER_SIZE = 14;
 export function YearPosition({ model, series }: { model: ChartModel; series: ChartSeries }) {
   const styles = useStyles();
   const backgroundColor = useColors()[series.style.color];
+  const today = toDay(useNow());
   const year = series.summaries.find(({ range }) => range === YEAR_RANGE);
   const positionPct = year && computePositionPct(year.last.value, year.low.value, year.high.value);
   if (!year || !positionPct) return null;
 
-  const subject =
-    year.last.day === model.today ? 'Today' : formatRecentDay(year.last.day, model.today);
+  const subject = year.last.day === today ? 'Today' : formatRecentDay(year.last.day, today);
   return (
     <Column gap={8} style={styles.section} testID="year-position">
       <Text size="caption">

@@ -30,7 +30,7 @@ export function ListActions({ list, onRename, onDelete }: ListActionsProps) {
       {openDialog === 'delete' && (
         <Dialog
           title={`Delete “${list.title}”?`}
-          message="Its items go with it, and a shared link stops working."
+          message="Its items go with it. A shared link stops working as soon as this phone is online."
           confirm={{ label: 'Delete', variant: 'danger', onPress: onDelete }}
           onCancel={closeDialog}
         />

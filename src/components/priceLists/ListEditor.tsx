@@ -1,9 +1,9 @@
 import type { PriceListItem } from '@troyline/domain/api/priceLists';
 import { TOTAL_FOOTNOTE, toDisplayedItem } from '@troyline/domain/priceLists/totals';
 import { formatCount } from '@troyline/domain/text';
-import { useState } from 'react';
-import { useListTotal } from '../../hooks/useListTotal';
+import { useMemo, useState } from 'react';
 import type { PriceLists } from '../../hooks/usePriceLists';
+import { getListTotal } from '../../utils/priceLists/listTotal';
 import type { LocalList } from '../../utils/priceLists/localLists';
 import { TrendLink } from '../chart/TrendLink';
 import { ListBody } from '../ui/Body';
@@ -28,7 +28,7 @@ interface ListEditorProps {
 
 export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps) {
   const { inputs, isOutdated } = priceLists;
-  const listTotal = useListTotal(list, inputs);
+  const listTotal = useMemo(() => getListTotal(list, inputs), [list, inputs]);
   const [isAdding, setIsAdding] = useState(false);
   const [editedItem, setEditedItem] = useState<PriceListItem | null>(null);
   const hasItems = list.items.length > 0;
@@ -63,7 +63,7 @@ export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps)
         <PriceNotices
           quotedAt={listTotal?.quotedAt}
           isOutdated={isOutdated}
-          currency={isOutdated ? undefined : listTotal?.currency}
+          currency={priceLists.answeredCurrency}
         />
         <SyncNotices priceLists={priceLists} />
         {hasItems && listTotal && (

@@ -1,10 +1,10 @@
-import type { PricingInputs } from '@troyline/domain/api/market';
 import { formatPrice } from '@troyline/domain/format';
+import type { ListTotal } from '@troyline/domain/priceLists/totals';
 import { findOldestTimestamp } from '@troyline/domain/prices';
 import { formatCount } from '@troyline/domain/text';
-import { useState } from 'react';
-import { useListTotal } from '../../hooks/useListTotal';
+import { useMemo, useState } from 'react';
 import type { PriceLists } from '../../hooks/usePriceLists';
+import { getListTotal } from '../../utils/priceLists/listTotal';
 import type { LocalList } from '../../utils/priceLists/localLists';
 import { TrendRow } from '../chart/TrendRow';
 import { ListBody } from '../ui/Body';
@@ -26,6 +26,10 @@ interface ListOverviewProps {
 export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
   const { lists, inputs, limitError, refresh } = priceLists;
   const [isCreating, setIsCreating] = useState(false);
+  const rows = useMemo(
+    () => lists.map((list) => ({ ...list, listTotal: getListTotal(list, inputs) })),
+    [lists, inputs],
+  );
 
   function createList(title: string): void {
     const listId = priceLists.createList(title);
@@ -37,16 +41,14 @@ export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
   return (
     <>
       <ListBody
-        sections={[{ key: 'lists', data: lists }]}
-        renderItem={(list) => (
-          <ListOverviewRow list={list} inputs={inputs} onPress={() => onChoose(list.id)} />
-        )}
+        sections={[{ key: 'lists', data: rows }]}
+        renderItem={(list) => <ListOverviewRow list={list} onPress={() => onChoose(list.id)} />}
         onRefresh={refresh}
       >
         <PriceNotices
-          quotedAt={findOldestTimestamp(lists.map(({ summary }) => summary?.quotedAt))}
+          quotedAt={findOldestTimestamp(rows.map(({ listTotal }) => listTotal?.quotedAt))}
           isOutdated={priceLists.isOutdated}
-          currency={priceLists.isOutdated ? undefined : inputs?.prices.currency}
+          currency={priceLists.answeredCurrency}
         />
         <SyncNotices priceLists={priceLists} />
         {!isCreating && <ErrorNotice error={limitError} />}
@@ -74,16 +76,13 @@ export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
   );
 }
 
-function ListOverviewRow({
-  list,
-  inputs,
-  onPress,
-}: {
-  list: LocalList;
-  inputs: PricingInputs | null;
+interface ListOverviewRowProps {
+  list: LocalList & { listTotal: ListTotal | null };
   onPress: () => void;
-}) {
-  const listTotal = useListTotal(list, inputs);
+}
+
+function ListOverviewRow({ list, onPress }: ListOverviewRowProps) {
+  const { listTotal } = list;
   return (
     <TrendRow
       amount={listTotal ? formatPrice(listTotal.total, listTotal.currency) : '–'}

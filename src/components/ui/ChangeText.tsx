@@ -1,5 +1,5 @@
 import type { Change } from '@troyline/domain/money';
-import { formatChange, speakChange } from '../../utils/describeChange';
+import { formatChange, formatChangeLabel } from '../../utils/describeChange';
 import { Text, type TextProps } from './Text';
 
 export const DIRECTION_COLORS = { up: 'up', down: 'down', flat: 'muted' } as const;
@@ -15,7 +15,7 @@ export function ChangeText({ change, currency, ...props }: ChangeTextProps) {
     <Text
       size="caption"
       color={DIRECTION_COLORS[change.direction]}
-      aria-label={speakChange(change, currency)}
+      aria-label={formatChangeLabel(change, currency)}
       {...props}
     >
       {formatChange(change, currency)}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { createThemedStyles } from '../../context/theme';
+import { useAnnouncement } from '../../hooks/useAccessibility';
 import { CARD_PADDING, FONTS, FONT_SIZES, RADIUS } from '../../utils/theme';
 import { Column } from './layout';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ export interface FieldProps {
 
 export function Field({ label, tag, hint, error, children }: PropsWithChildren<FieldProps>) {
   const message = error ? `${label} ${error}.` : hint;
+  useAnnouncement(error && message);
   return (
     <Column gap={4}>
       <Text size="caption" color="muted">

@@ -2,8 +2,8 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { Dialog } from './Dialog';
 
 export function LeaveGuard({ hasUnsavedText }: { hasUnsavedText: boolean }) {
-  const { isAsking, confirmLeaving, cancelLeaving } = useLeaveGuard(hasUnsavedText);
-  if (!isAsking) return null;
+  const { isConfirming, confirmLeaving, cancelLeaving } = useLeaveGuard(hasUnsavedText);
+  if (!isConfirming) return null;
   return (
     <Dialog
       title="Discard what you typed?"

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { createThemedStyles } from '../../context/theme';
+import { useAnnouncement } from '../../hooks/useAccessibility';
 import { CARD_PADDING, RADIUS } from '../../utils/theme';
 import { getErrorMessage } from '../../utils/errors';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +16,7 @@ interface NoticeProps extends PropsWithChildren {
 /** `children` are the notice's buttons. */
 export function Notice({ message, icon, isWarning, children }: NoticeProps) {
   const styles = useStyles();
+  useAnnouncement(isWarning ? message : undefined);
   return (
     <Row
       role={isWarning ? 'alert' : 'status'}

@@ -17,19 +17,19 @@ interface PriceNoticesProps {
 export function PriceNotices({ quotedAt, isOutdated, currency }: PriceNoticesProps) {
   const now = useNow();
   const chosenCurrency = usePreferences().pricing.currency;
-  const quoteTime = quotedAt ? formatInstant(quotedAt, now) : null;
+  const age = quotedAt ? `Showing prices from ${formatInstant(quotedAt, now)}.` : '';
+  const message = isOutdated ? `Waiting for a connection. ${age}` : age;
   return (
     <>
-      {quoteTime !== null && isOutdated && (
-        <Notice icon="wifi-off" message={`Can't connect. Showing prices from ${quoteTime}.`} />
-      )}
       {quotedAt && isStale(quotedAt, now) ? (
         <Notice
           isWarning
           icon="clock"
-          message={`Stale prices: last quoted ${quoteTime}, more than 24 hours ago.`}
+          message={`Stale prices, more than 24 hours old. ${message}`}
         />
-      ) : null}
+      ) : (
+        age !== '' && isOutdated && <Notice icon="wifi-off" message={message} />
+      )}
       {currency !== undefined && currency !== chosenCurrency && (
         <Notice
           isWarning

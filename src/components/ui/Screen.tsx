@@ -8,11 +8,11 @@ export function BackButton() {
   return <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />;
 }
 
-interface ScreenProps extends PropsWithChildren, FrameTitleProps {
+interface TitledScreenProps extends PropsWithChildren, FrameTitleProps {
   actions?: ReactNode;
 }
 
-export function Screen({ actions, children, ...titleProps }: ScreenProps) {
+export function Screen({ actions, children, ...titleProps }: TitledScreenProps) {
   const header = (
     <>
       <BackButton />

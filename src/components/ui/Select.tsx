@@ -1,31 +1,22 @@
-import { toSortKey } from '@troyline/domain/text';
+import { includesText } from '@troyline/domain/text';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useColors } from '../../context/theme';
+import { useIsScreenReaderOn } from '../../hooks/useAccessibility';
 import { RADIUS } from '../../utils/theme';
 import { Field, useFieldStyles } from './Field';
 import { Icon } from './Icon';
+import { SheetSelect, type SelectProps } from './SheetSelect';
 
 /** Leaves some of the backdrop to tap, which closes the list. */
 const LIST_TOP_MARGIN = 44;
 
-interface Option {
-  value: string;
-  label: string;
+/** VoiceOver sees the dropdown's whole list as one element, so screen readers get a sheet. */
+export function Select(props: SelectProps) {
+  return useIsScreenReaderOn() ? <SheetSelect {...props} /> : <DropdownSelect {...props} />;
 }
 
-export interface SelectProps {
-  label: string;
-  options: Option[];
-  value: string;
-  onChange: (value: string) => void;
-}
-
-function matchesSearch(searchText: string, label: string): boolean {
-  return toSortKey(label).includes(toSortKey(searchText.trim()));
-}
-
-export function Select({ label, options, value, onChange }: SelectProps) {
+function DropdownSelect({ label, options, value, onChange }: SelectProps) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const colors = useColors();
@@ -36,13 +27,13 @@ export function Select({ label, options, value, onChange }: SelectProps) {
         accessibilityLabel={label}
         data={options}
         value={value}
-        onChange={(option: Option) => onChange(option.value)}
+        onChange={(option: { value: string }) => onChange(option.value)}
         labelField="label"
         valueField="value"
         mode="modal"
         autoScroll={false}
         search
-        searchQuery={matchesSearch}
+        searchQuery={(searchText, optionLabel) => includesText(optionLabel, searchText)}
         searchPlaceholder="Search"
         searchPlaceholderTextColor={colors.muted}
         activeColor={colors.well}
@@ -62,7 +53,8 @@ export function Select({ label, options, value, onChange }: SelectProps) {
 const useStyles = createThemedStyles((colors) => ({
   trigger: { justifyContent: 'center' },
   list: {
-    maxHeight: 420,
+    maxHeight: '48%',
+    marginBottom: 'auto',
     overflow: 'hidden',
     borderRadius: RADIUS,
     borderColor: colors.line,

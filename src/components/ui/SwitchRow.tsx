@@ -23,7 +23,7 @@ export function SwitchRow({ label, caption, isOn, isDisabled, onChange }: Switch
         </Text>
       </Column>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={isOn}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -18,12 +18,15 @@ interface WatchButtonProps {
 export function WatchButton({ catalyst, onOpenWatchlist }: WatchButtonProps) {
   const colors = useColors();
   const { watchlist, isFull, watchCatalyst, unwatchCatalyst } = useWatchlist();
-  const [isLimitShown, setIsLimitShown] = useState(false);
-  const isWatched = watchlist.some(({ id }) => id === catalyst.id);
+  const [openDialog, setOpenDialog] = useState<'limit' | 'target' | null>(null);
+  const watched = watchlist.find(({ id }) => id === catalyst.id);
+  const isWatched = watched !== undefined;
+  const closeDialog = () => setOpenDialog(null);
 
   function toggleWatched(): void {
-    if (isWatched) unwatchCatalyst(catalyst.id);
-    else if (isFull) setIsLimitShown(true);
+    if (watched?.target) setOpenDialog('target');
+    else if (isWatched) unwatchCatalyst(catalyst.id);
+    else if (isFull) setOpenDialog('limit');
     else watchCatalyst(catalyst);
   }
 
@@ -46,12 +49,27 @@ export function WatchButton({ catalyst, onOpenWatchlist }: WatchButtonProps) {
           />
         </Svg>
       </Touchable>
-      {isLimitShown && (
+      {openDialog === 'target' && (
+        <Dialog
+          title={`Stop watching ${catalyst.code}?`}
+          message="Your target for it is removed too."
+          confirm={{
+            label: 'Stop watching',
+            variant: 'danger',
+            onPress: () => {
+              unwatchCatalyst(catalyst.id);
+              closeDialog();
+            },
+          }}
+          onCancel={closeDialog}
+        />
+      )}
+      {openDialog === 'limit' && (
         <Dialog
           title={`You are watching ${MAX_WATCHED_CATALYSTS} catalysts`}
           message="That is the most the watchlist holds. Take the star off one first."
           confirm={{ label: 'See watchlist', onPress: onOpenWatchlist }}
-          onCancel={() => setIsLimitShown(false)}
+          onCancel={closeDialog}
         />
       )}
     </>

@@ -3,7 +3,7 @@ import type { Day } from '@troyline/domain/days';
 import type { DecimalString } from '@troyline/domain/decimal';
 import type { DatedValue, RangeSummary } from '@troyline/domain/history';
 import { isMetal } from '@troyline/domain/metals';
-import { computeChange, type Change } from '@troyline/domain/money';
+import { computeChange, roundToCents, type Change } from '@troyline/domain/money';
 import { sliceRange, type Range } from '@troyline/domain/ranges';
 import { CATALYST_STYLES, METAL_STYLES, PRICE_LIST_STYLE, type SeriesStyle } from './seriesStyle';
 
@@ -50,7 +50,7 @@ export function styleSeries(history: History): StyledSeries[] {
 }
 
 function isDisplayedAboveZero(value: DecimalString | null | undefined): boolean {
-  return typeof value === 'string' && computeChange('0', value).direction === 'up';
+  return typeof value === 'string' && roundToCents(value) !== '0.00';
 }
 
 export function buildChartModel(history: History, activeKeys: string[], range: Range): ChartModel {

@@ -4,7 +4,7 @@ import type { RangeSummary } from '@troyline/domain/history';
 import { YEAR_RANGE, type Range } from '@troyline/domain/ranges';
 import upperFirst from 'lodash/upperFirst';
 import { formatDay, formatRecentDay } from '../dates';
-import { speakChange } from '../describeChange';
+import { formatChangeLabel } from '../describeChange';
 import { getReading, type ChartModel, type ChartSeries } from './chartModel';
 
 function describeRange(range: Range): string {
@@ -22,17 +22,21 @@ export function describePeriod(model: ChartModel, series: ChartSeries): string {
   return upperFirst(parts.join(' · '));
 }
 
-function speakReading(model: ChartModel, series: ChartSeries, dayIndex: number | null): string {
+function formatReadingLabel(
+  model: ChartModel,
+  series: ChartSeries,
+  dayIndex: number | null,
+): string {
   const { value, change } = getReading(series, dayIndex);
   if (value === null) return `${series.label}: no price`;
   const amount = formatMoney(value, model.currency);
-  return `${series.label}: ${amount}${change ? `, ${speakChange(change)}` : ''}`;
+  return `${series.label}: ${amount}${change ? `, ${formatChangeLabel(change)}` : ''}`;
 }
 
 /** What a screen reader says of the whole chart. */
-export function speakChart(model: ChartModel): string {
+export function formatChartLabel(model: ChartModel): string {
   const sentences = model.series.map((series) => {
-    const reading = speakReading(model, series, null);
+    const reading = formatReadingLabel(model, series, null);
     if (!series.summary) return `${reading}.`;
     const [high, low] = [series.summary.high, series.summary.low].map(
       ({ value, day }) => `${formatMoney(value, model.currency)} on ${formatDay(day, 'long')}`,
@@ -43,9 +47,11 @@ export function speakChart(model: ChartModel): string {
 }
 
 /** What a screen reader says after stepping to a day. */
-export function speakDay(model: ChartModel, dayIndex: number): string {
+export function formatDayLabel(model: ChartModel, dayIndex: number): string {
   const day = formatDay(model.days[dayIndex] ?? model.today, 'full');
-  return [day, ...model.series.map((series) => speakReading(model, series, dayIndex))].join('. ');
+  return [day, ...model.series.map((series) => formatReadingLabel(model, series, dayIndex))].join(
+    '. ',
+  );
 }
 
 /** Names the days themselves if the values do not span the whole range. */

@@ -65,8 +65,13 @@ export function toSelectionParams(selection: Selection): SelectionParams {
 
 /** Drops the price list, which belongs to one user, and the catalysts that are switched off. */
 export function toRememberedSelection(selection: Selection): Selection {
-  const params = { ...toSelectionParams(selection), priceListId: undefined };
-  return parseSelection(params, DEFAULT_SELECTION);
+  const activeKeys = selection.activeKeys.filter((key) => key !== selection.priceListId);
+  return {
+    activeKeys: activeKeys.length > 0 ? activeKeys : DEFAULT_SELECTION.activeKeys,
+    catalystIds: listActiveCatalystIds(selection),
+    range: selection.range,
+    hasOfferBand: selection.hasOfferBand,
+  };
 }
 
 /** The last drawn series cannot be switched off. */
@@ -81,8 +86,8 @@ export function toggleSeries(selection: Selection, key: string): Selection {
 export function addCatalyst(selection: Selection, id: string): Selection {
   if (selection.activeKeys.includes(id)) return selection;
   if (selection.catalystIds.includes(id)) return toggleSeries(selection, id);
-  const hasRoom = selection.catalystIds.length < MAX_CHARTED_CATALYSTS;
-  const keptIds = hasRoom ? selection.catalystIds : listActiveCatalystIds(selection);
+  const isBelowLimit = selection.catalystIds.length < MAX_CHARTED_CATALYSTS;
+  const keptIds = isBelowLimit ? selection.catalystIds : listActiveCatalystIds(selection);
   if (keptIds.length >= MAX_CHARTED_CATALYSTS) return selection;
   return toggleSeries({ ...selection, catalystIds: [...keptIds, id] }, id);
 }

@@ -30,5 +30,5 @@ export async function fetchLists(
     const { id, title, shareUrl, updatedAt } = summary;
     lists.push({ id, title, shareUrl, updatedAt, items, summary });
   }
-  return { lists, inputs };
+  return { lists, inputs: { ...inputs, requestedCurrency: pricing.currency } };
 }

@@ -55,14 +55,15 @@ export function addUnit(sync: ListSync, listId: string, catalyst: CatalystSummar
 
 /** Needs a connection: a link must not seem revoked, or ready, before the server agrees. */
 export async function setListShared(sync: ListSync, id: string, isShared: boolean): Promise<void> {
-  async function syncOrThrow(): Promise<void> {
-    await sync.syncLists();
-    const { error } = sync.store.getState();
-    if (error) throw error;
-  }
+  if (sync.store.getState().outbox.queue.length > 0) await sync.syncLists();
+  const { outbox, error } = sync.store.getState();
+  if (outbox.queue.length > 0 && error) throw error;
 
-  if (sync.store.getState().outbox.queue.length > 0) await syncOrThrow();
-  if (isShared) await sync.api.request(sharePriceListEndpoint, { params: { id } });
-  else await sync.api.request(unsharePriceListEndpoint, { params: { id } });
-  await syncOrThrow();
+  if (isShared) {
+    const { url } = await sync.api.request(sharePriceListEndpoint, { params: { id } });
+    sync.setShareUrl(id, url);
+  } else {
+    await sync.api.request(unsharePriceListEndpoint, { params: { id } });
+    sync.setShareUrl(id, null);
+  }
 }

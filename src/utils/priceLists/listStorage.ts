@@ -7,7 +7,7 @@ import { localListSchema, queuedEditSchema, type LocalList } from './localLists'
 export interface Snapshot {
   lists: LocalList[];
   /** `null` until the lists have been fetched once. */
-  inputs: PricingInputs | null;
+  inputs: (PricingInputs & { requestedCurrency: string }) | null;
 }
 
 const outboxSchema = z.object({
@@ -20,8 +20,15 @@ export type Outbox = z.infer<typeof outboxSchema>;
 
 const indexSchema = z.object({
   lists: z.array(localListSchema.omit({ items: true })),
-  inputs: pricingInputsSchema.nullable(),
+  inputs: pricingInputsSchema.extend({ requestedCurrency: z.string() }).nullable(),
 });
+
+/** `version` shows whether the items and the index are from the same write. */
+const itemsEntrySchema = z.object({ items: localListSchema.shape.items, version: z.string() });
+
+function getVersion({ summary, updatedAt }: Omit<LocalList, 'items'>): string {
+  return summary?.version ?? updatedAt;
+}
 
 export type ListStorage = ReturnType<typeof createListStorage>;
 
@@ -32,7 +39,7 @@ export function createListStorage(storage: DeviceStorage, userId: string) {
   const outboxEntry = { key: `user:${userId}:outbox`, schema: outboxSchema, isCompressed: true };
   const getItemsEntry = (listId: string) => ({
     key: `${snapshotKey}:${listId}`,
-    schema: localListSchema.shape.items,
+    schema: itemsEntrySchema,
     isCompressed: true,
   });
 
@@ -43,13 +50,13 @@ export function createListStorage(storage: DeviceStorage, userId: string) {
 
     writeOutbox: (outbox: Outbox) => storage.writeEntry(outboxEntry, outbox),
 
-    /** A list whose items cannot be read is left out, and is fetched again by the next sync. */
+    /** A list whose items were not saved is left out, and is fetched again by the next sync. */
     async readSnapshot(): Promise<Snapshot> {
       const index = await storage.readEntry(indexEntry);
       const lists: LocalList[] = [];
       for (const list of index?.lists ?? []) {
-        const items = await storage.readEntry(getItemsEntry(list.id));
-        if (items) lists.push({ ...list, items });
+        const saved = await storage.readEntry(getItemsEntry(list.id));
+        if (saved?.version === getVersion(list)) lists.push({ ...list, items: saved.items });
       }
       return { lists, inputs: index?.inputs ?? null };
     },
@@ -60,10 +67,16 @@ export function createListStorage(storage: DeviceStorage, userId: string) {
       void storage.removeEntries(
         (key) => key.startsWith(`${snapshotKey}:`) && !keptKeys.includes(key),
       );
-      for (const { id, items } of snapshot.lists) {
-        if (previous.lists.some((list) => list.items === items)) continue;
-        const entry = getItemsEntry(id);
-        void storage.writeEntry(entry, entry.schema.parse(items));
+      for (const list of snapshot.lists) {
+        const version = getVersion(list);
+        const isSaved = previous.lists.some(
+          (saved) => saved.items === list.items && getVersion(saved) === version,
+        );
+        if (isSaved) continue;
+        void storage.writeEntry(
+          getItemsEntry(list.id),
+          itemsEntrySchema.parse({ ...list, version }),
+        );
       }
       return storage.writeEntry(indexEntry, indexSchema.parse(snapshot));
     },

@@ -31,13 +31,13 @@ export type ListSync = Awaited<ReturnType<typeof openListSync>>;
 
 /** One user's price lists. An edit is saved on the phone, then sent, one at a time and in order. */
 export async function openListSync({ api, clock, listStorage, getPricing }: ListSyncDependencies) {
-  const withVisibleLists = (snapshot: Snapshot, outbox: Outbox) => ({
+  const deriveListState = (snapshot: Snapshot, outbox: Outbox) => ({
     snapshot,
     outbox,
     lists: outbox.queue.reduce(applyEdit, snapshot.lists),
   });
 
-  const saved = withVisibleLists(await listStorage.readSnapshot(), await listStorage.readOutbox());
+  const saved = deriveListState(await listStorage.readSnapshot(), await listStorage.readOutbox());
   const store = createStore<ListSyncState>(() => ({ ...saved, error: null }));
 
   let runningSync: Promise<void> | null = null;
@@ -53,7 +53,7 @@ export async function openListSync({ api, clock, listStorage, getPricing }: List
     const { snapshot = previous.snapshot, outbox = previous.outbox } = changes;
     if (changes.snapshot) void listStorage.writeSnapshot(snapshot, previous.snapshot);
     if (changes.outbox) void listStorage.writeOutbox(outbox);
-    store.setState(withVisibleLists(snapshot, outbox));
+    store.setState(deriveListState(snapshot, outbox));
   }
 
   async function sendQueuedEdit(edit: QueuedEdit): Promise<void> {
@@ -78,7 +78,9 @@ export async function openListSync({ api, clock, listStorage, getPricing }: List
           await sendQueuedEdit(nextEdit);
         } else {
           isSyncRequested = false;
-          commitState({ snapshot: await fetchLists(api, getPricing(), snapshot.lists) });
+          const fetched = await fetchLists(api, getPricing(), snapshot.lists);
+          // Sharing may have changed the snapshot meanwhile, and has then asked for another fetch.
+          if (store.getState().snapshot === snapshot) commitState({ snapshot: fetched });
         }
       }
       failureCount = 0;
@@ -116,10 +118,26 @@ export async function openListSync({ api, clock, listStorage, getPricing }: List
     dismissRejections();
   }
 
+  function setShareUrl(listId: string, shareUrl: string | null): void {
+    const { snapshot } = store.getState();
+    const lists = snapshot.lists.map((list) => (list.id === listId ? { ...list, shareUrl } : list));
+    commitState({ snapshot: { ...snapshot, lists } });
+    void syncLists();
+  }
+
   function closeSync(): void {
     isClosed = true;
     clearTimeout(retryTimeout);
   }
 
-  return { api, store, syncLists, enqueueEdit, dismissRejections, retryRejections, closeSync };
+  return {
+    api,
+    store,
+    syncLists,
+    enqueueEdit,
+    dismissRejections,
+    retryRejections,
+    setShareUrl,
+    closeSync,
+  };
 }

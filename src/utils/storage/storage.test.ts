@@ -54,6 +54,22 @@ test('a cache group evicts the least recently saved reply', async () => {
   expect(await responseCache.readResponse(GROUP, 'b')).toBeNull();
 });
 
+test('a list whose items could not be saved is not read back with its old items', async () => {
+  const backend = createMemoryStorage();
+  const listStorage = createListStorage(createDeviceStorage(backend), 'user');
+  const createSnapshot = (updatedAt) => ({
+    inputs: null,
+    lists: [{ id: 'may', title: 'May', shareUrl: null, updatedAt, summary: null, items: [] }],
+  });
+  await listStorage.writeSnapshot(createSnapshot('first'), { lists: [] });
+
+  const { setItem } = backend;
+  backend.setItem = (key, value) =>
+    key.endsWith(':may') ? Promise.reject(new Error('storage is full')) : setItem(key, value);
+  await listStorage.writeSnapshot(createSnapshot('second'), { lists: [] });
+  expect((await listStorage.readSnapshot()).lists).toEqual([]);
+});
+
 test("50 lists of 500 items take under 4 of Android's 6 MB", async () => {
   const backend = createMemoryStorage();
   const items = [...generateCatalysts(25_000, 1)].map((catalyst, index) => ({

@@ -4,16 +4,13 @@ import {
   createPriceListAsset,
   type ListTotal,
 } from '@troyline/domain/priceLists/totals';
-import { useMemo } from 'react';
-import type { LocalList } from '../utils/priceLists/localLists';
+import type { LocalList } from './localLists';
 
 /** The server's total, or the same sum worked out on the phone once the items have been edited. */
-export function useListTotal(
+export function getListTotal(
   { items, summary }: LocalList,
   inputs: PricingInputs | null,
 ): ListTotal | null {
-  return useMemo(() => {
-    if (summary || !inputs) return summary;
-    return computeListTotal(createPriceListAsset(items, inputs.deductions), inputs.prices);
-  }, [items, summary, inputs]);
+  if (summary || !inputs) return summary;
+  return computeListTotal(createPriceListAsset(items, inputs.deductions), inputs.prices);
 }
