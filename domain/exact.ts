@@ -53,6 +53,14 @@ export function toAmount(exact: ExactAmount): DecimalString {
   return `${sign}${digits.slice(0, -AMOUNT_DECIMALS)}.${digits.slice(-AMOUNT_DECIMALS)}`;
 }
 
+const CENT: ExactAmount = 100n * SMALLEST_AMOUNT;
+
+/** Rounds toward minus infinity. */
+export function floorToCents(exact: ExactAmount): ExactAmount {
+  const remainder = exact % CENT;
+  return exact - (remainder < 0n ? remainder + CENT : remainder);
+}
+
 export function toOptionalAmount(exact: ExactAmount | null): DecimalString | null {
   return exact === null ? null : toAmount(exact);
 }

@@ -1,5 +1,5 @@
 import { Decimal, type DecimalString } from './decimal';
-import { toAmount, type ExactAmount } from './exact';
+import { floorToCents, toAmount, type ExactAmount } from './exact';
 
 export type Direction = 'up' | 'down' | 'flat';
 
@@ -37,7 +37,8 @@ export function computeChange(from: DecimalString, to: DecimalString): Change {
 
 /** One line of a column. Lines between consecutive running totals add up to the cent. */
 export function computeLine(totalBefore: ExactAmount, totalAfter: ExactAmount): DecimalString {
-  return computeChange(toAmount(totalBefore), toAmount(totalAfter)).amount;
+  // The difference is in whole cents, so the last two of its four decimals are zeros.
+  return toAmount(floorToCents(totalAfter) - floorToCents(totalBefore)).slice(0, -2);
 }
 
 /** Where `value` stands from `low` (0) to `high` (100); `null` if they are displayed alike. */

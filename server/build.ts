@@ -9,6 +9,8 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
+  // Node keeps the map in memory, and stack traces need only its positions.
+  sourcesContent: false,
   // sharp loads a native binary from its own package directory.
   external: ['sharp'],
   // Bundled CommonJS dependencies call `require` for Node's built-in modules.
