@@ -1,27 +1,24 @@
 /** The statements here only fetch candidates from indexes; `rankCandidates` holds the rules. */
 import { SEARCH_PAGE_SIZE } from '@troyline/domain/api/search';
 import type { CodeQuery } from '@troyline/domain/search/codeQuery';
-import { MIN_KEY_LENGTH, WILDCARD } from '@troyline/domain/search/keys';
 import { rankCandidates, type Candidate, type MatchKind } from '@troyline/domain/search/matchCode';
 import { CATALYST_ROW, type CatalystRow } from '../catalog/queries';
 import type { PreparedPool } from '../database/preparedPool';
-
-/** Sorts after every key that starts with the text before it. */
-const LAST_CHARACTER = 'chr(1114111)';
+import { findByWildcard } from './findByWildcard';
+import { matchPrefix } from './matchPrefix';
 
 /** Bounds on the index entries that one search reads for close matches. */
 const MAX_PREFIX_CANDIDATES = 20;
 const MAX_VARIANT_CANDIDATES = 200;
-const MAX_WILDCARD_SCAN = 5000;
 
 const CANDIDATES = `
   with direct as materialized (
     (select catalyst_id, key as code from search_keys
-      where key >= $1 and key < $1 || ${LAST_CHARACTER}
+      where ${matchPrefix('key', '$1')}
       order by key, catalyst_id limit $4)
     union all
     (select catalyst_id, null from search_suffixes
-      where suffix >= $1 and suffix < $1 || ${LAST_CHARACTER}
+      where ${matchPrefix('suffix', '$1')}
       order by suffix, catalyst_id limit $4)
     limit $4
   )
@@ -29,7 +26,7 @@ const CANDIDATES = `
   union all
   select *, false from (
     (select catalyst_id, code from search_keys
-      where folded_key >= $2 and folded_key < $2 || ${LAST_CHARACTER} and not starts_with(key, $1)
+      where ${matchPrefix('folded_key', '$2')} and not starts_with(key, $1)
       order by folded_key, catalyst_id limit ${MAX_PREFIX_CANDIDATES})
     union all
     (select catalyst_id, code from search_keys
@@ -52,28 +49,6 @@ const SELECT_CANDIDATES = {
     from (${CANDIDATES}) candidate`,
 };
 
-const SELECT_WILDCARD_CANDIDATES = {
-  name: 'select_wildcard_candidates',
-  text: `
-    select catalyst_id as id, code from (
-      (select catalyst_id, code, folded_key from search_keys
-        where folded_key >= $1 and folded_key < $1 || ${LAST_CHARACTER} and $1 <> ''
-        order by folded_key limit ${MAX_WILDCARD_SCAN})
-      union all
-      (select catalyst_id, code, folded_key from (
-        select catalyst_id from search_suffixes
-        where suffix >= $2 and suffix < $2 || ${LAST_CHARACTER}
-        order by suffix limit ${MAX_WILDCARD_SCAN}
-      ) suffixes join search_keys using (catalyst_id))
-      union all
-      (select catalyst_id, code, folded_key from search_keys
-        where list_key_variants(folded_code) && array[hashtext(replace($3, '_', ''))])
-    ) scanned
-    where folded_key like '%' || $3 || '%'
-    order by folded_key not like $3 || '%', length(folded_key), code, catalyst_id
-    limit ${MAX_VARIANT_CANDIDATES}`,
-};
-
 interface Hit {
   id: string;
   /** Absent in car-model mode. */
@@ -92,18 +67,6 @@ interface CandidateRow {
   code: string | null;
   isDirect: boolean;
   catalyst: CatalystRow | null;
-}
-
-async function findByWildcard(pool: PreparedPool, query: CodeQuery): Promise<Hit[]> {
-  const [foldedPrefix] = query.foldedKey.split(WILDCARD);
-  const [longestLiteral = ''] = query.key.split(WILDCARD).sort((a, b) => b.length - a.length);
-  const suffixPrefix = longestLiteral.length >= MIN_KEY_LENGTH ? longestLiteral : null;
-  const likePattern = query.foldedKey.replaceAll(WILDCARD, '_');
-  const { rows } = await pool.query<Candidate>({
-    ...SELECT_WILDCARD_CANDIDATES,
-    values: [foldedPrefix, suffixPrefix, likePattern],
-  });
-  return rankCandidates(query, rows);
 }
 
 function toHits(query: CodeQuery, rows: CandidateRow[]): Hit[] {

@@ -73,10 +73,13 @@ describe('worked answers', () => {
     expect((await searchPage(catalog, { q: '7805092/7805145' })).items).toHaveLength(1);
   });
 
-  test.each(['?N0 131 7?1 BL', '1?1 701 BL'])('"%s" finds its code', async (q) => {
-    const { items } = await searchPage(catalog, { q });
-    expect(items[0]).toMatchObject({ code: '6N0 131 701 BL', match: 'close' });
-  });
+  test.each(['?N0 131 7?1 BL', '1?1 701 BL', '1?1 7O1 BL', '?NO 131 701 B'])(
+    '"%s" finds its code',
+    async (q) => {
+      const { items } = await searchPage(catalog, { q });
+      expect(items[0]).toMatchObject({ code: '6N0 131 701 BL', match: 'close' });
+    },
+  );
 
   test.each(["ZZ'; --", 'Z%Z', 'Z_Z', 'zz:* | !a'])('"%s" stays text in both modes', async (q) => {
     for (const mode of ['code', 'model']) {
