@@ -15,6 +15,7 @@ import { registerCatalogRoutes } from './catalog/routes';
 import { registerContactRequestRoutes } from './contactRequests/routes';
 import { createPreparedPool } from './database/preparedPool';
 import { registerHistoryRoutes } from './history/routes';
+import { registerEmptyInputHook } from './http/emptyInput';
 import { handleError } from './http/errorHandler';
 import { createLoggingOptions, type LogStream } from './http/logging';
 import { compileSerializer, compileValidator } from './http/schemaCompilers';
@@ -91,6 +92,7 @@ export async function buildServer({ logStream, ...services }: ServerDependencies
   server.setNotFoundHandler({ preHandler: server.rateLimit() }, () => {
     throw createNotFoundError('No route matches this method and path.');
   });
+  registerEmptyInputHook(server);
   registerAuthentication(server, context);
 
   registerServiceRoutes(server, context);

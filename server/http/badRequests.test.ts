@@ -46,6 +46,21 @@ test.for([
   });
 });
 
+test.for([
+  '/catalysts?q=ab&mode=&page=',
+  '/history?metal=&catalystId=&range=',
+  '/buyers?region=ZA&lat=&lng=',
+])('the empty parameters of %s count as absent', async (path, { sendRequest }) => {
+  expect((await sendRequest(`GET ${path}`)).status).toBe(200);
+});
+
+test('a JSON content type needs no body', async ({ seed, sendRequest }) => {
+  const headers = { 'content-type': 'application/json' };
+  expect((await sendRequest('DELETE /me', { session: await seed.addUser(), headers })).status).toBe(
+    204,
+  );
+});
+
 test('a body over 64 KB gets 413', async ({ sendRequest }) => {
   const reply = await sendRequest('POST /auth/refresh', {
     body: { refreshToken: 'x'.repeat(65_536) },

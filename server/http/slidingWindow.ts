@@ -1,7 +1,7 @@
 import { ApiError } from '@troyline/domain/api/errors';
 import type { Timestamp } from '@troyline/domain/days';
 
-export interface WindowLimit {
+interface WindowLimit {
   maxCount: number;
   windowMs: number;
   message: string;
