@@ -14,7 +14,7 @@ export interface ValueFigures {
   belowRecoveryCost: boolean;
 }
 
-export interface CatalogValue extends ValueFigures {
+interface CatalogValue extends ValueFigures {
   currency: string;
   /** The oldest quote used; `null` for a catalyst that contains no metal. */
   quotedAt: Timestamp | null;

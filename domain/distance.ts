@@ -8,7 +8,7 @@ const EARTH_RADIUS_KM = 6371;
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** The great-circle distance, by the haversine formula. */
-export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
+function computeDistanceKm(from: Coordinates, to: Coordinates): number {
   const latitudeTerm = Math.sin(toRadians(to.lat - from.lat) / 2) ** 2;
   const longitudeTerm = Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   const haversine =

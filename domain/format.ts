@@ -36,7 +36,7 @@ export function formatRounded(value: DecimalString, decimals: number): string {
   return formatNumber(new Decimal(value).toFixed(decimals, Decimal.ROUND_HALF_UP));
 }
 
-export function formatAmount(amount: DecimalString): string {
+function formatAmount(amount: DecimalString): string {
   return formatNumber(roundToCents(amount));
 }
 

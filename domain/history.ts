@@ -35,7 +35,7 @@ export interface RangeSummary {
   moved: Attribution | null;
 }
 
-export interface AssetHistory {
+interface AssetHistory {
   values: DailyValues;
   /** The value at the latest quotes. It equals the last point unless that point is a gap. */
   current: { value: DecimalString; quotedAt: string | null } | null;

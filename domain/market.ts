@@ -17,7 +17,7 @@ export interface DailyRate {
 }
 
 /** Each list holds the last record of each day, oldest first, and nothing later than the clock. */
-export interface MarketRecords {
+interface MarketRecords {
   today: Day;
   closes: Record<Metal, Quote[]>;
   currency: string;

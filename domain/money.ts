@@ -1,7 +1,7 @@
 import { Decimal, type DecimalString } from './decimal';
 import { floorToCents, toAmount, type ExactAmount } from './exact';
 
-export type Direction = 'up' | 'down' | 'flat';
+type Direction = 'up' | 'down' | 'flat';
 
 export interface Change {
   amount: DecimalString;
@@ -15,7 +15,7 @@ export function roundToCents(amount: DecimalString): DecimalString {
   return new Decimal(amount).toFixed(2, Decimal.ROUND_FLOOR);
 }
 
-export function computePercent(part: Decimal, whole: Decimal): DecimalString {
+function computePercent(part: Decimal, whole: Decimal): DecimalString {
   return part.times(100).dividedBy(whole).toDecimalPlaces(2, Decimal.ROUND_HALF_UP).toFixed(2);
 }
 

@@ -10,7 +10,7 @@ export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 export const SUBSCRIPTION_EVENTS = ['purchased', 'renewed', 'renewal-failed', 'cancelled'] as const;
 export type SubscriptionEvent = (typeof SUBSCRIPTION_EVENTS)[number];
 
-export const GRACE_DAYS = 7;
+const GRACE_DAYS = 7;
 
 export interface Subscription {
   /** The status at the last event. `getSubscriptionStatus` gives the status at a later time. */

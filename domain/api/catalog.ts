@@ -9,7 +9,7 @@ import {
 } from './fields';
 import { pricingInputsSchema } from './market';
 
-export const MONOLITH_TYPES = ['ceramic', 'metallic'] as const;
+const MONOLITH_TYPES = ['ceramic', 'metallic'] as const;
 export const MAX_WATCHED_CATALYSTS = 50;
 
 export const assaySchema = z.object({

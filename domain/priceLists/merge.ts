@@ -14,13 +14,13 @@ export interface ListRecord {
   isDeleted: boolean;
 }
 
-export interface ItemFields {
+interface ItemFields {
   catalystId: string;
   quantity: number;
   markdownPct: DecimalString;
 }
 
-export interface ItemRecord extends Omit<ItemFields, 'catalystId'> {
+interface ItemRecord extends Omit<ItemFields, 'catalystId'> {
   /** `null` in the tombstone of a deleted item. */
   catalystId: string | null;
   updatedAt: Timestamp;

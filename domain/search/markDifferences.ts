@@ -1,6 +1,6 @@
 import { toQueryGroups, toSearchKey } from './keys';
 
-export interface CodeSegment {
+interface CodeSegment {
   text: string;
   isDifferent: boolean;
 }

@@ -4,8 +4,8 @@ import { WILDCARD, foldLookAlikes, toCodeGroups } from './keys';
 export const MATCH_KINDS = ['exact', 'prefix', 'partial', 'close'] as const;
 export type MatchKind = (typeof MATCH_KINDS)[number];
 
-export const MAX_CLOSE_MATCHES = 10;
-export const MIN_TYPO_QUERY_LENGTH = 4;
+const MAX_CLOSE_MATCHES = 10;
+const MIN_TYPO_QUERY_LENGTH = 4;
 
 /** A catalyst's code, or one of its aliases. */
 export interface Candidate {

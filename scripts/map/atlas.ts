@@ -1,5 +1,5 @@
 /** SVG paths in a square of `TILE_EXTENT` units. */
-export interface Tile {
+interface Tile {
   land: string;
   borders: string;
 }

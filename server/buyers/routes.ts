@@ -4,7 +4,7 @@ import {
   putBuyerProfileEndpoint,
   type BuyerProfile,
 } from '@troyline/domain/api/buyerProfile';
-import { ApiError, createNotFoundError } from '@troyline/domain/api/errors';
+import { createInvalidRequestError, createNotFoundError } from '@troyline/domain/api/errors';
 import { getSubscriptionStatus } from '@troyline/domain/subscription';
 import { requireUser } from '../auth/authentication';
 import type { RouteContext, Server } from '../http/server';
@@ -27,7 +27,7 @@ export function registerBuyerRoutes(server: Server, { db, clock, settings }: Rou
     async handler({ query, user }) {
       const { region = user?.regionCode, lat, lng, limit } = query;
       if (!region) {
-        throw new ApiError(400, { code: 'invalid_request', message: 'region: is required' });
+        throw createInvalidRequestError('region: is required');
       }
       const origin = lat === undefined || lng === undefined ? null : { lat, lng };
       return { items: await listBuyers(db, clock.now(), { region, origin, limit }) };

@@ -11,11 +11,11 @@ import { closeIncidents, openIncident } from './incidents';
 import { parseFeedBody, type FeedPrice } from './parseFeedBody';
 import type { RatesFeed } from './ratesFeed';
 
-export interface HeldPrice extends FeedPrice {
+interface HeldPrice extends FeedPrice {
   previous: DecimalString;
 }
 
-export type RefreshResult =
+type RefreshResult =
   | { status: 'failed'; reason: string }
   | { status: 'refreshed'; quotedAt: Timestamp; stored: FeedPrice[]; held: HeldPrice[] };
 

@@ -2,7 +2,7 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@troyline/domain
 import { ApiError, errorBodySchema } from '@troyline/domain/api/errors';
 import { ConnectionError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface RequestOptions {
   accessToken?: string;

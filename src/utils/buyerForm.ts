@@ -17,7 +17,7 @@ export const buyerFormSchema = buyerProfileInputSchema
   })
   .transform(({ pin, ...fields }) => ({ ...fields, ...pin }));
 
-export type BuyerFormValues = z.input<typeof buyerFormSchema>;
+type BuyerFormValues = z.input<typeof buyerFormSchema>;
 
 /** Without a profile, the form starts from the user's own phone number and region. */
 export function toBuyerFormValues(

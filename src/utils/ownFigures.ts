@@ -45,7 +45,7 @@ export interface Figure {
   isOwn: boolean;
 }
 
-export interface OwnFigures {
+interface OwnFigures {
   weight: Figure;
   contents: Record<Metal, Figure>;
   prices: Record<Metal, Figure>;

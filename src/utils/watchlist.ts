@@ -16,7 +16,7 @@ export const watchlistSchema = z.array(watchedCatalystSchema);
 export type Target = z.infer<typeof targetSchema>;
 export type WatchedCatalyst = z.infer<typeof watchedCatalystSchema>;
 
-export type TargetProgress =
+type TargetProgress =
   | { status: 'none' }
   | { status: 'unknown' | 'reached'; target: Target }
   | { status: 'below'; target: Target; shortfall: Change };

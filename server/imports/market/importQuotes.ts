@@ -1,5 +1,6 @@
 import { PRICE_DECIMALS } from '@troyline/domain/exact';
 import { mapMetals, METALS, type Metal } from '@troyline/domain/metals';
+import { MAX_USD_PER_OZ, MIN_USD_PER_OZ } from '@troyline/domain/priceJump';
 import { ImportError } from '../errors';
 import type { ImportReport, ImportServices } from '../importRun';
 import type { Field, Quantity, QuantityField } from '../table/fields';
@@ -26,8 +27,8 @@ const NEUTRAL_WORDS = ['price', 'spot', 'close', 'closing', 'last'];
 const PRICE: Quantity = {
   units: PRICE_UNITS,
   storedUnit: 'USD per ounce',
-  min: '1',
-  max: '100000',
+  min: MIN_USD_PER_OZ,
+  max: MAX_USD_PER_OZ,
   decimals: PRICE_DECIMALS,
   neutralWords: NEUTRAL_WORDS,
 };

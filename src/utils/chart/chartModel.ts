@@ -7,7 +7,7 @@ import { computeChange, roundToCents, type Change } from '@troyline/domain/money
 import { sliceRange, type Range } from '@troyline/domain/ranges';
 import { CATALYST_STYLES, METAL_STYLES, PRICE_LIST_STYLE, type SeriesStyle } from './seriesStyle';
 
-export interface StyledSeries extends HistorySeries {
+interface StyledSeries extends HistorySeries {
   style: SeriesStyle;
 }
 
@@ -30,7 +30,7 @@ export interface ChartModel {
   isComparison: boolean;
 }
 
-export interface Reading {
+interface Reading {
   value: DecimalString | null;
   change: Change | null;
 }

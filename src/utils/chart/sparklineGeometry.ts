@@ -3,7 +3,7 @@ import { computeChange, type Change } from '@troyline/domain/money';
 import { scaleLinear } from 'd3-scale';
 import { buildLinePath, findExtent, findLastPoint, mapPositions, type Point } from './paths';
 
-export const SPARKLINE_INSET = 3;
+const SPARKLINE_INSET = 3;
 
 export function buildSparkline(
   values: DailyValues,

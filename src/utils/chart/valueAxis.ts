@@ -1,7 +1,7 @@
 import { formatNumber } from '@troyline/domain/format';
 import { scaleLinear } from 'd3-scale';
 
-export interface ValueAxis {
+interface ValueAxis {
   domain: [min: number, max: number];
   ticks: { value: number; label: string }[];
 }

@@ -11,7 +11,7 @@ import { sendEdit } from './sendEdit';
 
 type WithoutTime<Edit> = Edit extends unknown ? Omit<Edit, 'updatedAt'> : never;
 
-export interface ListSyncState {
+interface ListSyncState {
   snapshot: Snapshot;
   outbox: Outbox;
   /** What the user sees: the snapshot with the queued edits applied. */

@@ -24,7 +24,7 @@ export interface StorageEntry<Value> {
   isCompressed?: boolean;
 }
 
-export type StorageFault = 'damaged' | 'full';
+type StorageFault = 'damaged' | 'full';
 
 function encodeEntry<Value>(entry: StorageEntry<Value>, value: Value): string {
   const json = JSON.stringify({ version: FORMAT_VERSION, value });

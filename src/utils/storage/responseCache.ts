@@ -25,8 +25,6 @@ function getValueEntry<Value>(group: CacheGroup<Value>, key: string): StorageEnt
   };
 }
 
-export type ResponseCache = ReturnType<typeof createResponseCache>;
-
 export function createResponseCache(storage: DeviceStorage) {
   const readKeys = async (group: { name: string }) =>
     (await storage.readEntry(getIndexEntry(group))) ?? [];
