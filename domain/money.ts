@@ -12,7 +12,9 @@ export interface Change {
 
 /** Rounds toward minus infinity, so a displayed value is never more than the real one. */
 export function roundToCents(amount: DecimalString): DecimalString {
-  return new Decimal(amount).toFixed(2, Decimal.ROUND_FLOOR);
+  // Most amounts only need cutting, and a chart formats dozens on every frame of a scrub.
+  const truncated = /^\d+\.\d\d/.exec(amount);
+  return truncated?.[0] ?? new Decimal(amount).toFixed(2, Decimal.ROUND_FLOOR);
 }
 
 function computePercent(part: Decimal, whole: Decimal): DecimalString {

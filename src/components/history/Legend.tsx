@@ -1,4 +1,5 @@
 import { formatPrice } from '@troyline/domain/format';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
 import { useTextColumnWidth } from '../../hooks/useColumnWidth';
@@ -22,12 +23,7 @@ export function Legend({ model, scrub }: LegendProps) {
     <CardList testID="legend">
       {model.series.map((series) => (
         <Row key={series.key} style={styles.row}>
-          <SeriesMarker {...series.style} />
-          <Column fill>
-            <Text font={series.kind === 'catalyst' ? 'monoBold' : 'regular'} numberOfLines={1}>
-              {series.label}
-            </Text>
-          </Column>
+          <LegendLabel label={series.label} kind={series.kind} style={series.style} />
           <Column style={isOneLine ? styles.oneLine : styles.twoLines}>
             <LegendReading series={series} currency={model.currency} scrub={scrub} />
           </Column>
@@ -36,6 +32,25 @@ export function Legend({ model, scrub }: LegendProps) {
     </CardList>
   );
 }
+
+const LegendLabel = memo(function LegendLabel({
+  label,
+  kind,
+  style,
+}: Pick<ChartSeries, 'label' | 'kind' | 'style'>) {
+  return (
+    <>
+      <SeriesMarker {...style} />
+      <Text
+        font={kind === 'catalyst' ? 'monoBold' : 'regular'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </>
+  );
+});
 
 function LegendReading({
   series,
@@ -59,6 +74,7 @@ function LegendReading({
 
 const styles = StyleSheet.create({
   row: { minHeight: 40, paddingVertical: 4 },
+  label: { flex: 1 },
   oneLine: { flexDirection: 'row', alignItems: 'center' },
   twoLines: { minHeight: 38 },
   change: { minWidth: 76 },

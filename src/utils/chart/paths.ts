@@ -8,7 +8,9 @@ export interface Point {
   y: number;
 }
 
-const PATH_DECIMALS = 1;
+/** A quarter of a point is finer than a phone's pixel, and prints short and exact. */
+const roundCoordinate = (coordinate: number | null | undefined) =>
+  Math.round(Number(coordinate) * 4) / 4;
 
 export function mapPositions<Value>(
   values: readonly (Value | null)[],
@@ -26,9 +28,9 @@ export function findExtent(positions: Positions): [min: number, max: number] | n
 export function buildLinePath(ys: Positions, getX: (index: number) => number): string {
   const generator = line<number | null>()
     .defined((y) => y !== null)
-    .x((_, index) => getX(index))
-    .y(Number)
-    .digits(PATH_DECIMALS);
+    .x((_, index) => roundCoordinate(getX(index)))
+    .y(roundCoordinate)
+    .digits(null);
   return generator(ys) ?? '';
 }
 
@@ -39,10 +41,10 @@ export function buildBandPath(
 ): string {
   const generator = area<number | null>()
     .defined((y) => y !== null)
-    .x((_, index) => getX(index))
-    .y0(Number)
-    .y1((_, index) => Number(upperYs[index]))
-    .digits(PATH_DECIMALS);
+    .x((_, index) => roundCoordinate(getX(index)))
+    .y0(roundCoordinate)
+    .y1((_, index) => roundCoordinate(upperYs[index]))
+    .digits(null);
   return generator(lowerYs) ?? '';
 }
 
