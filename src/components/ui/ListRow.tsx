@@ -67,6 +67,6 @@ export function FactRow({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, paddingVertical: 8 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   value: { maxWidth: '100%', marginLeft: 'auto' },
 });
