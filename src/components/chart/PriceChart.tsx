@@ -1,3 +1,4 @@
+import { YEAR_RANGE } from '@troyline/domain/ranges';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -61,7 +62,7 @@ function EmptyChart({ model }: { model: ChartModel }) {
     <EmptyState
       icon="activity"
       title="No prices for these days"
-      advice="Try a longer range, or check again later."
+      advice={model.range === YEAR_RANGE ? 'Check again later.' : 'Try a longer range.'}
     />
   );
 }
