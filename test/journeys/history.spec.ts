@@ -65,7 +65,8 @@ test('holding a finger still reads a day until it is lifted', async ({ openPhone
 
 test('hovering reads a day until the pointer leaves', async ({ openPhone }) => {
   const phone = await openPhone('/history?metal=Pt&range=7', { ...IN_USD, isMobile: false });
-  await phone.getByRole('slider').hover({ position: { x: 5, y: 80 } });
+  await phone.getByRole('slider').waitFor();
+  await phone.getByTestId('price-chart').hover({ position: { x: 5, y: 80 } });
   await expect(phone.getByTestId('hero-amount')).toHaveText('US$993.00');
   await phone.page.mouse.move(5, 5);
   await expect(phone.getByTestId('hero-amount')).toHaveText('US$1,000.00');

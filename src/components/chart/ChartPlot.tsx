@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 import { useColors } from '../../context/theme';
 import type { ChartGeometry } from '../../utils/chart/chartGeometry';
@@ -15,7 +16,7 @@ export const ChartPlot = memo(function ChartPlot({ geometry }: { geometry: Chart
   const tickPath = dateTicks.map(({ x }) => `M${Math.round(x) + 0.5},${plot.bottom}v7`).join('');
 
   return (
-    <Svg width={width} height={height} aria-hidden>
+    <Svg width={width} height={height} style={StyleSheet.absoluteFill} aria-hidden>
       <Path d={gridPath + tickPath} stroke={colors.line} />
       <G fill={colors.muted}>
         {valueTicks.map(({ y, label }, index) => (

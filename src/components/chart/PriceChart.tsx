@@ -1,5 +1,5 @@
 import { YEAR_RANGE } from '@troyline/domain/ranges';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -39,17 +39,28 @@ function ScrubbableChart({
   scrub,
   geometry,
 }: Pick<PriceChartProps, 'model' | 'scrub'> & { geometry: ChartGeometry }) {
-  const { gesture, hoverProps } = useScrubGesture(scrub, geometry);
+  const scrubHandlers = useScrubGesture(scrub, geometry);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View {...hoverProps} collapsable={false} style={StyleSheet.absoluteFill}>
-        <ChartPlot geometry={geometry} />
-        <ChartCursor scrub={scrub} geometry={geometry} days={model.days} />
-        <DayStepper model={model} scrub={scrub} />
-      </View>
-    </GestureDetector>
+    <>
+      <ChartPlot geometry={geometry} />
+      <ChartCursor scrub={scrub} geometry={geometry} days={model.days} />
+      <DayStepper model={model} scrub={scrub} />
+      <TouchSurface {...scrubHandlers} />
+    </>
   );
 }
+
+/** It has no children, so that redrawing the chart does not update the gesture handler. */
+const TouchSurface = memo(function TouchSurface({
+  gesture,
+  hoverProps,
+}: ReturnType<typeof useScrubGesture>) {
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View {...hoverProps} collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});
 
 function EmptyChart({ model }: { model: ChartModel }) {
   return model.series.some(({ summary }) => summary) ? (
