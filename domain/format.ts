@@ -2,6 +2,8 @@
 import { Decimal, type DecimalString } from './decimal';
 import { roundToCents } from './money';
 
+export const NO_PRICE_TEXT = 'No price';
+
 const MINUS_SIGN = '−';
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -52,7 +54,7 @@ export function formatSignedMoney(amount: DecimalString, currency: string): stri
 }
 
 export function formatPrice(amount: DecimalString | null, currency: string): string {
-  return amount === null ? 'No price' : formatMoney(amount, currency);
+  return amount === null ? NO_PRICE_TEXT : formatMoney(amount, currency);
 }
 
 export function formatOfferRange(

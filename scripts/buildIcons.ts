@@ -1,3 +1,4 @@
+import { BRAND_MARK_PATH } from '@troyline/domain/brand';
 import sharp from 'sharp';
 import { COLORS } from '../src/utils/theme';
 
@@ -15,7 +16,7 @@ for (const { name, size, markFraction, colors, isOpaque } of ICONS) {
   const origin = 12 - extent / 2;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}"
     viewBox="${origin} ${origin} ${extent} ${extent}">
-    <path d="M12 0 22.4 6v12L12 24 1.6 18V6z" fill="${colors.brand}"/>
+    <path d="${BRAND_MARK_PATH}" fill="${colors.brand}"/>
   </svg>`;
   await sharp(Buffer.from(svg))
     .flatten(isOpaque ? { background: colors.background } : false)

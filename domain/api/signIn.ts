@@ -4,6 +4,7 @@ import { sessionSchema } from './accounts';
 import type { Endpoint } from './endpoint';
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 5;
 
 const PHONE_MESSAGE = 'must be a full number with its country code, like +27 82 123 4567';
 

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/signIn';
+import { CODE_LIFETIME_MINUTES, SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/signIn';
 import { ApiError } from '@troyline/domain/api/errors';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../database/connect';
@@ -13,8 +13,6 @@ import {
   assertSendAllowed,
   type SignInCode,
 } from './signInLimits';
-
-const CODE_LIFETIME_MINUTES = 5;
 
 function selectSentCodes(db: Database, phoneHash: string): Promise<SignInCode[]> {
   return db

@@ -1,3 +1,4 @@
+import { BRAND_MARK_PATH } from '@troyline/domain/brand';
 import { Eta } from 'eta';
 import type { FastifyReply } from 'fastify';
 
@@ -48,7 +49,7 @@ const renderLayout = compileTemplate(`<!doctype html>
 <body>
 <header>
   <svg width="22" height="22" viewBox="0 0 24 24" aria-hidden="true">
-    <path d="M12 0 22.4 6v12L12 24 1.6 18V6z" fill="var(--brand)"/>
+    <path d="${BRAND_MARK_PATH}" fill="var(--brand)"/>
   </svg>Troyline
 </header>
 <main><%~ it.content %></main>

@@ -2,7 +2,8 @@ import ExcelJS from 'exceljs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { setUpOperator, START_TIME } from '../../test/support/setUpOperator';
+import { setUpOperator } from '../../test/support/setUpOperator';
+import { TEST_NOW } from '../../test/support/testClock';
 
 const { db, directory, importCsv, listCatalysts, runCommand } = await setUpOperator();
 
@@ -74,7 +75,7 @@ test('snapshots are exported with their code', async () => {
   const [{ id }] = await listCatalysts();
   await db
     .insertInto('valueSnapshots')
-    .values({ catalystId: id, day: '2024-09-30', netUsd: '180.1437', takenAt: START_TIME })
+    .values({ catalystId: id, day: '2024-09-30', netUsd: '180.1437', takenAt: TEST_NOW })
     .execute();
   await runCommand(['export', 'snapshots', 'snapshots.csv']);
   expect(await readFile(path.join(directory, 'snapshots.csv'), 'utf8')).toBe(

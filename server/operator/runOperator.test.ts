@@ -3,12 +3,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { setUpOperator, START_TIME } from '../../test/support/setUpOperator';
+import { setUpOperator } from '../../test/support/setUpOperator';
+import { TEST_NOW } from '../../test/support/testClock';
 
 const { db, importCsv, listCatalysts, runCommand } = await setUpOperator();
 
 async function refreshFromFeed(body, ...options) {
-  const feedBody = { timestamp: Date.parse(START_TIME) / 1000, base: 'USD', ...body };
+  const feedBody = { timestamp: Date.parse(TEST_NOW) / 1000, base: 'USD', ...body };
   const server = createServer((_, response) => response.end(JSON.stringify(feedBody)));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   try {
@@ -76,7 +77,7 @@ describe('remove', () => {
   test('a removed catalyst keeps its row and leaves the search index', async () => {
     await importCsv('catalog', ['code,weight,pt,pd,rh', 'K685,1.2,850,3120,310']);
     await runCommand(['remove', 'catalyst', (await listCatalysts())[0].id]);
-    expect(await listCatalysts()).toMatchObject([{ removedAt: START_TIME }]);
+    expect(await listCatalysts()).toMatchObject([{ removedAt: TEST_NOW }]);
     expect(await db.selectFrom('searchKeys').selectAll().execute()).toEqual([]);
     expect(await db.selectFrom('searchSuffixes').selectAll().execute()).toEqual([]);
   });
@@ -154,7 +155,7 @@ describe('subscription', () => {
         phone,
         regionCode: 'ZA',
         currency: 'ZAR',
-        createdAt: START_TIME,
+        createdAt: TEST_NOW,
       })
       .execute();
     await db

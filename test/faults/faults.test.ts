@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { requestSignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { putPriceListItemEndpoint } from '@troyline/domain/api/priceLists';
 import { searchCatalystsEndpoint } from '@troyline/domain/api/search';
+import { MS_PER_DAY } from '@troyline/domain/days';
 import { sql } from 'kysely';
 import times from 'lodash/times.js';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -32,7 +33,7 @@ async function startCluster(serverCount) {
   onTestFinished(smtpServer.stop);
 
   // Quotes this old open an incident, so the servers try to send mail.
-  await backend.seed.addPrices(undefined, new Date(Date.now() - 6 * 86_400_000));
+  await backend.seed.addPrices(undefined, new Date(Date.now() - 6 * MS_PER_DAY));
   const environment = {
     DATABASE_URL: backend.database.url,
     PGAPPNAME: 'troyline-under-test',

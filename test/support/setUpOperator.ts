@@ -5,19 +5,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeEach } from 'vitest';
 import { runOperator } from '../../server/operator/runOperator';
+import { TEST_NOW } from './testClock';
 import { createTestDatabase } from './testDatabase';
-
-export const START_TIME = '2024-09-30T15:00:00.000Z';
 
 /** Runs the operator command in-process, on a database that is emptied before each test. */
 export async function setUpOperator() {
   const database = await createTestDatabase();
   const { db, url } = database;
   const directory = await mkdtemp(path.join(tmpdir(), 'troyline-operator-'));
-  let now = START_TIME;
+  let now = TEST_NOW;
 
   beforeEach(async () => {
-    now = START_TIME;
+    now = TEST_NOW;
     await sql`
       truncate catalysts, search_keys, search_suffixes, search_vehicles, media, users,
         metal_quotes, fx_rates, incidents cascade;

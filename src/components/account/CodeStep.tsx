@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/signIn';
+import { CODE_LIFETIME_MINUTES, SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/signIn';
 import { formatPhone } from '@troyline/domain/phone';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -32,7 +32,7 @@ export function CodeStep({ signIn, phone }: { signIn: SignIn; phone: string }) {
       </Text>
       <TextField
         label={`${SIGN_IN_CODE_LENGTH}-digit code`}
-        hint={signIn.isVerifying ? 'Checking…' : 'It is good for 5 minutes.'}
+        hint={signIn.isVerifying ? 'Checking…' : `It is good for ${CODE_LIFETIME_MINUTES} minutes.`}
         value={code}
         onChangeText={handleChange}
         readOnly={signIn.isLocked}

@@ -1,5 +1,5 @@
 import type { CatalystSummary } from '@troyline/domain/api/catalog';
-import { formatMoney } from '@troyline/domain/format';
+import { NO_PRICE_TEXT, formatMoney } from '@troyline/domain/format';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { TrendRow } from '../chart/TrendRow';
@@ -15,7 +15,7 @@ interface CatalystRowProps extends PropsWithChildren {
 
 function formatValue(summary: CatalystSummary | undefined): string {
   if (!summary) return '–';
-  return summary.value ? formatMoney(summary.value.net, summary.value.currency) : 'No price';
+  return summary.value ? formatMoney(summary.value.net, summary.value.currency) : NO_PRICE_TEXT;
 }
 
 /** `children` are the lines that name the catalyst. */

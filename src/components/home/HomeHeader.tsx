@@ -1,3 +1,4 @@
+import { BRAND_MARK_PATH } from '@troyline/domain/brand';
 import { getRegionName, type Pricing } from '@troyline/domain/regions';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,7 @@ export function HomeHeader({ children }: PropsWithChildren) {
   return (
     <Row fill gap={10} style={styles.header}>
       <Svg width={26} height={26} viewBox="0 0 24 24" aria-hidden>
-        <Path d="M12 0 22.4 6v12L12 24 1.6 18V6z" fill={useColors().brand} />
+        <Path d={BRAND_MARK_PATH} fill={useColors().brand} />
       </Svg>
       <Text role="heading" size="title" font="bold">
         Troyline
