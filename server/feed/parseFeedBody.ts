@@ -1,9 +1,9 @@
+import { USD_PER_OZ_RANGE } from '@troyline/domain/acceptedRanges';
 import type { Timestamp } from '@troyline/domain/days';
 import { Decimal, type DecimalString } from '@troyline/domain/decimal';
 import { RATE_DECIMALS } from '@troyline/domain/exact';
 import { BASE_CURRENCY } from '@troyline/domain/market';
 import type { Metal } from '@troyline/domain/metals';
-import { MAX_USD_PER_OZ, MIN_USD_PER_OZ } from '@troyline/domain/priceJump';
 import { isCurrencyCode } from '@troyline/domain/regions';
 import { z } from 'zod';
 
@@ -37,7 +37,8 @@ function toFeedPrice(code: string, perUsd: Decimal): FeedPrice | null {
   const value = metal
     ? Decimal.div(1, perUsd).toDecimalPlaces(FEED_PRICE_DECIMALS)
     : perUsd.toDecimalPlaces(RATE_DECIMALS);
-  if (metal && (value.lessThan(MIN_USD_PER_OZ) || value.greaterThan(MAX_USD_PER_OZ))) return null;
+  if (metal && (value.lessThan(USD_PER_OZ_RANGE.min) || value.greaterThan(USD_PER_OZ_RANGE.max)))
+    return null;
   return value.isZero() ? null : { symbol: metal ?? code, value: value.toFixed() };
 }
 

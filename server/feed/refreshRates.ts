@@ -35,7 +35,10 @@ async function findJumps(db: Database, prices: FeedPrice[], now: Date): Promise<
   const previousBySymbol = new Map(rows.map((row) => [row.symbol, row.previous]));
   return prices.flatMap((price) => {
     const previous = previousBySymbol.get(price.symbol);
-    return previous && isPriceJump(previous, price.value) ? [{ ...price, previous }] : [];
+    const pricedAt = now.toISOString();
+    return previous && isPriceJump({ value: previous, pricedAt }, { value: price.value, pricedAt })
+      ? [{ ...price, previous }]
+      : [];
   });
 }
 

@@ -1,3 +1,4 @@
+import { CONTENT_GPT_RANGE, WEIGHT_KG_RANGE } from '@troyline/domain/acceptedRanges';
 import { METAL_NAMES, type Metal } from '@troyline/domain/metals';
 import type { CatalystTable } from '../../database/tables';
 import type { Field, QuantityField } from '../table/fields';
@@ -9,11 +10,9 @@ function createContentField(metal: Metal): QuantityField {
     synonyms: [metal, METAL_NAMES[metal]],
     isRequired: true,
     quantity: {
+      ...CONTENT_GPT_RANGE,
       units: CONTENT_UNITS,
       storedUnit: 'g/t',
-      min: '0',
-      max: '100000',
-      decimals: 8,
       neutralWords: ['content', 'grade', 'assay', metal.toLowerCase()],
     },
   };
@@ -50,11 +49,9 @@ export const CATALOG_FIELDS = {
     synonyms: ['monolith weight', 'weight', 'mass', 'wt'],
     isRequired: true,
     quantity: {
+      ...WEIGHT_KG_RANGE,
       units: WEIGHT_UNITS,
       storedUnit: 'kg',
-      min: '0.01',
-      max: '100',
-      decimals: 12,
       neutralWords: ['monolith', 'ceramic', 'substrate', 'net', 'of'],
     },
   },

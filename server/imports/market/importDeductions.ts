@@ -1,3 +1,4 @@
+import { DEDUCTION_RANGES } from '@troyline/domain/acceptedRanges';
 import { Decimal } from '@troyline/domain/decimal';
 import { METAL_NAMES, type Metal } from '@troyline/domain/metals';
 import { DEFAULT_REGION, isRegionCode } from '@troyline/domain/regions';
@@ -23,8 +24,6 @@ import {
   PERCENT_UNITS,
 } from '../table/units';
 
-const LIMITS = { min: '0', decimals: 6 };
-
 /** A fraction under a header that says %, such as 0.95%, is at most this. */
 const MAX_MISREAD_RECOVERY = '0.01';
 
@@ -37,7 +36,11 @@ function createRecoveryField(metal: Metal): QuantityField {
     name: `recovery_${metal.toLowerCase()}`,
     synonyms: [`${metal} recovery`, `recovery ${metalName}`, `${metalName} recovery`],
     isRequired: true,
-    quantity: { ...LIMITS, max: '1', units: FRACTION_UNITS, storedUnit: '(1 is 100%)' },
+    quantity: {
+      ...DEDUCTION_RANGES[`recovery${metal}`],
+      units: FRACTION_UNITS,
+      storedUnit: '(1 is 100%)',
+    },
   };
 }
 
@@ -52,13 +55,17 @@ const DEDUCTION_FIELDS: Record<keyof Deductions, QuantityField> = {
     name: 'recycling_per_kg',
     synonyms: ['recycling cost', 'recycling'],
     isRequired: true,
-    quantity: { ...LIMITS, max: '1000', units: COST_PER_KG_UNITS, storedUnit: 'USD per kg' },
+    quantity: {
+      ...DEDUCTION_RANGES.recyclingCostPerKg,
+      units: COST_PER_KG_UNITS,
+      storedUnit: 'USD per kg',
+    },
   },
   moisturePct: {
     name: 'moisture_pct',
     synonyms: ['moisture'],
     isRequired: true,
-    quantity: { ...LIMITS, max: '50', units: PERCENT_UNITS, storedUnit: '%' },
+    quantity: { ...DEDUCTION_RANGES.moisturePct, units: PERCENT_UNITS, storedUnit: '%' },
   },
   recoveryPt: createRecoveryField('Pt'),
   recoveryPd: createRecoveryField('Pd'),
@@ -67,7 +74,11 @@ const DEDUCTION_FIELDS: Record<keyof Deductions, QuantityField> = {
     name: 'logistics_per_unit',
     synonyms: ['logistics cost', 'logistics'],
     isRequired: true,
-    quantity: { ...LIMITS, max: '100000', units: COST_PER_UNIT_UNITS, storedUnit: 'USD per unit' },
+    quantity: {
+      ...DEDUCTION_RANGES.logisticsPerUnit,
+      units: COST_PER_UNIT_UNITS,
+      storedUnit: 'USD per unit',
+    },
   },
 };
 

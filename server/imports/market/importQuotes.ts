@@ -1,6 +1,5 @@
-import { PRICE_DECIMALS } from '@troyline/domain/exact';
+import { USD_PER_OZ_RANGE } from '@troyline/domain/acceptedRanges';
 import { mapMetals, METALS, type Metal } from '@troyline/domain/metals';
-import { MAX_USD_PER_OZ, MIN_USD_PER_OZ } from '@troyline/domain/priceJump';
 import { ImportError } from '../errors';
 import type { ImportReport, ImportServices } from '../importRun';
 import type { Field, Quantity, QuantityField } from '../table/fields';
@@ -25,11 +24,9 @@ interface QuoteOptions extends PriceOptions {
 const NEUTRAL_WORDS = ['price', 'spot', 'close', 'closing', 'last'];
 
 const PRICE: Quantity = {
+  ...USD_PER_OZ_RANGE,
   units: PRICE_UNITS,
   storedUnit: 'USD per ounce',
-  min: MIN_USD_PER_OZ,
-  max: MAX_USD_PER_OZ,
-  decimals: PRICE_DECIMALS,
   neutralWords: NEUTRAL_WORDS,
 };
 

@@ -1,3 +1,4 @@
+import { PER_USD_RANGE } from '@troyline/domain/acceptedRanges';
 import { Decimal } from '@troyline/domain/decimal';
 import { RATE_DECIMALS } from '@troyline/domain/exact';
 import { BASE_CURRENCY } from '@troyline/domain/market';
@@ -24,11 +25,9 @@ interface RateOptions extends PriceOptions {
 }
 
 const RATE: Quantity = {
+  ...PER_USD_RANGE,
   units: RATE_UNITS,
   storedUnit: 'per unit of the base currency',
-  min: '0.001',
-  max: '100000000',
-  decimals: RATE_DECIMALS,
   neutralWords: ['rate'],
   hasFineDecimals: true,
 };

@@ -74,10 +74,10 @@ function describeJump(price: ComparedPrice, baseline?: Baseline): string | undef
   const { symbol, value, replacedValue } = price;
   const formatReason = (previous: string) =>
     `makes ${symbol} jump to ${value} from ${previous}; if that is right, add --accept-jumps`;
-  if (replacedValue !== null && isPriceJump(replacedValue, value)) {
+  if (replacedValue !== null && isPriceJump({ ...price, value: replacedValue }, price)) {
     return formatReason(`the ${replacedValue} that it replaces`);
   }
-  if (baseline && isPriceJump(baseline.value, value)) {
+  if (baseline && isPriceJump({ ...price, value: baseline.value }, price)) {
     return formatReason(`the ${baseline.value} before it`);
   }
   return undefined;
