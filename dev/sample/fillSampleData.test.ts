@@ -26,3 +26,12 @@ test('a sample database refuses imported prices and catalysts', async ({ db, clo
   await expect(seed.addPrices()).rejects.toThrow('invented sample data');
   await expect(seed.addCatalyst()).rejects.toThrow('invented sample data');
 });
+
+test.for([
+  ['deductions', (db) => db.updateTable('deductionSettings').set({ moisturePct: '2' })],
+  ['weights', (db) => db.updateTable('catalysts').set({ monolithWeightKg: '2' })],
+  ['photos', (db) => db.updateTable('catalysts').set({ photoIds: [] })],
+])('a sample database refuses changed %s', async ([, buildUpdate], { db, clock }) => {
+  await fillSampleData(db, clock.now());
+  await expect(buildUpdate(db).execute()).rejects.toThrow('invented sample data');
+});

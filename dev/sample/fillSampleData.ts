@@ -27,13 +27,19 @@ const FIXED_CATALYSTS: Partial<SampleCatalyst>[] = [
   { code: '1K0 178 CA', serialAliases: [], brand: 'Audi', carModels: ['A3'] },
 ];
 
-/** Marks the database as sample data, and keeps real catalysts and prices from mixing with it. */
+/**
+ * Marks the database as sample data, and keeps imported data from mixing with it. Every catalog
+ * import that changes a catalyst writes `monolith_weight_kg`, which migrations and removals do not.
+ */
 const REJECT_IMPORTS = sql`
+  drop function if exists reject_import_into_sample_data cascade;
   create function reject_import_into_sample_data() returns trigger language plpgsql as $$
   begin
     raise 'This database holds invented sample data. Set DATABASE_URL to a new database.';
   end $$;
-  create trigger reject_import before insert on catalysts
+  create trigger reject_import before insert or update of monolith_weight_kg, photo_ids on catalysts
+    for each row execute function reject_import_into_sample_data();
+  create trigger reject_import before insert or update on deduction_settings
     for each row execute function reject_import_into_sample_data();
   create trigger reject_import before insert on metal_quotes
     for each row when (not new.is_from_feed) execute function reject_import_into_sample_data();
@@ -65,7 +71,10 @@ export async function fillSampleData(db: Database, now: Date): Promise<boolean> 
   const { isSample, isEmpty } = rows[0] ?? {};
   if (!isSample && !isEmpty) return false;
 
-  if (!isSample) {
+  if (isSample) {
+    // Replaces the triggers that an earlier release created.
+    await REJECT_IMPORTS.execute(db);
+  } else {
     await db.transaction().execute(async (transaction) => {
       await insertCatalog(transaction, now);
       await REJECT_IMPORTS.execute(transaction);
