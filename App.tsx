@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { z } from 'zod';
 import { FontLoader } from './src/components/ui/FontLoader';
 import { DeviceStateProvider } from './src/context/deviceState';
 import { PriceListsProvider } from './src/context/priceLists';
@@ -11,6 +12,9 @@ import { ServicesContext, type Services } from './src/context/services';
 import { SessionProvider } from './src/context/session';
 import { ColorSchemeContext } from './src/context/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
+
+// A form shows a rule's message after its field's label. Without one, it would show zod's.
+z.config({ customError: () => 'is not valid' });
 
 interface AppProps {
   services: Services;

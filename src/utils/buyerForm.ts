@@ -12,7 +12,7 @@ export const buyerFormSchema = buyerProfileInputSchema
   .extend({
     pin: pinSchema.nullable().pipe(pinSchema),
     website: website.unwrap().unwrap(),
-    discountPct: createNumberTextSchema('small', discountPct),
+    discountPct: createNumberTextSchema('percent', discountPct),
     description: description.unwrap(),
   })
   .transform(({ pin, ...fields }) => ({ ...fields, ...pin }));

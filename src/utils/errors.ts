@@ -8,6 +8,9 @@ export class ConnectionError extends Error {
   }
 }
 
+/** These errors' messages are for API users: they name request fields, in a library's words. */
+const REQUEST_FORMAT_CODES = ['invalid_request', 'too_large'];
+
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -40,6 +43,9 @@ export function getRetryDelayMs(failureCount: number): number {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ConnectionError) return 'No connection. Check your signal and try again.';
   if (!(error instanceof ApiError)) return "That didn't work. Try again.";
+  if (REQUEST_FORMAT_CODES.includes(error.body.code)) {
+    return "Troyline couldn't accept that. Check it and try again.";
+  }
   const hasOwnMessage = error.statusCode < 500 || error.body.code === 'sms_failed';
   return hasOwnMessage ? error.message : 'Troyline is having trouble. Try again in a moment.';
 }

@@ -15,7 +15,7 @@ const UNITS = {
   kg: { factor: '1', magnitude: 'small', max: '100000' },
   lb: { factor: KG_PER_POUND, magnitude: 'small', max: '220000' },
   'g/t': { factor: '1', magnitude: 'large', max: '1000000' },
-  '%': { factor: GPT_PER_PERCENT, magnitude: 'small', max: '100' },
+  '%': { factor: GPT_PER_PERCENT, magnitude: 'percent', max: '100' },
   [PRICE_UNIT]: { factor: '1', magnitude: 'large', max: '1000000' },
 } as const;
 

@@ -83,7 +83,7 @@ test.each([
   ['catalysts/:catalyst', 'Buyers offer R 2,224.02 – R 3,018.32'],
   ['catalysts/:catalyst/calculation', '−R 281.46'],
   ['catalysts/:catalyst/add', 'Pick a list for 1K0 178 EA'],
-  ['calculator?catalystId=:catalyst', 'Read as 1.2 kg'],
+  ['calculator?catalystId=:catalyst', 'Starting from 1K0 178 EA'],
   ['history?catalystId=:catalyst', 'What moved it in 30 days'],
   ['sign-in', 'Welcome to Troyline'],
   ['account', 'Sample Metals'],

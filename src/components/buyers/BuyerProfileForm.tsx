@@ -75,7 +75,7 @@ export function BuyerProfileForm({
         name="discountPct"
         label="Discount below catalog value"
         placeholder={`${MIN_DISCOUNT_PCT} to ${MAX_DISCOUNT_PCT}`}
-        number={{ unit: '%', magnitude: 'small' }}
+        number={{ unit: '%', magnitude: 'percent' }}
       />
       <FormField
         {...fieldProps}

@@ -12,7 +12,7 @@ const formSchema = z.object({
   markdownPct: z
     .string()
     .transform((text) => text.trim() || '0')
-    .pipe(createNumberTextSchema('small', markdownPctSchema)),
+    .pipe(createNumberTextSchema('percent', markdownPctSchema)),
 });
 
 interface ItemDialogProps {
@@ -46,7 +46,7 @@ export function ItemDialog({ item, onSave, onRemove, onCancel }: ItemDialogProps
         control={control}
         name="markdownPct"
         label="Markdown"
-        number={{ unit: '%', magnitude: 'small' }}
+        number={{ unit: '%', magnitude: 'percent' }}
         selectTextOnFocus
       />
       <Button variant="danger" label="Remove from list" onPress={onRemove} />

@@ -15,7 +15,10 @@ interface DialogProps extends PropsWithChildren {
   onCancel: () => void;
 }
 
-/** A question or a short form. It is open while it is rendered. */
+/**
+ * A question or a short form. It is open while it is rendered. While `confirm.isBusy`, nothing
+ * cancels it, because a request that was sent cannot be taken back.
+ */
 export function Dialog({
   title,
   message,
@@ -32,7 +35,9 @@ export function Dialog({
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onCancel}
+      onRequestClose={() => {
+        if (!confirm.isBusy) onCancel();
+      }}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centered}>
@@ -43,7 +48,7 @@ export function Dialog({
             {message ? <Text color="muted">{message}</Text> : null}
             {children}
             <Row wrap>
-              <Button fill label={cancelLabel} onPress={onCancel} />
+              <Button fill label={cancelLabel} isDisabled={confirm.isBusy} onPress={onCancel} />
               <Button fill variant="primary" {...confirm} />
             </Row>
           </Card>
