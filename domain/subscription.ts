@@ -39,8 +39,14 @@ export function isListed(status: SubscriptionStatus): boolean {
   return status === 'active' || status === 'grace';
 }
 
-function addGracePeriod(start: Date | Timestamp): Timestamp {
-  return dayjs.utc(start).add(GRACE_DAYS, 'day').toISOString();
+/** A cancelled subscription stays active until the end of its paid period, and gets no grace. */
+export function isCancelled(subscription: Subscription): boolean {
+  const { subscriptionStatus, subscriptionExpiresAt, subscriptionListedUntil } = subscription;
+  return subscriptionStatus === 'active' && subscriptionListedUntil === subscriptionExpiresAt;
+}
+
+function addGracePeriod(start: Date): Date {
+  return dayjs.utc(start).add(GRACE_DAYS, 'day').toDate();
 }
 
 /** Returns `subscription` itself if the event does not apply in its status. */
@@ -51,27 +57,28 @@ export function applySubscriptionEvent(
 ): Subscription {
   const status = getSubscriptionStatus(subscription, at);
   const { subscriptionExpiresAt } = subscription;
+  const paidUntil = new Date(subscriptionExpiresAt ?? at);
 
   if (event === 'purchased' || event === 'renewed') {
-    const paidUntil = new Date(subscriptionExpiresAt ?? at);
     const periodStart = paidUntil > at ? paidUntil : at;
-    const periodEnd = dayjs.utc(periodStart).add(1, 'month').toISOString();
+    const periodEnd = dayjs.utc(periodStart).add(1, 'month').toDate();
     return {
       subscriptionStatus: 'active',
-      subscriptionExpiresAt: periodEnd,
-      subscriptionListedUntil: addGracePeriod(periodEnd),
+      subscriptionExpiresAt: periodEnd.toISOString(),
+      subscriptionListedUntil: addGracePeriod(periodEnd).toISOString(),
     };
   }
 
   if (!isListed(status)) return subscription;
   if (event === 'renewal-failed') {
-    const isCancelled = subscription.subscriptionListedUntil === subscriptionExpiresAt;
     const hasFailedBefore = subscription.subscriptionStatus === 'grace';
-    if (isCancelled || hasFailedBefore) return subscription;
+    if (isCancelled(subscription) || hasFailedBefore) return subscription;
+    const graceEnd = addGracePeriod(at < paidUntil ? at : paidUntil);
+    const listedUntil = graceEnd > paidUntil ? graceEnd : paidUntil;
     return {
       subscriptionStatus: 'grace',
       subscriptionExpiresAt,
-      subscriptionListedUntil: addGracePeriod(at),
+      subscriptionListedUntil: listedUntil.toISOString(),
     };
   }
   return {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { requireUser } from '../../server/auth/authentication';
 import { buildServer, type ServerDependencies } from '../../server/buildServer';
 import { recordSubscriptionEvent } from '../../server/buyers/recordSubscriptionEvent';
@@ -6,8 +6,11 @@ import type { Database } from '../../server/database/connect';
 import { getLastSmsEndpoint, runSandboxActionEndpoint } from '../devApi';
 
 /** Moves one subscription's dates back, so that the clock, and with it the prices, stays put. */
-async function ageSubscription(db: Database, ownerId: string, dayCount: number): Promise<void> {
-  const duration = sql`${dayCount} * interval '24 hours'`;
+async function ageSubscription(
+  db: Database,
+  ownerId: string,
+  duration: RawBuilder<unknown>,
+): Promise<void> {
   await db
     .updateTable('buyerProfiles')
     .set({
@@ -16,6 +19,12 @@ async function ageSubscription(db: Database, ownerId: string, dayCount: number):
     })
     .where('ownerId', '=', ownerId)
     .execute();
+}
+
+/** A store tries a renewal when the paid period ends, so the sandbox skips to that moment. */
+function endPaidPeriod(db: Database, ownerId: string, now: Date): Promise<void> {
+  const remainingSeconds = sql`greatest(0, extract(epoch from subscription_expires_at - ${now}))`;
+  return ageSubscription(db, ownerId, sql`${remainingSeconds} * interval '1 second'`);
 }
 
 /** The real server, with text messages kept in memory and the routes of the sandbox store. */
@@ -42,8 +51,13 @@ export async function buildDevServer(dependencies: Omit<ServerDependencies, 'sms
     async handler(request, reply) {
       const { id, phone } = requireUser(request);
       const action = request.body;
-      if ('passDays' in action) await ageSubscription(db, id, action.passDays);
-      else await recordSubscriptionEvent(db, { phone, event: action.event, at: clock.now() });
+      if ('passDays' in action) {
+        await ageSubscription(db, id, sql`${action.passDays} * interval '24 hours'`);
+      } else {
+        const at = clock.now();
+        if (action.event === 'renewal-failed') await endPaidPeriod(db, id, at);
+        await recordSubscriptionEvent(db, { phone, event: action.event, at });
+      }
       return reply.status(204).send();
     },
   });

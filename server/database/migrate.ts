@@ -4,6 +4,7 @@ import { catalogMigration } from './migrations/0001_catalog';
 import { marketMigration } from './migrations/0002_market';
 import { accountsMigration } from './migrations/0003_accounts';
 import { buyersMigration } from './migrations/0004_buyers';
+import { gracePeriodsMigration } from './migrations/0005_grace_periods';
 
 function createMigration(statements: string): Migration {
   return {
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   '0002_market': createMigration(marketMigration),
   '0003_accounts': createMigration(accountsMigration),
   '0004_buyers': createMigration(buyersMigration),
+  '0005_grace_periods': createMigration(gracePeriodsMigration),
 };
 
 /** Safe to run from several processes at once; the migrator holds a lock. */

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getOperatorEndpoint } from '@troyline/domain/api/service';
+import { isListed } from '@troyline/domain/subscription';
 import { openURL } from 'expo-linking';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
@@ -29,17 +30,18 @@ export function useSubscription(account: Account) {
   });
 
   const storeAction = useMutation({
-    async mutationFn(action: 'purchaseMonthly' | 'restore' | 'openManagement') {
-      await service?.[action]();
-    },
+    mutationFn: async (action: 'purchaseMonthly' | 'restore' | 'openManagement') =>
+      service?.[action](),
     onSettled: () => queryClient.invalidateQueries({ queryKey: getBuyerProfileQueryKey(account) }),
   });
+  const restoredStatus = storeAction.variables === 'restore' ? storeAction.data : undefined;
 
   return {
     hasStore: service !== undefined,
     operatorEmail: operator?.email,
     isPending: storeAction.isPending,
     error: storeAction.error,
+    hasNothingToRestore: restoredStatus ? !isListed(restoredStatus) : false,
     purchaseMonthly: () => storeAction.mutate('purchaseMonthly'),
     restorePurchase: () => storeAction.mutate('restore'),
     openStoreSettings: () =>

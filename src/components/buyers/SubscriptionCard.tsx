@@ -1,11 +1,11 @@
 import type { BuyerProfile } from '@troyline/domain/api/buyerProfile';
-import { toDay } from '@troyline/domain/days';
-import { isListed } from '@troyline/domain/subscription';
+import { isCancelled, isListed } from '@troyline/domain/subscription';
 import { openURL } from 'expo-linking';
 import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
+import { useNow } from '../../hooks/useNow';
 import type { SubscriptionActions } from '../../hooks/useSubscription';
-import { formatDay } from '../../utils/dates';
+import { formatInstant } from '../../utils/dates';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -15,15 +15,22 @@ import { Text } from '../ui/Text';
 
 const STATUS_COLORS = { inactive: 'muted', active: 'up', grace: 'brand', expired: 'down' } as const;
 
-function describeSubscription(profile: BuyerProfile): string {
+function describeSubscription(profile: BuyerProfile, now: Date): string {
   const { subscriptionStatus: status, subscriptionExpiresAt, subscriptionListedUntil } = profile;
-  if (status === 'active' && subscriptionExpiresAt) {
-    return `Sellers can find you. Paid until ${formatDay(toDay(subscriptionExpiresAt), 'long')}.`;
+  if (subscriptionExpiresAt === null || subscriptionListedUntil === null) {
+    return 'Subscribe to appear in the Buyers list and to get your public page.';
   }
-  if (status === 'grace' && subscriptionListedUntil) {
-    return `The subscription wasn't renewed. You stay listed until ${formatDay(toDay(subscriptionListedUntil), 'long')}.`;
+  const listedUntil = formatInstant(subscriptionListedUntil, now);
+  if (status === 'expired') {
+    return `Your subscription ended ${listedUntil}. Subscribe to be listed again.`;
   }
-  return 'Subscribe to appear in the Buyers list and to get your public page.';
+  if (status === 'grace') {
+    return `The subscription wasn't renewed. You stay listed until ${listedUntil}.`;
+  }
+  if (isCancelled(profile)) {
+    return `The subscription is cancelled. You stay listed until ${listedUntil}.`;
+  }
+  return `Sellers can find you. Paid until ${formatInstant(subscriptionExpiresAt, now)}.`;
 }
 
 export function SubscriptionCard({
@@ -34,6 +41,7 @@ export function SubscriptionCard({
   actions: SubscriptionActions;
 }) {
   const [isContactShown, setIsContactShown] = useState(false);
+  const now = useNow();
   const status = profile.subscriptionStatus;
   const { hasStore, operatorEmail } = actions;
 
@@ -45,8 +53,8 @@ export function SubscriptionCard({
         </Text>
         <Badge label={upperFirst(status)} color={STATUS_COLORS[status]} />
       </SplitRow>
-      <Text color="muted">{describeSubscription(profile)}</Text>
-      {status !== 'active' && (
+      <Text color="muted">{describeSubscription(profile, now)}</Text>
+      {(status !== 'active' || isCancelled(profile)) && (
         <Button
           variant="primary"
           label="Subscribe monthly"
@@ -79,6 +87,9 @@ export function SubscriptionCard({
       )}
       {hasStore && !isListed(status) && (
         <Button variant="link" label="Restore purchase" onPress={actions.restorePurchase} />
+      )}
+      {actions.hasNothingToRestore && (
+        <Notice message="The store has no running subscription to restore." />
       )}
       <ErrorNotice error={actions.error} />
     </Card>
