@@ -1,10 +1,10 @@
 import { systemClock } from '@troyline/domain/clock';
+import { createSmtpMailer } from './alerts/mailer';
 import { createHttpSmsSender } from './auth/smsSender';
 import { buildServer } from './buildServer';
 import { connectDatabase } from './database/connect';
 import { migrateDatabase } from './database/migrate';
 import { describeError } from './describeError';
-import { createSmtpMailer } from './feed/mailer';
 import { createHttpRatesFeed } from './feed/ratesFeed';
 import { runServer } from './runServer';
 import { readSettings, serverSettingsSchema } from './settings';
@@ -19,7 +19,9 @@ try {
     db,
     clock: systemClock,
     logStream: process.stdout,
-    smsSender: createHttpSmsSender(settings.SMS_GATEWAY_URL),
+    smsSender: createHttpSmsSender(settings.SMS_GATEWAY_URL, {
+      successPattern: settings.SMS_SUCCESS_PATTERN,
+    }),
     ratesFeed: settings.RATES_FEED_URL ? createHttpRatesFeed(settings.RATES_FEED_URL) : null,
     mailer: settings.SMTP_URL ? createSmtpMailer(settings.SMTP_URL, settings.OPERATOR_EMAIL) : null,
   };

@@ -22,6 +22,7 @@ test.each([
   ['AUTH_SECRET', 'short'],
   ['PUBLIC_URL', 'troyline.example'],
   ['SMS_GATEWAY_URL', 'http://sms.invalid/send?to={to}'],
+  ['SMS_SUCCESS_PATTERN', '(OK'],
   ['RATES_REFRESH_MINUTES', '0'],
   ['TRUST_PROXY', 'true'],
 ])('a malformed %s is named', (name, value) => {

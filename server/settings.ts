@@ -20,6 +20,15 @@ const proxyAddressSchema = z.union(
   'must be comma-separated IP addresses or CIDR ranges, or "loopback"',
 );
 
+const patternSchema = z.string().transform((source, context) => {
+  try {
+    return new RegExp(source);
+  } catch {
+    context.addIssue({ code: 'custom', message: 'must be a regular expression, such as ^OK' });
+    return z.NEVER;
+  }
+});
+
 export const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -32,6 +41,7 @@ export const settingsSchema = z.object({
     (url) => url.includes('{to}') && url.includes('{text}'),
     'must contain {to} and {text}',
   ),
+  SMS_SUCCESS_PATTERN: patternSchema.optional(),
   SMS_PER_ADDRESS_PER_HOUR: createCountSchema(30),
   SMS_TOTAL_PER_HOUR: createCountSchema(1000),
   RATES_FEED_URL: httpUrlSchema.optional(),

@@ -1,8 +1,10 @@
 import times from 'lodash/times.js';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startHttpServer } from '../../test/support/httpServer';
+import { listIncidentMessages } from '../../test/support/incidents';
 import { createPhoneNumber } from '../../test/support/seed';
 import { countStatuses, startServerForTest } from '../../test/support/serverTest';
+import { findOrCreateUser } from '../accounts/findOrCreateUser';
 import { buildServer } from '../buildServer';
 import { createHttpSmsSender } from './smsSender';
 
@@ -18,7 +20,9 @@ async function startSignIn({ environment, timeoutMs } = {}) {
   });
   onTestFinished(gatewayServer.stop);
 
-  const smsSender = createHttpSmsSender(`${gatewayServer.url}/send?to={to}&text={text}`, timeoutMs);
+  const smsSender = createHttpSmsSender(`${gatewayServer.url}/send?to={to}&text={text}`, {
+    timeoutMs,
+  });
   const options = { build: buildServer, smsSender, environment };
   const backend = await startServerForTest(options);
   const servers = [backend, await startServerForTest({ ...options, sibling: backend })];
@@ -132,7 +136,41 @@ describe('send limits under parallel requests to two servers', () => {
   );
 });
 
+describe('a satellite number', () => {
+  const SATELLITE_PHONE = '+881612345678';
+
+  test('is refused before it reaches the gateway', async () => {
+    const { requestCode, gateway } = await startSignIn();
+    expect((await requestCode(SATELLITE_PHONE)).body.code).toBe('unsupported_phone');
+    expect(gateway.messages).toEqual([]);
+  });
+
+  test('gets a code if it already has an account', async () => {
+    const { requestCode, db, clock } = await startSignIn();
+    await findOrCreateUser(db, SATELLITE_PHONE, clock.now());
+    expect((await requestCode(SATELLITE_PHONE)).status).toBe(200);
+  });
+});
+
 describe('a failing gateway', () => {
+  test("opens an incident with the gateway's text", async () => {
+    const { requestCode, gateway, db } = await startSignIn();
+    gateway.respond = (response) => response.writeHead(402).end('No credit');
+    await requestCode();
+    expect(await listIncidentMessages(db)).toEqual([
+      'The SMS gateway did not send a sign-in code: HTTP status 402: No credit',
+    ]);
+  });
+
+  test('the next sent code closes the incident', async () => {
+    const { requestCode, gateway, db } = await startSignIn();
+    gateway.respond = (response) => response.writeHead(500).end();
+    await requestCode();
+    gateway.respond = (response) => response.end();
+    await requestCode();
+    expect(await listIncidentMessages(db)).toEqual([]);
+  });
+
   test.each([
     ['refuses', (response) => response.writeHead(500).end()],
     ['hangs', () => {}],

@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { CODE_LIFETIME_MINUTES, SIGN_IN_CODE_LENGTH } from '@troyline/domain/api/signIn';
 import { ApiError } from '@troyline/domain/api/errors';
+import { isPremiumPhone } from '@troyline/domain/premiumPhone';
 import type { FastifyBaseLogger } from 'fastify';
+import { closeIncidents, openIncident } from '../alerts/incidents';
 import type { Database } from '../database/connect';
 import { runExclusively } from '../database/locks';
 import { describeError } from '../describeError';
@@ -13,6 +15,8 @@ import {
   assertSendAllowed,
   type SignInCode,
 } from './signInLimits';
+
+const SMS_FAILURE_KEY = 'sms-failure';
 
 function selectSentCodes(db: Database, phoneHash: string): Promise<SignInCode[]> {
   return db
@@ -33,10 +37,22 @@ function isUsable(code: SignInCode, now: Date): boolean {
   );
 }
 
+/** A premium number that already has an account can still sign in. */
+async function assertPhoneSupported(db: Database, phone: string): Promise<void> {
+  if (!isPremiumPhone(phone)) return;
+  const message = "We can't text premium-rate or satellite numbers. Use a mobile number.";
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('phone', '=', phone)
+    .executeTakeFirstOrThrow(() => new ApiError(400, { code: 'unsupported_phone', message }));
+}
+
 export async function sendSignInCode(
   { db, clock, settings, smsSender }: RouteContext,
   { phone, address, log }: { phone: string; address: string; log: FastifyBaseLogger },
 ): Promise<void> {
+  await assertPhoneSupported(db, phone);
   const id = randomUUID();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const phoneHash = computeKeyedHash(settings.AUTH_SECRET, 'phone', phone);
@@ -59,15 +75,18 @@ export async function sendSignInCode(
     const text = `${code} is your Troyline code. It is good for ${CODE_LIFETIME_MINUTES} minutes.`;
     await smsSender.sendSms({ to: phone, text });
   } catch (error) {
-    log.error(`SMS not sent: ${describeError(error)}`);
+    const description = `The SMS gateway did not send a sign-in code: ${describeError(error)}`;
+    log.error(description);
     // A gateway that timed out may still deliver, so that code stays valid and counted.
     const mayArrive = error instanceof Error && error.name === 'TimeoutError';
     if (mayArrive) await markSent.execute();
     else await db.deleteFrom('signInCodes').where('id', '=', id).execute();
+    await openIncident(db, { key: SMS_FAILURE_KEY, message: description, openedAt: clock.now() });
     const message = "We couldn't send the text message. Check the number and try again.";
     throw new ApiError(502, { code: 'sms_failed', message });
   }
   await markSent.execute();
+  await closeIncidents(db, [SMS_FAILURE_KEY]);
 }
 
 /** Uses up the phone's latest code if `code` matches it; otherwise records a miss and throws. */

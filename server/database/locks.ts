@@ -1,5 +1,12 @@
 import { sql } from 'kysely';
+import pg from 'pg';
 import type { Database } from './connect';
+
+const LOCK_NOT_AVAILABLE = '55P03';
+
+export function isLockTimeout(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === LOCK_NOT_AVAILABLE;
+}
 
 /** Runs `work` in a transaction, one at a time among all servers that use the same `lockName`. */
 export function runExclusively<Result>(

@@ -1,13 +1,13 @@
 import type { Clock } from '@troyline/domain/clock';
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
+import { checkPriceAges } from '../alerts/checkPriceAges';
+import type { Mailer } from '../alerts/mailer';
+import { reportIncidents } from '../alerts/reportIncidents';
 import type { Database } from '../database/connect';
 import { runExclusively } from '../database/locks';
-import { checkQuoteAges } from '../feed/checkQuoteAges';
-import type { Mailer } from '../feed/mailer';
 import type { RatesFeed } from '../feed/ratesFeed';
 import { refreshRates } from '../feed/refreshRates';
-import { reportIncidents } from '../feed/reportIncidents';
 import type { Settings } from '../settings';
 import { takeSnapshots } from '../snapshots/takeSnapshots';
 import { deleteExpiredRows } from './deleteExpiredRows';
@@ -40,7 +40,7 @@ async function runMarketJob(dependencies: JobDependencies, { isStartup }: Trigge
   if (ratesFeed && (isStartup || (await isRefreshDue(dependencies)))) {
     await refreshRates({ db, clock, ratesFeed });
   }
-  await checkQuoteAges(db, clock.now());
+  await checkPriceAges(db, clock.now());
   await reportIncidents(dependencies, clock.now());
 }
 

@@ -11,7 +11,7 @@ export function addRefreshCommand(program: Command, context: OperatorContext): v
   program
     .command('refresh')
     .description('fetch quotes and rates from RATES_FEED_URL now')
-    .option('--accept-jumps', 'store prices that are more than double or under half the last')
+    .option('--accept-jumps', 'also store prices that are held back as jumps')
     .action(async (options: { acceptJumps?: boolean }) => {
       const settings = readSettings(feedSettingsSchema, context.environment);
       const ratesFeed = createHttpRatesFeed(settings.RATES_FEED_URL);
@@ -22,13 +22,16 @@ export function addRefreshCommand(program: Command, context: OperatorContext): v
         throw new Error(`The feed failed, and nothing was stored: ${result.reason}`);
       }
 
-      const { stored, held, quotedAt } = result;
-      printLines(context.stdout, [`Stored ${formatCount(stored.length, 'price')} of ${quotedAt}.`]);
-      if (held.length === 0) return;
+      const { newPrices, heldPrices, quotedAt } = result;
+      printLines(context.stdout, [
+        `Stored ${formatCount(newPrices.length, 'price')} of ${quotedAt}.`,
+      ]);
+      if (heldPrices.length === 0) return;
       printLines(
         context.stderr,
-        held.map(
-          ({ symbol, value, previous }) => `Held back: ${symbol} at ${value}, after ${previous}`,
+        heldPrices.map(
+          ({ symbol, value, storedValue }) =>
+            `Held back: ${symbol} at ${value}, after ${storedValue}`,
         ),
       );
       throw new Error('If the held prices are right, run: operator refresh --accept-jumps');

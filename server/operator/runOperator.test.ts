@@ -108,16 +108,16 @@ describe('remove', () => {
 
 describe('refresh', () => {
   test('a jump is held back and fails the command', async () => {
-    await importCsv('quotes', ['Date,Pt', '2024-09-27,400']);
+    await importCsv('quotes', ['Date,Pt', '2024-09-27,100']);
     const result = await refreshFromFeed({ rates: { XPT: 0.001 } });
     expect(result).toMatchObject({
       exitCode: 1,
-      stderr: expect.stringContaining('Pt at 1000, after 400'),
+      stderr: expect.stringContaining('Pt at 1000, after 100'),
     });
   });
 
   test('--accept-jumps stores a jump', async () => {
-    await importCsv('quotes', ['Date,Pt', '2024-09-27,400']);
+    await importCsv('quotes', ['Date,Pt', '2024-09-27,100']);
     const result = await refreshFromFeed({ rates: { XPT: 0.001 } }, '--accept-jumps');
     expect(result).toMatchObject({
       exitCode: 0,

@@ -25,7 +25,7 @@ export async function reportIncidents(
   if (unmailed.length === 0) return;
 
   await mailer.sendAlert({
-    subject: 'Troyline: prices need attention',
+    subject: 'Troyline needs attention',
     text: unmailed.map(({ message }) => message).join('\n\n'),
   });
   const mailedKeys = unmailed.map(({ key }) => key);

@@ -17,6 +17,9 @@ export function createSmtpMailer(
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     url.searchParams.set(option, String(timeoutMs));
   }
+  // By default nodemailer logs in unencrypted to a server that does not offer STARTTLS.
+  if (url.password && !url.searchParams.has('requireTLS'))
+    url.searchParams.set('requireTLS', 'true');
   const transport = nodemailer.createTransport(url.href);
   return {
     async sendAlert(alert) {

@@ -2,9 +2,9 @@ import { expect, onTestFinished } from 'vitest';
 import { createSampleFeed } from '../../dev/sample/sampleMarket';
 import { test } from '../../test/support/serverTest';
 import { startSmtpServer } from '../../test/support/smtpServer';
-import { checkQuoteAges } from './checkQuoteAges';
+import { refreshRates } from '../feed/refreshRates';
+import { checkPriceAges } from './checkPriceAges';
 import { createSmtpMailer } from './mailer';
-import { refreshRates } from './refreshRates';
 import { reportIncidents } from './reportIncidents';
 
 const FAILING_FEED = { fetchRates: () => Promise.reject(new Error('HTTP status 500')) };
@@ -38,7 +38,7 @@ test('a metal unquoted for 5 days is mailed by name', async ({ backend, seed, db
   const mailbox = await startMailbox(backend);
   await seed.addPrices({ Rh: 4750 }, '2024-09-25T12:00:00Z');
   await seed.addPrices({ Pt: 1000, Pd: 1035 }, '2024-09-26T12:00:00Z');
-  await checkQuoteAges(db, clock.now());
+  await checkPriceAges(db, clock.now());
   await mailbox.sendReport();
   expect(mailbox.messages[0].match(/\w+ has had no quote/g)).toEqual(['Rhodium has had no quote']);
 });
