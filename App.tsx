@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { FontLoader } from './src/components/ui/FontLoader';
 import { DeviceStateProvider } from './src/context/deviceState';
+import { MarketProvider } from './src/context/market';
 import { PriceListsProvider } from './src/context/priceLists';
 import { QueryProvider } from './src/context/queries';
 import { ServicesContext, type Services } from './src/context/services';
@@ -31,14 +32,16 @@ export function App({ services, overlay }: AppProps) {
           <DeviceStateProvider>
             <QueryProvider>
               <SessionProvider>
-                <PriceListsProvider>
-                  <ColorSchemeContext value={colorScheme}>
-                    <FontLoader>
-                      <RootNavigator />
-                      {overlay}
-                    </FontLoader>
-                  </ColorSchemeContext>
-                </PriceListsProvider>
+                <MarketProvider>
+                  <PriceListsProvider>
+                    <ColorSchemeContext value={colorScheme}>
+                      <FontLoader>
+                        <RootNavigator />
+                        {overlay}
+                      </FontLoader>
+                    </ColorSchemeContext>
+                  </PriceListsProvider>
+                </MarketProvider>
               </SessionProvider>
             </QueryProvider>
           </DeviceStateProvider>

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { assayArbitrary, deductionsArbitrary, pricesArbitrary } from '../test/support/arbitraries';
 import { TODAY, createMarket, toScaledPrices } from '../test/support/market';
-import { attributeChange } from './attribution';
 import { computeCatalogValue } from './catalogValue';
 import { Decimal } from './decimal';
 import {
@@ -139,7 +138,7 @@ test('"what moved it" adds up to the displayed change', () => {
       scaledPrices,
       (assay, deductions, first, last) => {
         const payable = computePayable(assay, deductions);
-        const lines = Object.values(attributeChange(payable, first, last));
+        const lines = Object.values(createCatalystAsset(payable).attributeChange(first, last));
         const change = computeLine(computeNetValue(payable, first), computeNetValue(payable, last));
         expect(Decimal.sum(...lines).toFixed(2)).toBe(change);
       },

@@ -2,18 +2,23 @@ import { attributeChange, type Attribution } from './attribution';
 import type { Day } from './days';
 import type { DecimalString } from './decimal';
 import { toAmount, toOptionalAmount, type ExactAmount } from './exact';
-import type { Market, MarketDay } from './market';
+import type { DailyValues, Market, MarketDay } from './market';
 import type { Metal } from './metals';
-import { findOldestTimestamp, scalePrices, type CurrentPrices } from './prices';
+import { findOldestQuoteTime, scalePrices, type CurrentPrices } from './prices';
 import { RANGES, SPARKLINE_RANGE, sliceRange, type Range } from './ranges';
-import { computeNetValue, createOuncePayable, type Payable, type ScaledPrices } from './value';
-
-/** One amount a day; `null` is a gap. */
-export type DailyValues = (DecimalString | null)[];
+import {
+  computeNetValue,
+  computeUnclampedValue,
+  createOuncePayable,
+  type Payable,
+  type ScaledPrices,
+} from './value';
 
 /** Anything whose value follows metal prices: a metal, a catalyst or a price list. */
 export interface Asset {
   metals: Metal[];
+  /** Changes when the items, assays or deductions change what the asset is worth at given prices. */
+  fingerprint: string;
   computeValue(prices: ScaledPrices): ExactAmount | null;
   attributeChange?(first: ScaledPrices, last: ScaledPrices): Attribution;
 }
@@ -50,15 +55,34 @@ interface ValuedDay {
 
 export function createMetalAsset(metal: Metal): Asset {
   const payable = createOuncePayable(metal);
-  return { metals: [metal], computeValue: (prices) => computeNetValue(payable, prices) };
+  return {
+    metals: [metal],
+    fingerprint: metal,
+    computeValue: (prices) => computeNetValue(payable, prices),
+  };
+}
+
+export function computeFingerprint({ metals, cost }: Payable): string {
+  const parts = metals.map(({ metal, grams }) => metal + grams.toString(36));
+  return [...parts.sort(), cost.toString(36)].join();
 }
 
 export function createCatalystAsset(payable: Payable): Asset {
+  const computeValue = (prices: ScaledPrices) => computeNetValue(payable, prices);
+  const computeUnclamped = (prices: ScaledPrices) => computeUnclampedValue(payable, prices);
   return {
     metals: payable.metals.map(({ metal }) => metal),
-    computeValue: (prices) => computeNetValue(payable, prices),
-    attributeChange: (first, last) => attributeChange(payable, first, last),
+    get fingerprint() {
+      return computeFingerprint(payable);
+    },
+    computeValue,
+    attributeChange: (first, last) =>
+      attributeChange({ computeValue, computeUnclamped }, first, last),
   };
+}
+
+export function isQuotedOn(metals: readonly Metal[], { quotedMetals }: MarketDay): boolean {
+  return metals.some((metal) => quotedMetals.includes(metal));
 }
 
 function toDatedValue({ marketDay, value }: ValuedDay): DatedValue {
@@ -70,9 +94,7 @@ function summarizeRange(asset: Asset, range: Range, points: ValuedDay[]): RangeS
   const last = points.at(-1);
   if (!first || !last) return null;
 
-  const quotedPoints = points.filter(({ marketDay }) =>
-    asset.metals.some((metal) => marketDay.quotedMetals.includes(metal)),
-  );
+  const quotedPoints = points.filter(({ marketDay }) => isQuotedOn(asset.metals, marketDay));
   const quotedSum = quotedPoints.reduce((sum, point) => sum + point.value, 0n);
   return {
     range,
@@ -89,12 +111,15 @@ function summarizeRange(asset: Asset, range: Range, points: ValuedDay[]): RangeS
 export function computeCurrentValue(asset: Asset, prices: CurrentPrices): AssetHistory['current'] {
   const value = asset.computeValue(scalePrices(prices));
   if (value === null) return null;
-  const quoteTimes = asset.metals.map((metal) => prices.quotes[metal]?.quotedAt);
-  return { value: toAmount(value), quotedAt: findOldestTimestamp(quoteTimes) };
+  return { value: toAmount(value), quotedAt: findOldestQuoteTime(prices, asset.metals) };
 }
 
-export function computeSparkline(asset: Asset, market: Market): DailyValues {
-  return sliceRange(market.days, SPARKLINE_RANGE).map((marketDay) =>
+export function computeSparkline(
+  asset: Asset,
+  market: Market,
+  dayCount = SPARKLINE_RANGE,
+): DailyValues {
+  return sliceRange(market.days, dayCount).map((marketDay) =>
     toOptionalAmount(asset.computeValue(marketDay)),
   );
 }

@@ -4,7 +4,7 @@ export type Range = (typeof RANGES)[number];
 export const SPARKLINE_RANGE = 30;
 export const YEAR_RANGE = 365;
 
-/** Takes the points of `range` from a longer daily list that also ends today. */
-export function sliceRange<Point>(points: readonly Point[], range: Range): Point[] {
-  return points.slice(-(range + 1));
+/** Takes today and the `dayCount` days before it from a longer daily list. */
+export function sliceRange<Point>(points: readonly Point[], dayCount: number): Point[] {
+  return points.slice(-(dayCount + 1));
 }

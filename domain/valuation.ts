@@ -1,5 +1,5 @@
-/** Builds the API's valued replies from stored records. */
-import type { CatalystSummary } from './api/catalog';
+/** Adds amounts to stored records, for the API's responses and the app's screens. */
+import type { Catalyst, CatalystDetail, CatalystSummary } from './api/catalog';
 import type { HistorySeries } from './api/history';
 import type { LatestQuote, LatestQuotes, PricingInputs } from './api/market';
 import { computeCatalogValue } from './catalogValue';
@@ -17,7 +17,7 @@ import { METAL_NAMES, METALS, type Metal } from './metals';
 import {
   computeListTotal,
   createPriceListAssetForMarket,
-  type ItemFigures,
+  type ItemInputs,
 } from './priceLists/totals';
 import { scalePrices } from './prices';
 import type { Range } from './ranges';
@@ -44,7 +44,14 @@ export function valueCatalyst(
   };
 }
 
-export function valuePriceList(items: ItemFigures[], { market, deductions }: Valuation) {
+export function buildCatalystDetail<Source extends Catalyst>(
+  catalyst: Source,
+  valuation: Valuation,
+): Source & CatalystDetail {
+  return { ...catalyst, ...valueCatalyst(catalyst, valuation), ...getPricingInputs(valuation) };
+}
+
+export function valuePriceList(items: ItemInputs[], { market, deductions }: Valuation) {
   const asset = createPriceListAssetForMarket(items, deductions, market);
   return {
     itemCount: items.length,

@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import type { Endpoint } from './endpoint';
+import { narrowResponse, type Endpoint } from './endpoint';
+import { createNotFoundError, type ApiError } from './errors';
 import {
   createListSchema,
   dailyValuesSchema,
   idParamsSchema,
   idSchema,
-  pricingQuerySchema,
+  valuesQuerySchema,
 } from './fields';
 import { pricingInputsSchema } from './market';
 
@@ -31,6 +32,18 @@ export const catalystSchema = z.object({
   ...assaySchema.shape,
   photoIds: z.array(z.string()),
   updatedAt: z.string(),
+});
+
+/** When a catalyst's weight or content last changed, and the last value published before that. */
+export const revisionSchema = z.object({
+  revisedAt: z.string(),
+  lastPublished: z.object({ day: z.string(), netUsd: z.string() }).nullable(),
+});
+
+/** A catalyst without amounts. Of two records with one id, the later `updatedAt` is the newer. */
+export const catalystRecordSchema = catalystSchema.extend({
+  revision: revisionSchema.nullable(),
+  isWithdrawn: z.boolean(),
 });
 
 const catalogValueSchema = z.object({
@@ -59,8 +72,16 @@ export const catalystDetailSchema = z.object({
 
 export type MonolithType = (typeof MONOLITH_TYPES)[number];
 export type Catalyst = z.infer<typeof catalystSchema>;
+export type Revision = z.infer<typeof revisionSchema>;
+export type CatalystRecord = z.infer<typeof catalystRecordSchema>;
 export type CatalystSummary = z.infer<typeof catalystSummarySchema>;
 export type CatalystDetail = z.infer<typeof catalystDetailSchema>;
+
+export function createCatalystNotFoundError(): ApiError {
+  return createNotFoundError('This catalyst is no longer in the catalog.');
+}
+
+const recordListSchema = z.object({ items: z.array(catalystRecordSchema) });
 
 export const getCatalystEndpoint = {
   method: 'GET',
@@ -68,8 +89,8 @@ export const getCatalystEndpoint = {
   schema: {
     summary: 'A catalyst, its value, and the inputs of its calculation table',
     params: idParamsSchema,
-    querystring: pricingQuerySchema,
-    response: { 200: catalystDetailSchema },
+    querystring: valuesQuerySchema,
+    response: { 200: z.union([catalystDetailSchema, catalystRecordSchema]) },
   },
 } satisfies Endpoint;
 
@@ -77,10 +98,17 @@ export const getCatalystSummariesEndpoint = {
   method: 'GET',
   url: '/catalyst-summaries',
   schema: {
-    summary: 'Values and sparklines of several catalysts; unknown and removed ids are omitted',
-    querystring: pricingQuerySchema.extend({
+    summary: 'Several catalysts; unknown ids are omitted, and withdrawn ones unless values=false',
+    querystring: valuesQuerySchema.extend({
       ids: createListSchema(idSchema, MAX_WATCHED_CATALYSTS),
     }),
-    response: { 200: z.object({ items: z.array(catalystSummarySchema) }) },
+    response: {
+      200: z.union([z.object({ items: z.array(catalystSummarySchema) }), recordListSchema]),
+    },
   },
 } satisfies Endpoint;
+
+export const getCatalystRecordsEndpoint = narrowResponse(
+  getCatalystSummariesEndpoint,
+  recordListSchema,
+);

@@ -20,6 +20,15 @@ export interface Endpoint {
   };
 }
 
+/** The same route for a client that always gets one of its responses, as with `values=false`. */
+export function narrowResponse<E extends Endpoint, Response extends z.ZodType>(
+  { method, url, schema }: E,
+  response: Response,
+) {
+  const requestSchema = schema as Omit<E['schema'], 'response'>;
+  return { method, url, schema: { ...requestSchema, response: { 200: response } } };
+}
+
 type RequestPart = 'params' | 'querystring' | 'body';
 
 export type EndpointInput<E extends Endpoint> = {

@@ -30,6 +30,14 @@ export const pricingQuerySchema = z.object({
 
 export type PricingQuery = z.infer<typeof pricingQuerySchema>;
 
+/** Accepted by routes that can leave out their amounts, for a client that derives them itself. */
+export const valuesQuerySchema = pricingQuerySchema.extend({
+  values: z
+    .enum(['true', 'false'], 'must be true or false')
+    .default('true')
+    .transform((text) => text === 'true'),
+});
+
 export const dailyValuesSchema = z.array(z.string().nullable());
 
 /** A comma-separated query parameter. Repeated items count once. */

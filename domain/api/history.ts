@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { METALS } from '../metals';
 import { RANGES } from '../ranges';
+import { revisionSchema } from './catalog';
 import type { Endpoint, EndpointResponse } from './endpoint';
 import { createListSchema, dailyValuesSchema, idSchema, pricingQuerySchema } from './fields';
 
@@ -27,11 +28,6 @@ const rangeSummarySchema = z.object({
       exchangeRate: z.string(),
     })
     .nullable(),
-});
-
-const revisionSchema = z.object({
-  revisedAt: z.string(),
-  lastPublished: z.object({ day: z.string(), netUsd: z.string() }).nullable(),
 });
 
 const historySeriesSchema = z.object({
@@ -69,6 +65,5 @@ export const getHistoryEndpoint = {
   },
 } satisfies Endpoint;
 
-export type Revision = z.infer<typeof revisionSchema>;
 export type HistorySeries = z.infer<typeof historySeriesSchema>;
 export type History = EndpointResponse<typeof getHistoryEndpoint>;

@@ -1,17 +1,22 @@
 import type { PricingInputs } from '../api/market';
 import type { PricedItem, PriceListItem } from '../api/priceLists';
 import type { SharedList } from '../api/sharing';
+import { attributeChange } from '../attribution';
+import { toValueFigures } from '../catalogValue';
 import type { Timestamp } from '../days';
 import type { DecimalString } from '../decimal';
 import { HUNDRED_PERCENT, applyDiscount, scaleRemainder, toAmount } from '../exact';
-import { computeCurrentValue, type Asset } from '../history';
+import { computeCurrentValue, computeFingerprint, type Asset } from '../history';
 import { findLowestPrices, type Market } from '../market';
+import { memoizeByIdentity } from '../memoize';
 import { METALS, type Metal } from '../metals';
 import { scalePrices, type CurrentPrices } from '../prices';
 import { describeVehicle } from '../search/vehicleWords';
 import {
   computeNetValue,
   computePayable,
+  computeUnclampedValue,
+  type ScaledPrices,
   type Assay,
   type Deductions,
   type Payable,
@@ -28,7 +33,7 @@ export interface ListTotal {
 }
 
 /** The fields of an item that its value depends on. */
-export type ItemFigures = Pick<PriceListItem, 'quantity' | 'markdownPct'> & {
+export type ItemInputs = Pick<PriceListItem, 'quantity' | 'markdownPct'> & {
   catalyst: Assay & { isWithdrawn: boolean };
 };
 
@@ -38,7 +43,7 @@ interface Holding {
   multiplier: bigint;
 }
 
-function listHoldings(items: ItemFigures[], deductions: Deductions): Holding[] {
+function listHoldings(items: ItemInputs[], deductions: Deductions): Holding[] {
   return items
     .filter((item) => !item.catalyst.isWithdrawn)
     .map((item) => ({
@@ -61,24 +66,31 @@ function sumHoldings(holdings: Holding[]): Holding {
 }
 
 function createHoldingsAsset(holdings: Holding[]): Asset {
+  function sumValues(computeUnitValue: typeof computeNetValue, prices: ScaledPrices) {
+    let sum = 0n;
+    for (const { payable, multiplier } of holdings) {
+      const unitValue = computeUnitValue(payable, prices);
+      if (unitValue === null) return null;
+      sum += unitValue * multiplier;
+    }
+    return sum / HUNDRED_PERCENT;
+  }
+  const computeValue = (prices: ScaledPrices) => sumValues(computeNetValue, prices);
+  const computeUnclamped = (prices: ScaledPrices) => sumValues(computeUnclampedValue, prices);
+
   return {
     metals: METALS.filter((metal) =>
       holdings.some(({ payable }) => payable.metals.some((part) => part.metal === metal)),
     ),
-    computeValue(prices) {
-      let sum = 0n;
-      for (const { payable, multiplier } of holdings) {
-        const net = computeNetValue(payable, prices);
-        if (net === null) return null;
-        sum += net * multiplier;
-      }
-      return sum / HUNDRED_PERCENT;
-    },
+    fingerprint: computeFingerprint(sumHoldings(holdings).payable),
+    computeValue,
+    attributeChange: (first, last) =>
+      attributeChange({ computeValue, computeUnclamped }, first, last),
   };
 }
 
 /** A list's total comes from unrounded values, and leaves out withdrawn catalysts. */
-export function createPriceListAsset(items: ItemFigures[], deductions: Deductions): Asset {
+export function createPriceListAsset(items: ItemInputs[], deductions: Deductions): Asset {
   return createHoldingsAsset(listHoldings(items, deductions));
 }
 
@@ -87,7 +99,7 @@ export function createPriceListAsset(items: ItemFigures[], deductions: Deduction
  * reach the limit at zero are linear in the prices, so they are summed once rather than each day.
  */
 export function createPriceListAssetForMarket(
-  items: ItemFigures[],
+  items: ItemInputs[],
   deductions: Deductions,
   market: Market,
 ): Asset {
@@ -109,6 +121,17 @@ export function computeListTotal(listAsset: Asset, prices: CurrentPrices): ListT
     currency: prices.currency,
     quotedAt: current?.quotedAt ?? null,
   };
+}
+
+/** Buyers' offers start from the catalog value, so that nothing is discounted twice. */
+export const removeMarkdowns = memoizeByIdentity((items: ItemInputs[]): ItemInputs[] =>
+  items.map((item) => ({ ...item, markdownPct: '0' })),
+);
+
+/** `catalogAsset` is the list after `removeMarkdowns`. Returns `null` if it has no total. */
+export function computeListOfferRange(catalogAsset: Asset, prices: CurrentPrices) {
+  const catalogValue = catalogAsset.computeValue(scalePrices(prices));
+  return catalogValue === null ? null : toValueFigures(catalogValue);
 }
 
 export function priceItem(item: PriceListItem, { deductions, prices }: PricingInputs): PricedItem {

@@ -1,15 +1,5 @@
-import type { Catalyst } from '@troyline/domain/api/catalog';
-import { createNotFoundError } from '@troyline/domain/api/errors';
+import { createCatalystNotFoundError, type CatalystRecord } from '@troyline/domain/api/catalog';
 import type { PreparedPool } from '../database/preparedPool';
-
-export interface StoredCatalyst extends Catalyst {
-  contentRevisedAt: string | null;
-}
-
-export type CatalystRow = Omit<
-  Catalyst,
-  'manufacturer' | 'monolithType' | 'bodyMetal' | 'updatedAt'
->;
 
 /** Cast to text, so that decimals do not pass through JSON numbers. */
 export const ASSAY_COLUMNS = `
@@ -21,44 +11,48 @@ export function toJsonExpression(columns: string): string {
   return `(select to_json(fields) from (select ${columns}) fields)`;
 }
 
-/** A `CatalystRow`, in a query on `catalysts`. */
-export const CATALYST_ROW = toJsonExpression(`
-  id, code, brand, ${ASSAY_COLUMNS},
-  serial_aliases as "serialAliases", car_models as "carModels", photo_ids as "photoIds"`);
+/** The format of `Date.toISOString`, which PostgreSQL's JSON does not use. */
+function toTimestampExpression(instant: string): string {
+  return `to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
-const SELECT_ROWS = {
-  name: 'select_catalyst_rows',
+const REVISION = toJsonExpression(`
+  ${toTimestampExpression('content_revised_at')} as "revisedAt",
+  (select json_build_object('day', day, 'netUsd', net_usd::text) from value_snapshots
+    where catalyst_id = catalysts.id and taken_at < content_revised_at
+    order by day desc limit 1) as "lastPublished"`);
+
+/** A `CatalystRecord`, in a query that has the table `catalysts` under its own name. */
+export const CATALYST_RECORD = toJsonExpression(`
+  catalysts.id, catalysts.code, brand, ${ASSAY_COLUMNS},
+  serial_aliases as "serialAliases", car_models as "carModels", photo_ids as "photoIds",
+  manufacturer, monolith_type as "monolithType", body_metal as "bodyMetal",
+  ${toTimestampExpression('greatest(catalysts.updated_at, removed_at)')} as "updatedAt",
+  removed_at is not null as "isWithdrawn",
+  case when content_revised_at is not null then ${REVISION} end as revision`);
+
+const SELECT_CATALYSTS = {
+  name: 'select_catalysts',
   text: `
-    select ${CATALYST_ROW} as catalyst
+    select ${CATALYST_RECORD} as catalyst
     from unnest($1::uuid[]) with ordinality requested (id, position) join catalysts using (id)
-    where removed_at is null
     order by position`,
 };
 
-const SELECT_CATALYST = {
-  name: 'select_catalyst',
-  text: `
-    select ${CATALYST_ROW} as catalyst,
-      manufacturer, monolith_type as "monolithType", body_metal as "bodyMetal",
-      updated_at as "updatedAt", content_revised_at as "contentRevisedAt"
-    from catalysts where id = $1 and removed_at is null`,
-};
-
-type DetailRow = Omit<StoredCatalyst, keyof CatalystRow> & { catalyst: CatalystRow };
-
-/** In the order of `ids`, without unknown and removed catalysts. */
-export async function selectCatalystRows(
+/** In the order of `ids`, with withdrawn catalysts and without unknown ones. */
+export async function selectCatalysts(
   pool: PreparedPool,
   ids: string[],
-): Promise<CatalystRow[]> {
+): Promise<CatalystRecord[]> {
   if (ids.length === 0) return [];
-  const { rows } = await pool.query<{ catalyst: CatalystRow }>({ ...SELECT_ROWS, values: [ids] });
+  const query = { ...SELECT_CATALYSTS, values: [ids] };
+  const { rows } = await pool.query<{ catalyst: CatalystRecord }>(query);
   return rows.map((row) => row.catalyst);
 }
 
-export async function requireCatalyst(pool: PreparedPool, id: string): Promise<StoredCatalyst> {
-  const { rows } = await pool.query<DetailRow>({ ...SELECT_CATALYST, values: [id] });
-  if (!rows[0]) throw createNotFoundError('This catalyst is no longer in the catalog.');
-  const { catalyst, ...details } = rows[0];
-  return Object.assign(catalyst, details);
+/** Throws a 404 if the catalyst is unknown or withdrawn. */
+export async function requireCatalyst(pool: PreparedPool, id: string): Promise<CatalystRecord> {
+  const [catalyst] = await selectCatalysts(pool, [id]);
+  if (!catalyst || catalyst.isWithdrawn) throw createCatalystNotFoundError();
+  return catalyst;
 }

@@ -1,7 +1,11 @@
-import { getCatalystEndpoint, getCatalystSummariesEndpoint } from '@troyline/domain/api/catalog';
-import { getPricingInputs, valueCatalyst } from '@troyline/domain/valuation';
+import {
+  createCatalystNotFoundError,
+  getCatalystEndpoint,
+  getCatalystSummariesEndpoint,
+} from '@troyline/domain/api/catalog';
+import { buildCatalystDetail, valueCatalyst } from '@troyline/domain/valuation';
 import type { RouteContext, Server } from '../http/server';
-import { requireCatalyst, selectCatalystRows } from './queries';
+import { requireCatalyst, selectCatalysts } from './queries';
 
 export function registerCatalogRoutes(
   server: Server,
@@ -10,22 +14,26 @@ export function registerCatalogRoutes(
   server.route({
     ...getCatalystEndpoint,
     async handler(request) {
-      const catalyst = await requireCatalyst(preparedPool, request.params.id);
-      const valuation = await marketCache.getValuation(request);
-      return Object.assign(
-        catalyst,
-        valueCatalyst(catalyst, valuation),
-        getPricingInputs(valuation),
-      );
+      if (request.query.values) {
+        const catalyst = await requireCatalyst(preparedPool, request.params.id);
+        return buildCatalystDetail(catalyst, await marketCache.getValuation(request));
+      }
+      const [record] = await selectCatalysts(preparedPool, [request.params.id]);
+      if (!record) throw createCatalystNotFoundError();
+      return record;
     },
   });
 
   server.route({
     ...getCatalystSummariesEndpoint,
     async handler(request) {
-      const rows = await selectCatalystRows(preparedPool, request.query.ids);
+      const records = await selectCatalysts(preparedPool, request.query.ids);
+      if (!request.query.values) return { items: records };
       const valuation = await marketCache.getValuation(request);
-      return { items: rows.map((row) => Object.assign(row, valueCatalyst(row, valuation))) };
+      const items = records
+        .filter((record) => !record.isWithdrawn)
+        .map((record) => Object.assign(record, valueCatalyst(record, valuation)));
+      return { items };
     },
   });
 }

@@ -15,8 +15,6 @@ import { requireUser } from '../auth/authentication';
 import { requireCatalyst } from '../catalog/queries';
 import type { RouteContext, Server } from '../http/server';
 import { requireOwnList, selectItemFigures } from '../priceLists/queries';
-import { findRevision } from '../snapshots/findRevision';
-import { serializeHistory } from './serializeHistory';
 
 export function registerHistoryRoutes(
   server: Server,
@@ -39,7 +37,7 @@ export function registerHistoryRoutes(
       key: id,
       kind: 'catalyst',
       label: catalyst.code,
-      revision: await findRevision(db, catalyst),
+      revision: catalyst.revision,
       ...computeHistory(createCatalystAsset(computePayable(catalyst, deductions)), market, range),
     };
   }
@@ -61,7 +59,6 @@ export function registerHistoryRoutes(
 
   server.route({
     ...getHistoryEndpoint,
-    serializerCompiler: () => serializeHistory,
     async handler(request) {
       const { range, catalystId: catalystIds = [], priceListId: listIds = [] } = request.query;
       const hasOtherSeries = catalystIds.length + listIds.length > 0;

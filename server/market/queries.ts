@@ -1,9 +1,17 @@
-import type { Day } from '@troyline/domain/days';
-import type { DailyRate } from '@troyline/domain/market';
+import type { Day, Timestamp } from '@troyline/domain/days';
+import type { DecimalString } from '@troyline/domain/decimal';
 import type { Metal } from '@troyline/domain/metals';
-import type { Quote } from '@troyline/domain/prices';
 import { sql } from 'kysely';
 import type { Database } from '../database/connect';
+
+export interface DailyPrice {
+  day: Day;
+  price: DecimalString;
+}
+
+interface Close extends DailyPrice {
+  quotedAt: Timestamp;
+}
 
 const DAY_START = sql`(day::timestamp at time zone 'UTC')`;
 const DAY_END = sql`((day + 1)::timestamp at time zone 'UTC')`;
@@ -23,8 +31,8 @@ export async function selectMarketFingerprint(db: Database, now: Date): Promise<
 export async function selectCloses(
   db: Database,
   { metal, days, now }: { metal: Metal; days: Day[]; now: Date },
-): Promise<Quote[]> {
-  const { rows } = await sql<Quote>`
+): Promise<Close[]> {
+  const { rows } = await sql<Close>`
     with latest as (
       select (max(quoted_at) at time zone 'UTC')::date as day
       from metal_quotes where metal = ${metal} and quoted_at <= ${now}
@@ -34,8 +42,8 @@ export async function selectCloses(
     ), days as (
       select day from latest union select day from previous union select unnest(${days}::date[])
     )
-    select close.* from days, lateral (
-      select usd_per_oz, quoted_at from metal_quotes
+    select day, close.* from days, lateral (
+      select usd_per_oz as price, quoted_at from metal_quotes
       where metal = ${metal}
         and quoted_at >= ${DAY_START} and quoted_at < ${DAY_END} and quoted_at <= ${now}
       order by quoted_at desc, is_from_feed desc limit 1
@@ -48,9 +56,9 @@ export async function selectCloses(
 export async function selectDailyRates(
   db: Database,
   { currency, days, now }: { currency: string; days: Day[]; now: Date },
-): Promise<DailyRate[]> {
-  const { rows } = await sql<DailyRate>`
-    select day, rate.per_usd from unnest(${[...new Set(days)]}::date[]) day, lateral (
+): Promise<DailyPrice[]> {
+  const { rows } = await sql<DailyPrice>`
+    select day, rate.per_usd as price from unnest(${days}::date[]) day, lateral (
       select per_usd from fx_rates
       where currency = ${currency}
         and as_of >= ${DAY_START} and as_of < ${DAY_END} and as_of <= ${now}

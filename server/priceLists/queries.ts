@@ -1,6 +1,6 @@
 import type { ListedCatalyst, PriceListItem } from '@troyline/domain/api/priceLists';
 import { createListNotFoundError } from '@troyline/domain/priceLists/merge';
-import type { ItemFigures } from '@troyline/domain/priceLists/totals';
+import type { ItemInputs } from '@troyline/domain/priceLists/totals';
 import { sql } from 'kysely';
 import { ASSAY_COLUMNS, toJsonExpression } from '../catalog/queries';
 import type { Database } from '../database/connect';
@@ -31,7 +31,7 @@ export function requireOwnList(db: Database, ownerId: string, listId: string) {
 export type StoredList = Awaited<ReturnType<typeof requireOwnList>>;
 
 const FIGURE_COLUMNS = `${ASSAY_COLUMNS}, removed_at is not null as "isWithdrawn"`;
-const CATALYST_FIGURES = sql.raw<ItemFigures['catalyst']>(toJsonExpression(FIGURE_COLUMNS));
+const CATALYST_FIGURES = sql.raw<ItemInputs['catalyst']>(toJsonExpression(FIGURE_COLUMNS));
 const LISTED_CATALYST = sql.raw<ListedCatalyst>(
   toJsonExpression(`code, brand, car_models as "carModels", ${FIGURE_COLUMNS}`),
 );
@@ -45,7 +45,7 @@ function selectListItems(db: Database, listId: string) {
     .where('listId', '=', listId);
 }
 
-export function selectItemFigures(db: Database, listId: string): Promise<ItemFigures[]> {
+export function selectItemFigures(db: Database, listId: string): Promise<ItemInputs[]> {
   return selectListItems(db, listId).select(CATALYST_FIGURES.as('catalyst')).execute();
 }
 

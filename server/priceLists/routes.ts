@@ -11,7 +11,7 @@ import {
   type PriceList,
   type PriceListSummary,
 } from '@troyline/domain/api/priceLists';
-import { priceItem, type ItemFigures } from '@troyline/domain/priceLists/totals';
+import { priceItem, type ItemInputs } from '@troyline/domain/priceLists/totals';
 import { getPricingInputs, valuePriceList, type Valuation } from '@troyline/domain/valuation';
 import { requireUser } from '../auth/authentication';
 import type { RouteContext, Server } from '../http/server';
@@ -30,7 +30,7 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
 
   function summarizeList(
     { shareToken, ...list }: StoredList,
-    items: ItemFigures[],
+    items: ItemInputs[],
     valuation: Valuation,
   ): PriceListSummary {
     return {

@@ -1,8 +1,9 @@
 /** The statements here only fetch candidates from indexes; `rankCandidates` holds the rules. */
+import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import { SEARCH_PAGE_SIZE } from '@troyline/domain/api/search';
 import type { CodeQuery } from '@troyline/domain/search/codeQuery';
 import { rankCandidates, type Candidate, type MatchKind } from '@troyline/domain/search/matchCode';
-import { CATALYST_ROW, type CatalystRow } from '../catalog/queries';
+import { CATALYST_RECORD } from '../catalog/queries';
 import type { PreparedPool } from '../database/preparedPool';
 import { findByWildcard } from './findByWildcard';
 import { matchPrefix } from './matchPrefix';
@@ -44,7 +45,7 @@ const SELECT_CANDIDATES = {
   name: 'select_code_candidates',
   text: `
     select *, case when row_number() over () <= ${SEARCH_PAGE_SIZE} then (
-      select ${CATALYST_ROW} from catalysts where id = candidate.id and removed_at is null
+      select ${CATALYST_RECORD} from catalysts where id = candidate.id and removed_at is null
     ) end as catalyst
     from (${CANDIDATES}) candidate`,
 };
@@ -58,7 +59,7 @@ interface Hit {
 export interface SearchHits {
   hits: Hit[];
   /** The catalysts that were fetched along with the hits. */
-  prefetchedRows: CatalystRow[];
+  prefetchedRows: CatalystRecord[];
 }
 
 interface CandidateRow {
@@ -66,7 +67,7 @@ interface CandidateRow {
   /** `null` for a partial match, which is found by a suffix of its key. */
   code: string | null;
   isDirect: boolean;
-  catalyst: CatalystRow | null;
+  catalyst: CatalystRecord | null;
 }
 
 function toHits(query: CodeQuery, rows: CandidateRow[]): Hit[] {

@@ -11,6 +11,7 @@ export function registerSearchRoutes(
     ...searchCatalystsEndpoint,
     async handler(request) {
       const { items, nextPage } = await searchCatalog(preparedPool, request.query);
+      if (!request.query.values) return { items, nextPage };
       const valuation = await marketCache.getValuation(request);
       return {
         items: items.map((item) => Object.assign(item, valueCatalyst(item, valuation))),

@@ -1,14 +1,15 @@
+import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import { MAX_PAGE } from '@troyline/domain/api/fields';
 import { SEARCH_PAGE_SIZE, type SearchMode, type SearchResult } from '@troyline/domain/api/search';
 import { parseCodeQuery } from '@troyline/domain/search/codeQuery';
 import { findMatchedAlias } from '@troyline/domain/search/matchCode';
-import { selectCatalystRows, type CatalystRow } from '../catalog/queries';
+import { selectCatalysts } from '../catalog/queries';
 import type { PreparedPool } from '../database/preparedPool';
 import { findByCode, type SearchHits } from './findByCode';
 import { findByVehicle } from './findByVehicle';
 
 interface FoundPage {
-  items: (CatalystRow & Pick<SearchResult, 'match' | 'matchedAlias'>)[];
+  items: (CatalystRecord & Pick<SearchResult, 'match' | 'matchedAlias'>)[];
   nextPage: number | null;
 }
 
@@ -25,12 +26,12 @@ export async function searchCatalog(
   const pageHits = hits.slice(pageEnd - SEARCH_PAGE_SIZE, pageEnd);
   const rowsById = new Map(prefetchedRows.map((row) => [row.id, row]));
   const missingIds = pageHits.map((hit) => hit.id).filter((id) => !rowsById.has(id));
-  for (const row of await selectCatalystRows(pool, missingIds)) rowsById.set(row.id, row);
+  for (const row of await selectCatalysts(pool, missingIds)) rowsById.set(row.id, row);
 
   const items: FoundPage['items'] = [];
   for (const { id, kind = null } of pageHits) {
     const row = rowsById.get(id);
-    if (!row) continue;
+    if (!row || row.isWithdrawn) continue;
     items.push({
       match: kind,
       matchedAlias: codeQuery && findMatchedAlias(codeQuery, row),

@@ -1,12 +1,12 @@
 import { toDay } from '@troyline/domain/days';
 import { toAmount } from '@troyline/domain/exact';
-import { BASE_CURRENCY } from '@troyline/domain/market';
+import { buildMarkets } from '@troyline/domain/market';
 import { scalePrices } from '@troyline/domain/prices';
 import { DEFAULT_REGION } from '@troyline/domain/regions';
 import { computeNetValue, computePayable } from '@troyline/domain/value';
 import { sql } from 'kysely';
 import type { Database } from '../database/connect';
-import { loadDeductions, loadMarket } from '../market/loadMarket';
+import { loadDeductions, loadMetalCloses } from '../market/loadMarket';
 
 /** Small enough that valuing one batch does not delay requests noticeably. */
 const BATCH_SIZE = 500;
@@ -14,7 +14,8 @@ const BATCH_SIZE = 500;
 /** Records today's published value of every catalyst that has none yet, so it is safe to repeat. */
 export async function takeSnapshots(db: Database, now: Date): Promise<void> {
   const day = toDay(now);
-  const prices = scalePrices((await loadMarket(db, BASE_CURRENCY, now)).current);
+  const { usdMarket } = buildMarkets(await loadMetalCloses(db, now));
+  const prices = scalePrices(usdMarket.current);
   const deductions = await loadDeductions(db, DEFAULT_REGION);
 
   const selectBatch = db

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
-import { getRetryDelayMs, isServerFault } from '../utils/errors';
+import { getRetryDelayMs, isServerError } from '../utils/errors';
 
 const MAX_RETRIES = 3;
 
@@ -15,7 +15,7 @@ const MAX_RETRIES = 3;
 export const REFRESH_INTERVAL_MS = 60_000;
 
 export function shouldRetry(failureCount: number, error: Error): boolean {
-  return isServerFault(error) && failureCount < MAX_RETRIES;
+  return isServerError(error) && failureCount < MAX_RETRIES;
 }
 
 function createQueryClient(): QueryClient {

@@ -43,17 +43,16 @@ function usePricingUpload(account: Account | null): void {
 
 /** Unsent edits stay on the phone, under their user, until that user signs in again. */
 function useSignOutCleanup(): void {
-  const { sessionStore, storage, responseCache } = useDeviceState();
+  const { sessionStore, storage } = useDeviceState();
   const queryClient = useQueryClient();
   useEffect(
     () =>
       sessionStore.subscribe((session, previous) => {
         if (!previous || previous.user.id === session?.user.id) return;
         queryClient.removeQueries({ queryKey: getUserQueryKey(previous.user.id) });
-        void responseCache.clearPrivateGroups();
         void createListStorage(storage, previous.user.id).removeSnapshot();
       }),
-    [sessionStore, storage, responseCache, queryClient],
+    [sessionStore, storage, queryClient],
   );
 }
 

@@ -1,18 +1,37 @@
-import { catalystDetailSchema, getCatalystEndpoint } from '@troyline/domain/api/catalog';
-import { usePreferences } from '../context/preferences';
-import { useServices } from '../context/services';
-import { getPricedCacheKey, useResource } from './useResource';
+import {
+  createCatalystNotFoundError,
+  type CatalystDetail,
+  type CatalystRecord,
+} from '@troyline/domain/api/catalog';
+import { buildCatalystDetail } from '@troyline/domain/valuation';
+import { useEffect, useMemo } from 'react';
+import { useDeviceState } from '../context/deviceState';
+import { useMarket } from '../context/market';
+import { deriveResource, type Resource } from '../utils/resource';
+import { useCatalysts } from './useCatalysts';
 
-export const CATALYST_CACHE = { name: 'catalysts', capacity: 200, schema: catalystDetailSchema };
+/** A catalyst, valued at the phone's market. It counts as viewed, and so is kept for offline use. */
+export function useCatalyst(id: string | undefined): Resource<CatalystRecord & CatalystDetail> {
+  const { catalystStore } = useDeviceState();
+  const market = useMarket();
+  const { catalysts, request } = useCatalysts(id ? [id.toLowerCase()] : []);
+  const [record] = catalysts;
 
-export function useCatalyst(id: string | undefined) {
-  const { api } = useServices();
-  const { pricing } = usePreferences();
-  return useResource({
-    queryKey: ['catalyst', id, pricing],
-    load: id
-      ? () => api.request(getCatalystEndpoint, { params: { id }, querystring: pricing })
-      : null,
-    cache: { group: CATALYST_CACHE, key: getPricedCacheKey(pricing, id) },
-  });
+  const viewedId = record?.id;
+  useEffect(() => {
+    if (viewedId) catalystStore.markViewed(viewedId);
+  }, [viewedId, catalystStore]);
+
+  const detail = useMemo(
+    () => record && market.value && buildCatalystDetail(record, market.value),
+    [record, market.value],
+  );
+  const resource = deriveResource(
+    detail,
+    record ? [market, { ...request, value: record }] : [request, market],
+  );
+  const isGone = record ? record.isWithdrawn : request.value !== undefined;
+  return isGone
+    ? { ...resource, value: undefined, error: createCatalystNotFoundError() }
+    : resource;
 }

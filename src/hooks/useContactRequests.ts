@@ -11,7 +11,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { REFRESH_INTERVAL_MS, shouldRetry } from '../context/queries';
 import { getUserQueryKey, type Account } from '../context/session';
-import type { Resource } from './useResource';
+import type { Resource } from '../utils/resource';
 
 export type Offer = Pick<ContactRequest, 'buyerId' | 'catalystId' | 'quantity' | 'note'>;
 
@@ -22,7 +22,10 @@ function getMailboxQueryKey(account: Account | null, box: Mailbox) {
 export function useMailbox(
   account: Account | null,
   box: Mailbox,
-): Resource<ContactRequest[]> & { openCount: number; loadMore: () => void } {
+): Omit<Resource<ContactRequest[]>, 'outdatedReason'> & {
+  openCount: number;
+  loadMore: () => void;
+} {
   const { data, error, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: getMailboxQueryKey(account, box),
     queryFn: account
@@ -38,7 +41,6 @@ export function useMailbox(
     value: data?.pages.flatMap((page) => page.items),
     openCount: data?.pages[0]?.openCount ?? 0,
     error,
-    isOutdated: error !== null,
     refresh: async () => account && (await refetch()),
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });

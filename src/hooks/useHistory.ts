@@ -1,26 +1,18 @@
-import { getHistoryEndpoint, type History } from '@troyline/domain/api/history';
+import { createCatalystNotFoundError } from '@troyline/domain/api/catalog';
+import { createUnauthorizedError } from '@troyline/domain/api/errors';
+import type { History } from '@troyline/domain/api/history';
+import { computeHistory, findLastDayWithoutRate } from '@troyline/domain/history';
 import { METALS, isMetal } from '@troyline/domain/metals';
+import { createListNotFoundError } from '@troyline/domain/priceLists/merge';
 import { YEAR_RANGE } from '@troyline/domain/ranges';
-import type { Pricing } from '@troyline/domain/regions';
+import { buildMetalSeries } from '@troyline/domain/valuation';
 import { useMemo } from 'react';
-import { useServices } from '../context/services';
-import { getUserQueryKey, useAccount } from '../context/session';
-import { mergeHistories } from '../utils/chart/mergeHistories';
+import { useMarket } from '../context/market';
+import { useAccount } from '../context/session';
 import type { Selection } from '../utils/chart/selection';
-import { PRIVATE_GROUP_PREFIX } from '../utils/storage/responseCache';
-import { getPricedCacheKey, useResource, type Resource } from './useResource';
-
-const HISTORY_CACHE = {
-  name: 'history',
-  capacity: 50,
-  schema: getHistoryEndpoint.schema.response[200],
-};
-const LIST_HISTORY_CACHE = {
-  ...HISTORY_CACHE,
-  name: `${PRIVATE_GROUP_PREFIX}history`,
-  capacity: 10,
-};
-const ALL_METALS = METALS.join(',');
+import { deriveResource, type Resource } from '../utils/resource';
+import { useCatalysts } from './useCatalysts';
+import { useOwnLists } from './useOwnLists';
 
 /** A chosen catalyst or price list that is not on the chart. Without an error it is loading. */
 export interface MissingSeries {
@@ -28,59 +20,57 @@ export interface MissingSeries {
   error: Error | null;
 }
 
-/** Loads a whole year with all three metals, so switching a range or a metal needs no request. */
-function useYearOf(
-  parameter: 'metal' | 'catalystId' | 'priceListId',
-  key: string | undefined,
-  pricing: Pricing,
-) {
-  const services = useServices();
-  const account = useAccount();
-  const owner = parameter === 'priceListId' ? account : null;
-  const querystring = { ...pricing, metal: ALL_METALS, [parameter]: key, range: YEAR_RANGE };
-
-  const resource = useResource({
-    queryKey: [
-      ...(owner ? getUserQueryKey(owner.user.id) : []),
-      'history',
-      parameter,
-      key,
-      pricing,
-    ],
-    load: key ? () => (owner ?? services).api.request(getHistoryEndpoint, { querystring }) : null,
-    cache: {
-      group: owner ? LIST_HISTORY_CACHE : HISTORY_CACHE,
-      key: getPricedCacheKey(pricing, [key, owner?.user.id].join(':')),
-    },
-  });
-  return { ...resource, key };
-}
-
-/** Each series has its own request and saved copy, so one that fails leaves the others drawn. */
+/** A year of every series that has a chip, from the phone's market. */
 export function useHistory(
   { catalystIds, priceListId, activeKeys }: Selection,
-  pricing: Pricing,
+  currency: string,
 ): Resource<History> & { missingSeries: MissingSeries[] } {
-  const list = useYearOf('priceListId', priceListId, pricing);
-  const first = useYearOf('catalystId', catalystIds[0], pricing);
-  const second = useYearOf('catalystId', catalystIds[1], pricing);
-  const third = useYearOf('catalystId', catalystIds[2], pricing);
-  const metals = useYearOf('metal', ALL_METALS, pricing);
-  const parts = [list, first, second, third, metals];
+  const marketResource = useMarket();
+  const viewerMarket = marketResource.value;
+  const isSignedIn = useAccount() !== null;
+  const lists = useOwnLists();
+  const list = lists?.find(({ id }) => id === priceListId);
+  const { catalysts, request } = useCatalysts(catalystIds);
 
-  const history = useMemo(
-    () => mergeHistories([list.value, first.value, second.value, third.value, metals.value]),
-    [list.value, first.value, second.value, third.value, metals.value],
-  );
+  const history = useMemo(() => {
+    if (!viewerMarket) return undefined;
+    const market = viewerMarket.findMarket(currency) ?? viewerMarket.market;
+    const series = METALS.map((metal) => buildMetalSeries(metal, market, YEAR_RANGE));
+    for (const catalyst of catalysts.filter(({ isWithdrawn }) => !isWithdrawn)) {
+      const { id: key, code: label, revision } = catalyst;
+      const year = computeHistory(viewerMarket.getCatalystAsset(catalyst), market, YEAR_RANGE);
+      series.push({ key, kind: 'catalyst', label, revision, ...year });
+    }
+    if (list) {
+      const year = computeHistory(viewerMarket.getListAsset(list.items), market, YEAR_RANGE);
+      series.push({ key: list.id, kind: 'priceList', label: list.title, revision: null, ...year });
+    }
+    return {
+      currency: market.current.currency,
+      days: market.days.map(({ day }) => day),
+      series,
+      lastDayWithoutRate: findLastDayWithoutRate(market, YEAR_RANGE),
+    };
+  }, [viewerMarket, currency, catalysts, list]);
+
+  function findError(key: string): Error | null {
+    if (key === priceListId)
+      return isSignedIn ? lists && createListNotFoundError() : createUnauthorizedError();
+    const isGone =
+      request.value?.includes(key) ||
+      catalysts.some(({ id, isWithdrawn }) => id === key && isWithdrawn);
+    return isGone ? createCatalystNotFoundError() : request.error;
+  }
+
   const missingSeries = activeKeys
-    .filter((key) => !isMetal(key) && !history?.series.some((series) => series.key === key))
-    .map((key) => ({ key, error: parts.find((part) => part.key === key)?.error ?? null }));
-
+    .filter(
+      (key) => history && !isMetal(key) && !history.series.some((series) => series.key === key),
+    )
+    .map((key) => ({ key, error: findError(key) }));
+  const value = missingSeries.length < activeKeys.length ? history : undefined;
   return {
-    value: missingSeries.length < activeKeys.length ? history : undefined,
+    ...deriveResource(value, [marketResource, request]),
     missingSeries,
-    error: missingSeries[0]?.error ?? metals.error,
-    isOutdated: parts.some((part) => part.value && part.isOutdated),
-    refresh: () => Promise.all(parts.map((part) => part.refresh())),
+    error: missingSeries[0]?.error ?? marketResource.error,
   };
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { CatalystSummary } from '@troyline/domain/api/catalog';
+import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import type { PriceListItem } from '@troyline/domain/api/priceLists';
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
@@ -64,7 +64,7 @@ export function usePriceLists(sync: ListSync) {
       sync.enqueueEdit({ type: 'renameList', listId, title }),
     deleteList: ({ id, title }: LocalList) =>
       sync.enqueueEdit({ type: 'deleteList', listId: id, title }),
-    addUnit: (listId: string, catalyst: CatalystSummary) =>
+    addUnit: (listId: string, catalyst: CatalystRecord) =>
       runWithinLimits(() => addUnit(sync, listId, catalyst)),
     saveItem: (listId: string, item: PriceListItem) => saveItem(sync, listId, item),
     deleteItem: (listId: string, { id, catalyst }: PriceListItem) =>

@@ -1,90 +1,78 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import {
-  searchCatalystsEndpoint,
+  searchRecordsEndpoint,
   type SearchRequest,
   type SearchResult,
 } from '@troyline/domain/api/search';
-import { isSearchable, toQueryGroups } from '@troyline/domain/search/keys';
+import { isSearchable } from '@troyline/domain/search/keys';
 import { searchInMemory } from '@troyline/domain/search/searchInMemory';
+import omit from 'lodash/omit';
+import { useMemo } from 'react';
 import { useDeviceState } from '../context/deviceState';
-import { usePreferences } from '../context/preferences';
-import { REFRESH_INTERVAL_MS } from '../context/queries';
+import { useOutdatedReason } from '../context/outdatedReason';
 import { useServices } from '../context/services';
-import { CATALYST_CACHE } from './useCatalyst';
-import { getPricedCacheKey, useFreshness, type Resource } from './useResource';
-
-const FIRST_PAGE_CACHE = {
-  name: 'searches',
-  capacity: 30,
-  schema: searchCatalystsEndpoint.schema.response[200],
-};
+import type { Resource } from '../utils/resource';
 
 /** Results carry the request that they answer, which may be older than the text in the field. */
 export interface SearchResults extends SearchRequest {
   items: SearchResult[];
   hasMore: boolean;
+  /** Only the catalysts on this phone were searched. */
+  isLocal: boolean;
 }
 
-/** Each request has its own query key, so a slow earlier reply never replaces a later one. */
-export function useSearchResults(
-  request: SearchRequest,
-): Resource<SearchResults> & { loadMore: () => void } {
+/** Each request has its own query key, so a superseded one is aborted and replaces nothing. */
+export function useSearchResults({
+  q,
+  mode,
+}: SearchRequest): Resource<SearchResults> & { loadMore: () => void } {
   const { api } = useServices();
-  const { responseCache } = useDeviceState();
-  const { pricing } = usePreferences();
-  const isEnabled = isSearchable(request.q);
-  const cacheKey = getPricedCacheKey(
-    pricing,
-    [request.mode, ...toQueryGroups(request.q)].join(' '),
-  );
+  const { catalystStore } = useDeviceState();
+  const isEnabled = isSearchable(q);
 
   const query = useInfiniteQuery({
-    queryKey: ['search', request, pricing],
+    queryKey: ['search', q, mode],
     enabled: isEnabled,
     subscribed: useIsFocused(),
-    refetchInterval: REFRESH_INTERVAL_MS,
     placeholderData: keepPreviousData,
     initialPageParam: 1,
-    async queryFn({ pageParam: page }) {
-      const querystring = { ...request, ...pricing, page };
-      const reply = await api.request(searchCatalystsEndpoint, { querystring });
-      if (page === 1) void responseCache.saveResponse(FIRST_PAGE_CACHE, cacheKey, reply);
-      return { ...reply, request };
+    async queryFn({ pageParam: page, signal }) {
+      const querystring = { q, mode, page, values: 'false' } as const;
+      const response = await api.request(searchRecordsEndpoint, { querystring }, { signal });
+      catalystStore.saveCatalysts(
+        response.items.map((item) => omit(item, 'match', 'matchedAlias')),
+      );
+      return { ...response, request: { q, mode } };
     },
     getNextPageParam: (lastPage) => lastPage.nextPage,
   });
 
   const { data, error, hasNextPage, isPlaceholderData, fetchNextPage, refetch } = query;
-  const { hasFailed, isOutdated } = useFreshness(query);
-  const needsSavedItems = hasFailed && (!data || isPlaceholderData);
-  const { data: savedItems } = useQuery({
-    queryKey: ['saved-search', request, pricing],
-    enabled: needsSavedItems,
-    gcTime: 0,
-    async queryFn() {
-      const savedPage = await responseCache.readResponse(FIRST_PAGE_CACHE, cacheKey);
-      if (savedPage?.items.length) return savedPage.items;
-      const catalysts = await responseCache.readResponses(
-        CATALYST_CACHE,
-        getPricedCacheKey(pricing),
-      );
-      return searchInMemory(catalysts, request);
-    },
-  });
+  const outdatedReason = useOutdatedReason(query);
+  const isAwaitingServer = isEnabled && (!data || isPlaceholderData);
+  const localItems = useMemo(
+    () =>
+      isAwaitingServer
+        ? searchInMemory([...catalystStore.getState().values()], { q, mode }).filter(
+            ({ isWithdrawn, match }) => !isWithdrawn && match !== 'close',
+          )
+        : [],
+    [isAwaitingServer, catalystStore, q, mode],
+  );
 
   function getResults(): SearchResults | undefined {
-    const items = needsSavedItems ? savedItems : data?.pages.flatMap((page) => page.items);
-    // Without a connection, finding nothing does not mean that the catalog has no match.
-    if (!isEnabled || !items || (hasFailed && items.length === 0)) return undefined;
-    if (needsSavedItems) return { ...request, items, hasMore: false };
-    return { ...(data?.pages[0]?.request ?? request), items, hasMore: hasNextPage };
+    if (localItems.length > 0) return { q, mode, items: localItems, hasMore: false, isLocal: true };
+    const request = data?.pages[0]?.request;
+    if (!isEnabled || !request) return undefined;
+    const items = data.pages.flatMap((page) => page.items);
+    return { ...request, items, hasMore: hasNextPage, isLocal: false };
   }
 
   return {
     value: getResults(),
-    error: needsSavedItems && !savedItems ? null : error,
-    isOutdated,
+    error,
+    outdatedReason,
     refresh: async () => isEnabled && (await refetch()),
     loadMore: () => {
       if (hasNextPage && !isPlaceholderData) void fetchNextPage({ cancelRefetch: false });

@@ -22,11 +22,7 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
             const table = buildCalculationTable(catalyst, deductions, scalePrices(prices));
             return (
               <>
-                <PriceNotices
-                  quotedAt={value?.quotedAt}
-                  isOutdated={resource.isOutdated}
-                  currency={prices.currency}
-                />
+                <PriceNotices quotedAt={value?.quotedAt} outdatedReason={resource.outdatedReason} />
                 {table ? (
                   <CalculationTableView
                     table={table}

@@ -1,27 +1,27 @@
+import { getPricingInputs } from '@troyline/domain/valuation';
 import { OwnFiguresCalculator } from '../components/calculation/OwnFiguresCalculator';
 import { Body } from '../components/ui/Body';
 import { PendingView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
+import { useMarket } from '../context/market';
 import { useCatalyst } from '../hooks/useCatalyst';
-import { usePricingInputs } from '../hooks/usePricingInputs';
 import type { ScreenProps } from '../navigation/routes';
 
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>) {
   const catalystId = route.params?.catalystId;
   const catalyst = useCatalyst(catalystId);
-  const pricingInputs = usePricingInputs();
-  const source = catalystId ? catalyst : pricingInputs;
+  const market = useMarket();
+  const source = catalystId ? catalyst : market;
 
   return (
     <Screen
       title="Try your own figures"
       subtitle={catalyst.value && `Starting from ${catalyst.value.code}`}
     >
-      {source.value ? (
+      {source.value && market.value ? (
         <OwnFiguresCalculator
-          inputs={source.value}
+          inputs={getPricingInputs(market.value)}
           catalogAssay={catalyst.value}
-          isOutdated={source.isOutdated}
         />
       ) : (
         <Body>

@@ -44,8 +44,7 @@ export function CatalystScreen({ route, navigation }: ScreenProps<'Catalyst'>) {
             <>
               <PriceNotices
                 quotedAt={catalyst.value?.quotedAt}
-                isOutdated={resource.isOutdated}
-                currency={catalyst.value?.currency}
+                outdatedReason={resource.outdatedReason}
               />
               <PhotoGallery photoIds={catalyst.photoIds} />
               <ValueCard

@@ -12,7 +12,8 @@ import { Watchlist } from '../components/watchlist/Watchlist';
 import { usePreferences } from '../context/preferences';
 import { useAccount } from '../context/session';
 import { useMailbox } from '../hooks/useContactRequests';
-import { useLatestQuotes } from '../hooks/useLatestQuotes';
+import { useMarket } from '../context/market';
+import { buildLatestQuotes } from '@troyline/domain/valuation';
 import { useRecentSearches } from '../hooks/useRecentSearches';
 import { useWatchlistRows } from '../hooks/useWatchlistRows';
 import type { ScreenProps } from '../navigation/routes';
@@ -44,7 +45,8 @@ export function HomeScreen(props: ScreenProps<'Home'>) {
 
 function Overview({ navigation }: ScreenProps<'Home'>) {
   const account = useAccount();
-  const quotes = useLatestQuotes();
+  const market = useMarket();
+  const quotes = { ...market, value: market.value && buildLatestQuotes(market.value) };
   const watchlist = useWatchlistRows();
   const inbox = useMailbox(account, 'received');
   const { recentSearches, clearSearches } = useRecentSearches();
@@ -60,13 +62,10 @@ function Overview({ navigation }: ScreenProps<'Home'>) {
         onSearch={(request) => navigation.navigate('Search', request)}
         onClearRecent={clearSearches}
       />
-      <PriceNotices
-        quotedAt={quotedAt}
-        isOutdated={quotes.isOutdated || watchlist.isOutdated}
-        currency={quotes.value?.currency}
-      />
+      <PriceNotices quotedAt={quotedAt} outdatedReason={watchlist.outdatedReason} />
       <QuoteStrip
-        resource={quotes}
+        resource={market}
+        period="day"
         onOpen={(metal) => navigation.navigate('PriceHistory', { metal, range: '30' })}
       />
       <Watchlist

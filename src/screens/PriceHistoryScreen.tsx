@@ -33,10 +33,7 @@ export function PriceHistoryScreen(props: ScreenProps<'PriceHistory'>) {
   const [isAdding, setIsAdding] = useState(false);
   const [isUsdChosen, setIsUsdChosen] = useState(false);
   const { pricing } = usePreferences();
-  const resource = useHistory(
-    selection,
-    isUsdChosen ? { ...pricing, currency: BASE_CURRENCY } : pricing,
-  );
+  const resource = useHistory(selection, isUsdChosen ? BASE_CURRENCY : pricing.currency);
 
   const history = resource.value;
   const { activeKeys, range, hasOfferBand } = selection;
@@ -85,7 +82,7 @@ export function PriceHistoryScreen(props: ScreenProps<'PriceHistory'>) {
       ))}
       <HistoryNotices
         model={model}
-        isOutdated={resource.isOutdated}
+        outdatedReason={resource.outdatedReason}
         isUsdChosen={isUsdChosen}
         onUsdChange={setIsUsdChosen}
       />

@@ -2,7 +2,7 @@ import { TOTAL_FOOTNOTE } from '@troyline/domain/priceLists/totals';
 import { ItemRow } from '../components/priceLists/ItemRow';
 import { TotalCard } from '../components/priceLists/TotalCard';
 import { Body, ListBody } from '../components/ui/Body';
-import { PriceNotices } from '../components/ui/PriceNotices';
+import { PriceAgeNotice } from '../components/ui/PriceNotices';
 import { PendingView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
 import { Text } from '../components/ui/Text';
@@ -35,7 +35,7 @@ export function SharedListScreen({ route }: ScreenProps<'SharedList'>) {
         }
         onRefresh={resource.refresh}
       >
-        <PriceNotices quotedAt={list.quotedAt} isOutdated={resource.isOutdated} />
+        <PriceAgeNotice quotedAt={list.quotedAt} outdatedReason={resource.outdatedReason} />
         <TotalCard listTotal={list} />
       </ListBody>
     </Screen>

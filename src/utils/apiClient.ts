@@ -8,6 +8,7 @@ interface RequestOptions {
   accessToken?: string;
   /** Sent instead of a JSON body. */
   formData?: FormData;
+  signal?: AbortSignal;
 }
 
 export interface ApiClient {
@@ -56,7 +57,7 @@ export function createApiClient(apiUrl: string): ApiClient {
     async request<E extends Endpoint>(
       endpoint: E,
       input: EndpointInput<E>,
-      { accessToken, formData }: RequestOptions = {},
+      { accessToken, formData, signal }: RequestOptions = {},
     ) {
       const parts = input as RequestParts;
       const headers: Record<string, string> = {};
@@ -64,7 +65,9 @@ export function createApiClient(apiUrl: string): ApiClient {
       if (parts.body) headers['content-type'] = 'application/json';
 
       const abortController = new AbortController();
-      const timeout = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+      const abortRequest = () => abortController.abort();
+      const timeout = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      signal?.addEventListener('abort', abortRequest);
       try {
         const response = await fetch(baseUrl + buildPath(endpoint, parts), {
           method: endpoint.method,

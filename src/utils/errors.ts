@@ -18,7 +18,7 @@ export function hasStatus(error: unknown, statusCode: number): boolean {
   return error instanceof ApiError && error.statusCode === statusCode;
 }
 
-export function isServerFault(error: unknown): boolean {
+export function isServerError(error: unknown): boolean {
   return error instanceof ApiError && error.statusCode >= 500;
 }
 

@@ -53,3 +53,7 @@ export function buildWatchlistRows(
   const reachedRows = rows.filter((row) => row.progress.status === 'reached');
   return [...reachedRows, ...rows.filter((row) => !reachedRows.includes(row))];
 }
+
+export function listWatchCurrencies(watchlist: WatchedCatalyst[]): string[] {
+  return [...new Set(watchlist.flatMap(({ target }) => target?.currency ?? []))].sort();
+}

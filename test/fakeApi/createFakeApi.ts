@@ -47,13 +47,13 @@ export function createFakeApi({ clock, catalysts, getPrices }) {
       const user = state.sessions.find((session) => session.accessToken === accessToken)?.user;
       if (schema.security && !user) throw createUnauthorizedError();
 
-      const reply = handleRequest({
+      const response = handleRequest({
         user,
         params: parseRequestPart(schema.params, input.params),
         query: parseRequestPart(schema.querystring, input.querystring),
         body: parseRequestPart(schema.body, input.body),
       });
-      return Object.values(schema.response)[0].parse(reply);
+      return schema.response[response === undefined ? 204 : 200].parse(response);
     },
   };
 }

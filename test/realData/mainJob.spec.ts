@@ -2,7 +2,7 @@ import { formatMoney, formatSignedMoney } from '@troyline/domain/format';
 import { computeHistory, createCatalystAsset } from '@troyline/domain/history';
 import { roundToCents } from '@troyline/domain/money';
 import { computePayable } from '@troyline/domain/value';
-import { loadMarket } from '../../server/market/loadMarket';
+import { createMarketCache } from '../../server/market/marketCache';
 import historyCases from '../cases/history.json' with { type: 'json' };
 import { expect, test as journeyTest } from '../support/journeyTest';
 import { createTestDatabase } from '../support/testDatabase';
@@ -52,7 +52,8 @@ for (const { code, today, range, currency, catalyst, deductions, shown } of hist
     test.use({ startTime: `${today}T15:00:00Z` });
 
     test('domain/ gives the worked answers', async ({ backend }) => {
-      const market = await loadMarket(backend.db, currency, backend.clock.now());
+      const marketCache = createMarketCache(backend.db, backend.clock);
+      const { market } = await marketCache.getValuation({ query: { currency } });
       const asset = createCatalystAsset(computePayable(catalyst, deductions));
       const { first, last, high, low, average, quotedDays, moved } = computeHistory(
         asset,

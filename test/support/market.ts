@@ -1,5 +1,5 @@
 import { listRangeDays } from '@troyline/domain/days';
-import { buildMarket } from '@troyline/domain/market';
+import { buildMarkets } from '@troyline/domain/market';
 import { mapMetals } from '@troyline/domain/metals';
 import { scalePrices } from '@troyline/domain/prices';
 
@@ -21,16 +21,31 @@ export function toScaledPrices({ usdPerOz, perUsd }) {
 }
 
 /** `getPrices(daysAgo)` returns that day's quotes by metal and its rates by currency. */
-export function createMarket(getPrices, { currency = 'USD', today = TODAY } = {}) {
-  const rows = listRangeDays(today, 400).map((day, index) => ({ day, ...getPrices(400 - index) }));
-  const listValues = (symbol) =>
-    rows.filter((row) => row[symbol]).map((row) => [row.day, String(row[symbol])]);
-  return buildMarket({
-    today,
+export function createMarketInputs(
+  getPrices,
+  { region = 'ZA', currency = 'USD', extraCurrencies = [], today = TODAY } = {},
+) {
+  const days = listRangeDays(today, 400);
+  const rows = days.map((day, index) => ({ day, ...getPrices(400 - index) }));
+  const getColumn = (symbol) => rows.map((row) => (row[symbol] ? String(row[symbol]) : null));
+  return {
+    region,
     currency,
-    closes: mapMetals((metal) =>
-      listValues(metal).map(([day, usdPerOz]) => ({ usdPerOz, quotedAt: `${day}T12:00:00.000Z` })),
+    days,
+    usdPerOz: mapMetals(getColumn),
+    quotedAt: mapMetals((metal) => {
+      const lastRow = rows.findLast((row) => row[metal]);
+      return lastRow ? `${lastRow.day}T12:00:00.000Z` : null;
+    }),
+    rates: Object.fromEntries(
+      [currency, ...extraCurrencies].map((code) => [code, getColumn(code)]),
     ),
-    rates: listValues(currency).map(([day, perUsd]) => ({ day, perUsd })),
-  });
+    deductions: DEFAULT_DEDUCTIONS,
+  };
+}
+
+export function createMarket(getPrices, options) {
+  const { currency, rates, ...closes } = createMarketInputs(getPrices, options);
+  const markets = buildMarkets(closes);
+  return markets.convertMarket(currency, rates[currency]) ?? markets.usdMarket;
 }

@@ -2,7 +2,7 @@ import type { BuyerSummary } from '@troyline/domain/api/buyers';
 import type { CatalystDetail } from '@troyline/domain/api/catalog';
 import { formatMoney } from '@troyline/domain/format';
 import { computeBuyerOffer } from '@troyline/domain/valuation';
-import type { Resource } from '../../hooks/useResource';
+import type { Resource } from '../../utils/resource';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -24,9 +24,9 @@ function formatOffer(catalyst: CatalystDetail, buyer: BuyerSummary): string | un
 }
 
 export function RegionBuyers({ resource, catalyst, onOpenBuyer, onSeeAll }: RegionBuyersProps) {
-  const { value: buyers, isOutdated } = resource;
+  const { value: buyers, outdatedReason } = resource;
   // The screen's own notice already explains a failed connection.
-  if (!buyers && isOutdated) return null;
+  if (!buyers && outdatedReason) return null;
 
   function renderBuyers() {
     if (!buyers) return <Skeleton heights={[91]} />;

@@ -17,15 +17,10 @@ import { PriceSourceNote } from './PriceSourceNote';
 interface OwnFiguresCalculatorProps {
   inputs: PricingInputs;
   catalogAssay: Assay | undefined;
-  isOutdated: boolean;
 }
 
 /** The value stays above the scrolling fields, so it is in view while the keyboard is open. */
-export function OwnFiguresCalculator({
-  inputs,
-  catalogAssay,
-  isOutdated,
-}: OwnFiguresCalculatorProps) {
+export function OwnFiguresCalculator({ inputs, catalogAssay }: OwnFiguresCalculatorProps) {
   const form = useOwnFigures(catalogAssay, inputs.prices);
   const { formulaInputs, quotedAt } = form;
   const { currency } = inputs.prices;
@@ -46,7 +41,7 @@ export function OwnFiguresCalculator({
         <HeroAmount>{table ? formatMoney(table.net, currency) : '–'}</HeroAmount>
       </Card>
       <Body>
-        <PriceNotices quotedAt={quotedAt} isOutdated={isOutdated} currency={currency} />
+        <PriceNotices quotedAt={quotedAt} />
         <OwnFigureFields form={form} />
         {table && <CalculationTableView table={table} inputs={inputs} totalLabel={totalLabel} />}
         <PriceSourceNote prices={inputs.prices} quotedAt={quotedAt} />

@@ -1,41 +1,37 @@
-import type { CatalystSummary } from '@troyline/domain/api/catalog';
-import { NO_PRICE_TEXT, formatMoney } from '@troyline/domain/format';
+import { Decimal } from '@troyline/domain/decimal';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStoredCatalysts } from '../../hooks/useCatalysts';
+import { useCatalystTrend } from '../../hooks/useTrend';
 import { TrendRow } from '../chart/TrendRow';
 import { Picture } from '../ui/Picture';
 import { Text } from '../ui/Text';
 import { ConverterDrawing } from './ConverterDrawing';
 
 interface CatalystRowProps extends PropsWithChildren {
-  /** `undefined` while the catalog's row is not at hand. */
-  summary: CatalystSummary | undefined;
+  catalystId: string;
   onPress: () => void;
 }
 
-function formatValue(summary: CatalystSummary | undefined): string {
-  if (!summary) return '–';
-  return summary.value ? formatMoney(summary.value.net, summary.value.currency) : NO_PRICE_TEXT;
-}
-
 /** `children` are the lines that name the catalyst. */
-export function CatalystRow({ summary, onPress, children }: CatalystRowProps) {
+export function CatalystRow({ catalystId, onPress, children }: CatalystRowProps) {
+  const [catalyst] = useStoredCatalysts([catalystId]);
+  const trend = useCatalystTrend(catalyst?.isWithdrawn ? undefined : catalyst);
   return (
     <TrendRow
       leading={
         <Picture
-          mediaId={summary?.photoIds[0]}
+          mediaId={catalyst?.photoIds[0]}
           size="thumbnail"
           placeholder={<ConverterDrawing />}
           style={styles.thumbnail}
         />
       }
-      amount={formatValue(summary)}
-      sparkline={summary?.sparkline ?? []}
+      trend={trend}
       onPress={onPress}
     >
       {children}
-      {summary?.value?.belowRecoveryCost && (
+      {typeof trend?.value === 'string' && new Decimal(trend.value).isZero() && (
         <Text size="caption" color="muted">
           below recovery cost
         </Text>

@@ -1,12 +1,16 @@
 import type { SearchResult } from '@troyline/domain/api/search';
-import { findOldestTimestamp } from '@troyline/domain/prices';
+import { findOldestQuoteTime } from '@troyline/domain/prices';
+import { SPARKLINE_RANGE } from '@troyline/domain/ranges';
 import { isSearchable } from '@troyline/domain/search/keys';
 import { formatCount } from '@troyline/domain/text';
 import type { ReactNode } from 'react';
+import { useMarket } from '../../context/market';
 import type { CatalystSearch } from '../../hooks/useCatalystSearch';
+import { describeMarketPeriod } from '../../utils/describePeriod';
 import { ListBody } from '../ui/Body';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
 import { PriceNotices } from '../ui/PriceNotices';
 import { ResourceView } from '../ui/ResourceView';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -43,12 +47,13 @@ export function SearchResultList({
   noMatchAction,
 }: SearchResultListProps) {
   const { results, suggestedMode, isCurrent } = search;
+  const market = useMarket().value?.market;
   const isIdle = !isSearchable(search.text);
   const shown = isIdle ? undefined : results.value;
   const items = shown?.items ?? [];
   const directMatches = items.filter(({ match }) => match !== 'close');
   const closeMatches = items.filter(({ match }) => match === 'close');
-  const hasNoMatch = shown !== undefined && directMatches.length === 0 && !results.isOutdated;
+  const hasNoMatch = shown !== undefined && directMatches.length === 0 && !results.outdatedReason;
   const hasMoreDirectMatches = shown?.hasMore && closeMatches.length === 0;
   const matchCount = hasMoreDirectMatches
     ? `${directMatches.length}+ matches`
@@ -59,7 +64,10 @@ export function SearchResultList({
       key: 'direct',
       data: directMatches,
       header: (
-        <SectionHeader title={isCurrent ? matchCount : 'Searching…'} caption="30-day trend" />
+        <SectionHeader
+          title={shown?.isLocal ? 'On this phone' : isCurrent ? matchCount : 'Searching…'}
+          caption={describeMarketPeriod(market, SPARKLINE_RANGE)}
+        />
       ),
     },
     {
@@ -96,12 +104,14 @@ export function SearchResultList({
         <ResourceView resource={results} skeletonHeights={[22, 184]}>
           {() => (
             <PriceNotices
-              quotedAt={findOldestTimestamp(items.map(({ value }) => value?.quotedAt))}
-              currency={items.find(({ value }) => value)?.value?.currency}
-              isOutdated={results.isOutdated}
+              quotedAt={market && findOldestQuoteTime(market.current)}
+              outdatedReason={results.outdatedReason}
             />
           )}
         </ResourceView>
+      )}
+      {shown?.isLocal && results.outdatedReason && (
+        <Notice message="Only the catalysts on this phone were searched." />
       )}
       {hasNoMatch && (
         <Text

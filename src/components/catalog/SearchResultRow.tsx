@@ -20,7 +20,7 @@ export function SearchResultRow({ result, query, isCurrent, onPress }: SearchRes
 
   return (
     <View style={{ opacity: isCurrent ? 1 : 0.5 }}>
-      <CatalystRow summary={result} onPress={onPress}>
+      <CatalystRow catalystId={result.id} onPress={onPress}>
         <Text font="monoBold" testID="result-code">
           {matchedAlias === null ? renderMatchedCode(code) : code}
         </Text>

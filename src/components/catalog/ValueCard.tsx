@@ -1,5 +1,6 @@
 import type { CatalystDetail } from '@troyline/domain/api/catalog';
 import { formatMoney, formatOfferRange } from '@troyline/domain/format';
+import { useCatalystTrend } from '../../hooks/useTrend';
 import { useNow } from '../../hooks/useNow';
 import { formatInstant } from '../../utils/dates';
 import { TrendLink } from '../chart/TrendLink';
@@ -13,9 +14,11 @@ interface ValueCardProps {
   onOpenHistory: () => void;
 }
 
-export function ValueCard({ catalyst: { value, sparkline }, onOpenHistory }: ValueCardProps) {
+export function ValueCard({ catalyst, onOpenHistory }: ValueCardProps) {
   const now = useNow();
-  if (!value) return <NoQuoteNotice />;
+  const trend = useCatalystTrend(catalyst);
+  const { value } = catalyst;
+  if (!value || !trend) return <NoQuoteNotice />;
   return (
     <Card>
       <Text size="caption" color="muted">
@@ -27,7 +30,7 @@ export function ValueCard({ catalyst: { value, sparkline }, onOpenHistory }: Val
           ? 'The metal in it is below recovery cost'
           : `Buyers offer ${formatOfferRange(value, value.currency)}`}
       </Text>
-      <TrendLink sparkline={sparkline} onPress={onOpenHistory} />
+      <TrendLink trend={trend} onPress={onOpenHistory} />
     </Card>
   );
 }

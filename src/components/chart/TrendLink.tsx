@@ -1,7 +1,6 @@
-import type { DailyValues } from '@troyline/domain/history';
 import { formatCount } from '@troyline/domain/text';
+import type { Trend } from '@troyline/domain/trend';
 import { StyleSheet } from 'react-native';
-import { getSparklineTrend } from '../../utils/chart/sparklineGeometry';
 import { ChangeText } from '../ui/ChangeText';
 import { Row, SplitRow } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -9,16 +8,16 @@ import { Touchable } from '../ui/Touchable';
 import { WideSparkline } from './Sparkline';
 
 /** A card's sparkline with its change, which opens Price history. */
-export function TrendLink({ sparkline, onPress }: { sparkline: DailyValues; onPress: () => void }) {
-  const trend = getSparklineTrend(sparkline);
+export function TrendLink({ trend, onPress }: { trend: Trend; onPress: () => void }) {
+  const { movement } = trend;
   return (
     <Touchable onPress={onPress} style={styles.link}>
-      {trend && <WideSparkline values={sparkline} color="brand" height={60} />}
+      {movement && <WideSparkline trend={trend} height={60} />}
       <SplitRow>
         <Row gap={4}>
-          {trend && <ChangeText change={trend.change} />}
+          {movement && <ChangeText change={movement.change} />}
           <Text size="caption" color="muted">
-            {trend ? `in ${formatCount(trend.dayCount, 'day')}` : 'No recent trend'}
+            {movement ? `in ${formatCount(movement.dayCount, 'day')}` : 'No recent trend'}
           </Text>
         </Row>
         <Text size="caption" font="bold" color="brand">

@@ -3,20 +3,21 @@ import { findOldestTimestamp } from '@troyline/domain/prices';
 import { usePreferences } from '../../context/preferences';
 import type { ChartModel } from '../../utils/chart/chartModel';
 import { formatDay } from '../../utils/dates';
+import type { OutdatedReason } from '../../utils/resource';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { PriceNotices } from '../ui/PriceNotices';
 
 interface HistoryNoticesProps {
   model: ChartModel;
-  isOutdated: boolean;
+  outdatedReason: OutdatedReason | null;
   isUsdChosen: boolean;
   onUsdChange: (isUsdChosen: boolean) => void;
 }
 
 export function HistoryNotices({
   model,
-  isOutdated,
+  outdatedReason,
   isUsdChosen,
   onUsdChange,
 }: HistoryNoticesProps) {
@@ -25,11 +26,7 @@ export function HistoryNotices({
   const quotedAt = findOldestTimestamp(series.map(({ current }) => current?.quotedAt));
   return (
     <>
-      <PriceNotices
-        quotedAt={quotedAt}
-        isOutdated={isOutdated}
-        currency={isUsdChosen ? undefined : currency}
-      />
+      <PriceNotices quotedAt={quotedAt} outdatedReason={outdatedReason} />
       {lastDayWithoutRate !== null && (
         <Notice
           message={`Exchange rates for ${currency} are missing for some days up to ${formatDay(lastDayWithoutRate, 'long')}, so those days are blank.`}

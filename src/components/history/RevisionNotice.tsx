@@ -1,4 +1,4 @@
-import type { Revision } from '@troyline/domain/api/history';
+import type { Revision } from '@troyline/domain/api/catalog';
 import { toDay } from '@troyline/domain/days';
 import { formatMoney } from '@troyline/domain/format';
 import { BASE_CURRENCY } from '@troyline/domain/market';

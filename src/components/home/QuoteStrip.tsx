@@ -1,13 +1,16 @@
-import type { LatestQuote, LatestQuotes } from '@troyline/domain/api/market';
-import { formatMoney } from '@troyline/domain/format';
-import { METAL_NAMES, type Metal } from '@troyline/domain/metals';
-import { computeChange } from '@troyline/domain/money';
+import { formatPrice } from '@troyline/domain/format';
+import { createMetalAsset } from '@troyline/domain/history';
+import type { Market } from '@troyline/domain/market';
+import { METALS, METAL_NAMES, type Metal } from '@troyline/domain/metals';
+import { computeTrend, type Period, type Trend } from '@troyline/domain/trend';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Resource } from '../../hooks/useResource';
 import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import { METAL_STYLES } from '../../utils/chart/seriesStyle';
-import { formatDay } from '../../utils/dates';
+import { describeMarketPeriod } from '../../utils/describePeriod';
+import type { Resource } from '../../utils/resource';
 import { FONT_SIZES, estimateTextWidth } from '../../utils/theme';
+import { OwnStartNote } from '../chart/OwnStartNote';
 import { SeriesMarker } from '../chart/SeriesMarker';
 import { WideSparkline } from '../chart/Sparkline';
 import { Card } from '../ui/Card';
@@ -24,50 +27,53 @@ const TILE_PADDING = 9;
 const MIN_TILE_TEXT_WIDTH = 76;
 
 interface QuoteStripProps {
-  resource: Resource<LatestQuotes>;
+  resource: Resource<{ market: Market }>;
+  period: Period;
   onOpen: (metal: Metal) => void;
 }
 
-function describePreviousDay({ previousDay, previousPerOz }: LatestQuote): string | null {
-  return previousDay && previousPerOz && `since ${formatDay(previousDay, 'weekday')}`;
+interface MetalTrend {
+  metal: Metal;
+  trend: Trend;
+}
+
+function listMetalTrends(market: Market, period: Period): MetalTrend[] {
+  return METALS.filter((metal) => market.current.quotes[metal]).map((metal) => ({
+    metal,
+    trend: computeTrend(createMetalAsset(metal), market, period),
+  }));
 }
 
 /** Three tiles side by side, or one under the other if an amount would not fit. */
-export function QuoteStrip({ resource, onOpen }: QuoteStripProps) {
+export function QuoteStrip({ resource, period, onOpen }: QuoteStripProps) {
+  const market = resource.value?.market;
+  const tiles = useMemo(() => (market ? listMetalTrends(market, period) : []), [market, period]);
   const tileTextWidth = (useTextColumnWidth() - 2 * TILE_GAP) / 3 - 2 * (TILE_PADDING + 1);
-  const { quotes = [], currency = '' } = resource.value ?? {};
-  const amountWidths = quotes.map(({ perOz }) =>
-    estimateTextWidth(formatMoney(perOz, currency), FONT_SIZES.body),
+  const amountWidths = tiles.map(({ trend }) =>
+    estimateTextWidth(formatPrice(trend.value, trend.currency), FONT_SIZES.body),
   );
   const isStacked = Math.max(MIN_TILE_TEXT_WIDTH, ...amountWidths) > tileTextWidth;
-
-  const previousDays = new Set(quotes.map(describePreviousDay));
-  const [sharedPreviousDay] = previousDays.size === 1 ? previousDays : [];
+  const periodText = describeMarketPeriod(market, period);
 
   return (
     <>
       <SectionHeader
         title="Metal prices"
-        caption={sharedPreviousDay ? `per troy oz · ${sharedPreviousDay}` : 'per troy oz'}
+        caption={periodText ? `per troy oz · ${periodText}` : 'per troy oz'}
       />
       <ResourceView resource={resource} skeletonHeights={[isStacked ? 202 : 112]}>
         {() =>
-          quotes.length === 0 ? (
+          tiles.length === 0 ? (
             <Notice message="There are no metal prices yet. You can still look up a catalyst's specification." />
           ) : (
             <Column gap={TILE_GAP} style={!isStacked && styles.sideBySide}>
-              {quotes.map((quote) => (
+              {tiles.map((tile) => (
                 <Touchable
-                  key={quote.metal}
-                  onPress={() => onOpen(quote.metal)}
+                  key={tile.metal}
+                  onPress={() => onOpen(tile.metal)}
                   style={!isStacked && styles.third}
                 >
-                  <QuoteTile
-                    quote={quote}
-                    currency={currency}
-                    isWide={isStacked}
-                    namesPreviousDay={!sharedPreviousDay}
-                  />
+                  <QuoteTile {...tile} isWide={isStacked} />
                 </Touchable>
               ))}
             </Column>
@@ -78,15 +84,7 @@ export function QuoteStrip({ resource, onOpen }: QuoteStripProps) {
   );
 }
 
-interface QuoteTileProps {
-  quote: LatestQuote;
-  currency: string;
-  isWide: boolean;
-  namesPreviousDay: boolean;
-}
-
-function QuoteTile({ quote, currency, isWide, namesPreviousDay }: QuoteTileProps) {
-  const { metal, perOz, previousPerOz, sparkline } = quote;
+function QuoteTile({ metal, trend, isWide }: MetalTrend & { isWide: boolean }) {
   const AmountLayout = isWide ? Row : Column;
   return (
     <Card style={[styles.tile, isWide && styles.wideTile]}>
@@ -98,17 +96,13 @@ function QuoteTile({ quote, currency, isWide, namesPreviousDay }: QuoteTileProps
           </Text>
         </Row>
         <AmountLayout>
-          <Text font="bold">{formatMoney(perOz, currency)}</Text>
-          {previousPerOz !== null && <ChangeText change={computeChange(previousPerOz, perOz)} />}
+          <Text font="bold">{formatPrice(trend.value, trend.currency)}</Text>
+          {trend.movement && <ChangeText change={trend.movement.change} />}
         </AmountLayout>
-        {namesPreviousDay && (
-          <Text size="caption" color="muted">
-            {describePreviousDay(quote)}
-          </Text>
-        )}
+        <OwnStartNote trend={trend} />
       </Column>
-      <Column fill={isWide}>
-        <WideSparkline values={sparkline} color={METAL_STYLES[metal].color} height={30} />
+      <Column fill={isWide} style={!isWide && styles.sparkline}>
+        <WideSparkline trend={trend} height={30} />
       </Column>
     </Card>
   );
@@ -119,4 +113,5 @@ const styles = StyleSheet.create({
   third: { flex: 1 },
   tile: { flexGrow: 1, paddingHorizontal: TILE_PADDING, paddingVertical: TILE_PADDING },
   wideTile: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  sparkline: { marginTop: 'auto' },
 });

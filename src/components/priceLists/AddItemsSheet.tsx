@@ -1,4 +1,4 @@
-import type { CatalystSummary } from '@troyline/domain/api/catalog';
+import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import { useState } from 'react';
 import type { PriceLists } from '../../hooks/usePriceLists';
 import { CatalystPicker } from '../catalog/CatalystPicker';
@@ -14,7 +14,7 @@ interface AddItemsSheetProps {
 export function AddItemsSheet({ listId, priceLists, onClose }: AddItemsSheetProps) {
   const [confirmation, setConfirmation] = useState<string | null>(null);
 
-  function addUnit(catalyst: CatalystSummary): void {
+  function addUnit(catalyst: CatalystRecord): void {
     const quantity = priceLists.addUnit(listId, catalyst);
     setConfirmation(
       quantity === null ? null : `Added. The list has ${quantity} × ${catalyst.code}.`,

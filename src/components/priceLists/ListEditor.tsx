@@ -3,6 +3,7 @@ import { TOTAL_FOOTNOTE, toDisplayedItem } from '@troyline/domain/priceLists/tot
 import { formatCount } from '@troyline/domain/text';
 import { useMemo, useState } from 'react';
 import type { PriceLists } from '../../hooks/usePriceLists';
+import { useListTrend } from '../../hooks/useTrend';
 import { getListTotal } from '../../utils/priceLists/listTotal';
 import type { LocalList } from '../../utils/priceLists/localLists';
 import { TrendLink } from '../chart/TrendLink';
@@ -11,7 +12,6 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { PriceNotices } from '../ui/PriceNotices';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { AddItemsSheet } from './AddItemsSheet';
 import { ItemDialog } from './ItemDialog';
@@ -27,7 +27,8 @@ interface ListEditorProps {
 }
 
 export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps) {
-  const { inputs, isOutdated } = priceLists;
+  const { inputs } = priceLists;
+  const trend = useListTrend(list.items);
   const listTotal = useMemo(() => getListTotal(list, inputs), [list, inputs]);
   const [isAdding, setIsAdding] = useState(false);
   const [editedItem, setEditedItem] = useState<PriceListItem | null>(null);
@@ -60,18 +61,11 @@ export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps)
         }
         onRefresh={priceLists.refresh}
       >
-        <PriceNotices
-          quotedAt={listTotal?.quotedAt}
-          isOutdated={isOutdated}
-          currency={priceLists.answeredCurrency}
-        />
+        <PriceNotices quotedAt={listTotal?.quotedAt} />
         <SyncNotices priceLists={priceLists} />
         {hasItems && listTotal && (
           <TotalCard listTotal={listTotal}>
-            {list.summary && (
-              <TrendLink sparkline={list.summary.sparkline} onPress={onOpenHistory} />
-            )}
-            {!list.summary && !isOutdated && <Skeleton heights={[88]} />}
+            {trend && <TrendLink trend={trend} onPress={onOpenHistory} />}
           </TotalCard>
         )}
         {!hasItems && (

@@ -1,9 +1,9 @@
-import { formatPrice } from '@troyline/domain/format';
 import type { ListTotal } from '@troyline/domain/priceLists/totals';
 import { findOldestTimestamp } from '@troyline/domain/prices';
 import { formatCount } from '@troyline/domain/text';
 import { useMemo, useState } from 'react';
 import type { PriceLists } from '../../hooks/usePriceLists';
+import { useListTrend } from '../../hooks/useTrend';
 import { getListTotal } from '../../utils/priceLists/listTotal';
 import type { LocalList } from '../../utils/priceLists/localLists';
 import { TrendRow } from '../chart/TrendRow';
@@ -47,8 +47,6 @@ export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
       >
         <PriceNotices
           quotedAt={findOldestTimestamp(rows.map(({ listTotal }) => listTotal?.quotedAt))}
-          isOutdated={priceLists.isOutdated}
-          currency={priceLists.answeredCurrency}
         />
         <SyncNotices priceLists={priceLists} />
         {!isCreating && <ErrorNotice error={limitError} />}
@@ -82,13 +80,8 @@ interface ListOverviewRowProps {
 }
 
 function ListOverviewRow({ list, onPress }: ListOverviewRowProps) {
-  const { listTotal } = list;
   return (
-    <TrendRow
-      amount={listTotal ? formatPrice(listTotal.total, listTotal.currency) : '–'}
-      sparkline={list.summary?.sparkline ?? []}
-      onPress={onPress}
-    >
+    <TrendRow trend={useListTrend(list.items)} onPress={onPress}>
       <Text font="bold" numberOfLines={2}>
         {list.title}
       </Text>

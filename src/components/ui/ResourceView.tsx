@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Resource } from '../../hooks/useResource';
+import type { Resource } from '../../utils/resource';
 import { ConnectionError, getErrorMessage, hasStatus, isRejection } from '../../utils/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -33,7 +33,7 @@ export function PendingView({ resource: { error, refresh }, skeletonHeights }: P
 }
 
 interface ResourceViewProps<Value> extends PendingViewProps {
-  resource: Omit<Resource<Value>, 'isOutdated'>;
+  resource: Omit<Resource<Value>, 'outdatedReason'>;
   children: (value: Value) => ReactNode;
 }
 

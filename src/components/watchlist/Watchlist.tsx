@@ -35,7 +35,7 @@ export function Watchlist({ rows, withdrawnIds, onOpen }: WatchlistProps) {
       ) : (
         <CardList testID="watchlist">
           {rows.map((row) => (
-            <CatalystRow key={row.id} summary={row.summary} onPress={() => onOpen(row.id)}>
+            <CatalystRow key={row.id} catalystId={row.id} onPress={() => onOpen(row.id)}>
               <Text font="monoBold">{row.summary?.code ?? row.code}</Text>
               <Text size="caption" color={row.progress.status === 'reached' ? 'up' : 'muted'}>
                 {withdrawnIds.includes(row.id) ? 'No longer in the catalog' : describeRow(row)}

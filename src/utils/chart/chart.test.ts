@@ -61,7 +61,7 @@ test('a flat line lies in the middle of an axis with distinct labels', () => {
 });
 
 test('a flat sparkline lies in the middle', () => {
-  expect(buildSparkline(['5', '5'], { width: 50, height: 20 }).path).toBe('M3,10L47,10');
+  expect(buildSparkline(['5', '5'], 1, { width: 50, height: 20 }).periodPath).toBe('M3,10L47,10');
 });
 
 test('all zeros lie on an axis that starts at zero', () => {

@@ -1,4 +1,4 @@
-import type { CatalystSummary } from '@troyline/domain/api/catalog';
+import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import { createInvalidRequestError } from '@troyline/domain/api/errors';
 import { MAX_QUANTITY } from '@troyline/domain/api/fields';
 import { listedCatalystSchema, type PriceListItem } from '@troyline/domain/api/priceLists';
@@ -33,7 +33,7 @@ export function saveItem(
 }
 
 /** Adds one unit, and returns how many the list now has. A repeat raises the quantity. */
-export function addUnit(sync: ListSync, listId: string, catalyst: CatalystSummary): number {
+export function addUnit(sync: ListSync, listId: string, catalyst: CatalystRecord): number {
   const items = sync.store.getState().lists.find(({ id }) => id === listId)?.items ?? [];
   const existing = items.find((item) => item.catalystId === catalyst.id);
   if (!existing) assertItemLimit(items.length + 1);

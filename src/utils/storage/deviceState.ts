@@ -1,15 +1,9 @@
-import { sessionSchema } from '@troyline/domain/api/accounts';
-import { currencyCodeSchema, regionCodeSchema } from '@troyline/domain/api/fields';
-import { SEARCH_MODES } from '@troyline/domain/api/search';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DEFAULT_SELECTION, selectionSchema } from '../chart/selection';
-import { watchlistSchema } from '../watchlist';
-import { createDeviceStorage, type StorageBackend } from './deviceStorage';
-import { createResponseCache } from './responseCache';
-
-const pricingSchema = z.object({ region: regionCodeSchema, currency: currencyCodeSchema });
-const recentSearchesSchema = z.array(z.object({ q: z.string(), mode: z.enum(SEARCH_MODES) }));
+import { DEFAULT_SELECTION } from '../chart/selection';
+import { openCatalystStore } from './catalystStore';
+import { createDeviceStorage, type StorageBackend, type StorageEntry } from './deviceStorage';
+import { ENTRIES } from './entries';
+import { migrateStorage } from './migrateStorage';
 
 export type DeviceState = Awaited<ReturnType<typeof openDeviceState>>;
 
@@ -18,32 +12,37 @@ export async function openDeviceState(backend: StorageBackend) {
   const storage = createDeviceStorage(backend);
 
   async function openStore<Value>(
-    key: string,
-    schema: z.ZodType<Value>,
+    entry: StorageEntry<Value>,
     defaultValue: NoInfer<Value>,
   ): Promise<StoreApi<Value>> {
-    const savedValue = await storage.readEntry({ key, schema });
-    const store = createStore<Value>(() => savedValue ?? defaultValue);
-    store.subscribe((value) => void storage.writeEntry({ key, schema }, value));
+    const storedValue = await storage.readEntry(entry);
+    const store = createStore<Value>(() => storedValue ?? defaultValue);
+    store.subscribe((value) => void storage.writeEntry(entry, value));
     return store;
   }
 
-  const [pricingStore, recentSearchStore, watchlistStore, chartStore, sessionStore] =
-    await Promise.all([
-      openStore('pricing', pricingSchema.nullable(), null),
-      openStore('recent-searches', recentSearchesSchema, []),
-      openStore('watchlist', watchlistSchema, []),
-      openStore('chart', selectionSchema, DEFAULT_SELECTION),
-      openStore('session', sessionSchema.nullable(), null),
-    ]);
-
-  return {
+  await migrateStorage(storage);
+  const state = {
     storage,
-    responseCache: createResponseCache(storage),
-    pricingStore,
-    recentSearchStore,
-    watchlistStore,
-    chartStore,
-    sessionStore,
+    pricingStore: await openStore(ENTRIES.pricing, null),
+    sessionStore: await openStore(ENTRIES.session, null),
+    recentSearchStore: await openStore(ENTRIES.recentSearches, []),
+    watchlistStore: await openStore(ENTRIES.watchlist, []),
+    chartStore: await openStore(ENTRIES.chart, DEFAULT_SELECTION),
+    marketStore: await openStore(ENTRIES.market, null),
+    catalystStore: await openCatalystStore(storage),
   };
+
+  const { catalystStore, watchlistStore, chartStore, recentSearchStore } = state;
+  await catalystStore.persistCatalysts(
+    ENTRIES.watchedCatalysts,
+    () => [...watchlistStore.getState().map(({ id }) => id), ...chartStore.getState().catalystIds],
+    [watchlistStore, chartStore],
+  );
+  await catalystStore.persistCatalysts(
+    ENTRIES.searchedCatalysts,
+    () => recentSearchStore.getState().flatMap(({ resultIds }) => resultIds ?? []),
+    [recentSearchStore],
+  );
+  return state;
 }

@@ -2,13 +2,21 @@ import { strFromU8, strToU8, unzlibSync, zlibSync } from 'fflate';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-/** Raise this with a migration in `decodeEntry` whenever a released entry's schema changes. */
+/**
+ * The version of the envelope. An entry's schema must accept what every release stored under its
+ * key; any other change takes a new key and a step in `migrateStorage`.
+ */
 const FORMAT_VERSION = 1;
 
 const KEY_PREFIX = 'troyline:';
 
-/** Entries under this key are copies of server replies, and are dropped when storage is full. */
+/** Entries under this key can be fetched again, and are dropped when storage is full. */
 export const CACHE_KEY_PREFIX = 'cache:';
+
+/** An entry that cannot be decoded is moved to its key with this suffix. */
+const DAMAGED_KEY_SUFFIX = ':damaged';
+
+const READ_RETRY_DELAYS_MS = [50, 250];
 
 export interface StorageBackend {
   getItem(key: string): Promise<string | null>;
@@ -24,7 +32,7 @@ export interface StorageEntry<Value> {
   isCompressed?: boolean;
 }
 
-type StorageFault = 'damaged' | 'full';
+type StorageError = 'unreadable' | 'damaged' | 'full';
 
 function encodeEntry<Value>(entry: StorageEntry<Value>, value: Value): string {
   const json = JSON.stringify({ version: FORMAT_VERSION, value });
@@ -39,23 +47,68 @@ function decodeEntry<Value>(entry: StorageEntry<Value>, text: string): Value {
 
 export type DeviceStorage = ReturnType<typeof createDeviceStorage>;
 
-/** No method rejects. A fault that costs the user their own data is published in `faultStore`. */
+/**
+ * No method rejects, and what could not be read is never overwritten. An error that affects the
+ * user's own data is published in `errorStore`.
+ */
 export function createDeviceStorage(backend: StorageBackend) {
-  const faultStore = createStore<StorageFault | null>(() => null);
+  const errorStore = createStore<StorageError | null>(() => null);
+  /** Keys whose last read failed. Writes to them are refused. */
+  const unreadableKeys = new Set<string>();
 
-  function reportFault(key: string, fault: StorageFault): void {
-    if (!key.startsWith(CACHE_KEY_PREFIX)) faultStore.setState(fault);
+  function reportError(key: string, error: StorageError): void {
+    if (!key.startsWith(CACHE_KEY_PREFIX)) errorStore.setState(error);
+  }
+
+  async function readWithRetries<Result>(read: () => Promise<Result>): Promise<Result> {
+    for (const delayMs of READ_RETRY_DELAYS_MS) {
+      try {
+        return await read();
+      } catch {
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+      }
+    }
+    return read();
+  }
+
+  async function listKeys(): Promise<string[]> {
+    const keys = await readWithRetries(() => backend.getAllKeys()).catch(() => {
+      errorStore.setState('unreadable');
+      return [];
+    });
+    return keys
+      .filter((key) => key.startsWith(KEY_PREFIX))
+      .map((key) => key.slice(KEY_PREFIX.length));
   }
 
   async function removeMatching(isMatch: (key: string) => boolean): Promise<void> {
+    const keys = (await listKeys()).filter(isMatch).map((key) => KEY_PREFIX + key);
+    if (keys.length === 0) return;
+    await backend.multiRemove(keys).catch(() => errorStore.setState('unreadable'));
+  }
+
+  async function readValue<Value>(entry: StorageEntry<Value>): Promise<Value | null> {
+    const backendKey = KEY_PREFIX + entry.key;
+    const text = await readWithRetries(() => backend.getItem(backendKey));
+    if (text === null) return null;
     try {
-      const keys = await backend.getAllKeys();
-      const matchingKeys = keys.filter(
-        (key) => key.startsWith(KEY_PREFIX) && isMatch(key.slice(KEY_PREFIX.length)),
-      );
-      if (matchingKeys.length > 0) await backend.multiRemove(matchingKeys);
+      return decodeEntry(entry, text);
     } catch {
-      faultStore.setState('damaged');
+      await backend.setItem(backendKey + DAMAGED_KEY_SUFFIX, text);
+      await backend.multiRemove([backendKey]);
+      reportError(entry.key, 'damaged');
+      return null;
+    }
+  }
+
+  async function writeValue<Value>(entry: StorageEntry<Value>, value: Value): Promise<void> {
+    if (unreadableKeys.has(entry.key)) return reportError(entry.key, 'unreadable');
+    const setItem = () => backend.setItem(KEY_PREFIX + entry.key, encodeEntry(entry, value));
+    try {
+      await setItem();
+    } catch {
+      await removeMatching((key) => key.startsWith(CACHE_KEY_PREFIX));
+      await setItem().catch(() => reportError(entry.key, 'full'));
     }
   }
 
@@ -68,30 +121,27 @@ export function createDeviceStorage(backend: StorageBackend) {
   }
 
   return {
-    faultStore,
+    errorStore,
+    listKeys,
+
+    /** Whether the last `readEntry` of `key` returned `null` because the read failed. */
+    isUnreadable: (key: string) => unreadableKeys.has(key),
 
     async readEntry<Value>(entry: StorageEntry<Value>): Promise<Value | null> {
+      await lastWrite;
       try {
-        await lastWrite;
-        const text = await backend.getItem(KEY_PREFIX + entry.key);
-        return text === null ? null : decodeEntry(entry, text);
+        const value = await readValue(entry);
+        unreadableKeys.delete(entry.key);
+        return value;
       } catch {
-        reportFault(entry.key, 'damaged');
+        unreadableKeys.add(entry.key);
+        reportError(entry.key, 'unreadable');
         return null;
       }
     },
 
-    writeEntry<Value>(entry: StorageEntry<Value>, value: Value): Promise<void> {
-      const setItem = () => backend.setItem(KEY_PREFIX + entry.key, encodeEntry(entry, value));
-      return enqueueWrite(async () => {
-        try {
-          await setItem();
-        } catch {
-          await removeMatching((key) => key.startsWith(CACHE_KEY_PREFIX));
-          await setItem().catch(() => reportFault(entry.key, 'full'));
-        }
-      });
-    },
+    writeEntry: <Value>(entry: StorageEntry<Value>, value: Value) =>
+      enqueueWrite(() => writeValue(entry, value)),
 
     removeEntries: (isMatch: (key: string) => boolean) =>
       enqueueWrite(() => removeMatching(isMatch)),

@@ -1,0 +1,51 @@
+import { getCatalystRecordsEndpoint, type CatalystRecord } from '@troyline/domain/api/catalog';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useDeviceState } from '../context/deviceState';
+import { useServices } from '../context/services';
+import type { Resource } from '../utils/resource';
+import { pickCatalysts } from '../utils/storage/catalystStore';
+import { useResource } from './useResource';
+
+/** Those of `ids` that the phone knows, without a request. */
+export function useStoredCatalysts(ids: string[]): CatalystRecord[] {
+  const { catalystStore } = useDeviceState();
+  return useStore(
+    catalystStore,
+    useShallow((catalystsById) => pickCatalysts(catalystsById, ids)),
+  );
+}
+
+/**
+ * The stored catalysts of at most 50 `ids`, which are fetched again when the screen is opened or
+ * refreshed. The value of `request` lists the ids that the catalog has never had.
+ */
+export function useCatalysts(ids: string[]): {
+  catalysts: CatalystRecord[];
+  request: Resource<string[]>;
+} {
+  const { api } = useServices();
+  const { catalystStore } = useDeviceState();
+
+  async function fetchCatalysts(): Promise<string[]> {
+    const { items } = await api.request(getCatalystRecordsEndpoint, {
+      querystring: { ids: ids.join(), values: 'false' },
+    });
+    const unknownIds = ids.filter((id) => !items.some((item) => item.id === id));
+    const unknownCatalysts = pickCatalysts(catalystStore.getState(), unknownIds);
+    catalystStore.saveCatalysts([
+      ...items,
+      ...unknownCatalysts.map((catalyst) => ({ ...catalyst, isWithdrawn: true })),
+    ]);
+    return unknownIds;
+  }
+
+  return {
+    catalysts: useStoredCatalysts(ids),
+    request: useResource({
+      queryKey: ['catalysts', ids],
+      load: ids.length > 0 ? fetchCatalysts : null,
+      isPolled: false,
+    }),
+  };
+}

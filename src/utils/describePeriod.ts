@@ -1,0 +1,30 @@
+import { countDaysBetween, type Day } from '@troyline/domain/days';
+import type { Market } from '@troyline/domain/market';
+import { YEAR_RANGE, type Range } from '@troyline/domain/ranges';
+import { findPeriodStart, type Period } from '@troyline/domain/trend';
+import { formatDay, formatRecentDay } from './dates';
+
+export const PERIOD_LABELS = { day: 'Day', 7: '7D', 30: '30D', 90: '90D', 365: '1Y' };
+
+export function describeRange(range: Range): string {
+  return range === YEAR_RANGE ? 'a year' : `${range} days`;
+}
+
+/** `in 30 days` if the prices cover the whole period, else `since 28 Sep` or `since Fri 27 Sep`. */
+export function describePeriod(period: Period, startDay: Day, today: Day): string {
+  if (period === 'day') return `since ${formatDay(startDay, 'weekday')}`;
+  return countDaysBetween(startDay, today) === period
+    ? `in ${describeRange(period)}`
+    : `since ${formatRecentDay(startDay, today)}`;
+}
+
+/** The caption over rows or tiles. One whose own prices start on another day names that day. */
+export function describeMarketPeriod(
+  market: Market | undefined,
+  period: Period,
+): string | undefined {
+  const startDay = market && findPeriodStart(market, period);
+  return startDay && startDay !== market.today
+    ? describePeriod(period, startDay, market.today)
+    : undefined;
+}
