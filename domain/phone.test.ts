@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { normalizePhone } from './phone';
+import { getCallingCode, normalizePhone } from './phone';
 
 test.each([
   '+27 82 123 4567',
@@ -16,4 +16,13 @@ test.each([
 
 test.each(['082 123 4567', '646 555 0123', '+27 82', 'call me', ''])('"%s" is rejected', (text) => {
   expect(normalizePhone(text)).toBeNull();
+});
+
+test.each([
+  ['XK', '+383'],
+  ['VA', '+39'],
+  ['DO', '+1'],
+  ['AQ', '+'],
+])('a number in %s starts with %s', (region, expected) => {
+  expect(getCallingCode(region)).toBe(expected);
 });

@@ -1,4 +1,8 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import {
+  getCountryCallingCode,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
 import { foldDigits } from './digits';
 
 /** Without `+` or `00`, a number of this many digits or fewer may lack its country code. */
@@ -13,6 +17,11 @@ export function normalizePhone(text: string): string | null {
   const withPlusSign = plainText.replace(/^[^\p{L}\p{N}]*(00)?/u, '+');
   const phone = parsePhoneNumberFromString(withPlusSign);
   return phone?.isValid() ? phone.number : null;
+}
+
+/** Only `+` for a region without a numbering plan, such as Antarctica. */
+export function getCallingCode(region: string): string {
+  return `+${isSupportedCountry(region) ? getCountryCallingCode(region) : ''}`;
 }
 
 export function formatPhone(phone: string): string {

@@ -38,12 +38,14 @@ export function getRegionName(region: string): string {
   return countriesByCode.get(region)?.name ?? region;
 }
 
-export function getRegionCurrency(region: string): string {
-  return countriesByCode.get(region)?.currency[0] ?? BASE_CURRENCY;
+/** The other names that people look a region up by: its code, its own name, `UK`, `Turkey`. */
+export function getRegionAliases(region: string): string[] {
+  const country = countriesByCode.get(region);
+  return country ? [region, country.native, ...(country.alias ?? [])] : [];
 }
 
-export function getCallingCode(region: string): string {
-  return `+${countriesByCode.get(region)?.phone[0] ?? ''}`;
+export function getRegionCurrency(region: string): string {
+  return countriesByCode.get(region)?.currency[0] ?? BASE_CURRENCY;
 }
 
 export function getCurrencyName(currency: string): string {

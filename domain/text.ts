@@ -12,6 +12,16 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
-export function includesText(text: string, searchText: string): boolean {
-  return toSortKey(text).includes(toSortKey(searchText.trim()));
+/** Each word of the key has a space before it. `U.S.A.` is one word. */
+function toWordKey(text: string): string {
+  const words =
+    toSortKey(text)
+      .replaceAll('.', '')
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  return words.map((word) => ` ${word}`).join('');
+}
+
+/** Whether `text` has `searchText` at the start of a word, regardless of case and accents. */
+export function includesWordPrefix(text: string, searchText: string): boolean {
+  return toWordKey(text).includes(toWordKey(searchText));
 }

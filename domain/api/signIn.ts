@@ -20,7 +20,13 @@ export const requestSignInCodeEndpoint = {
   schema: {
     summary: 'Send a sign-in code by SMS',
     body: z.object({ phone: phoneSchema }),
-    response: { 200: z.object({ phone: z.string() }) },
+    response: {
+      200: z.object({
+        phone: z.string(),
+        /** Set if the SMS gateway did not answer in time. The code is valid, should it arrive. */
+        isDelayed: z.boolean().optional(),
+      }),
+    },
   },
 } satisfies Endpoint;
 

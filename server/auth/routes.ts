@@ -12,8 +12,8 @@ export function registerAuthRoutes(server: Server, context: RouteContext): void 
   server.route({
     ...requestSignInCodeEndpoint,
     async handler({ body: { phone }, ip, log }) {
-      await sendSignInCode(context, { phone, address: normalizeIP(ip), log });
-      return { phone };
+      const delivery = await sendSignInCode(context, { phone, address: normalizeIP(ip), log });
+      return { phone, ...delivery };
     },
   });
 

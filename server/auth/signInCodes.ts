@@ -51,7 +51,7 @@ async function assertPhoneSupported(db: Database, phone: string): Promise<void> 
 export async function sendSignInCode(
   { db, clock, settings, smsSender }: RouteContext,
   { phone, address, log }: { phone: string; address: string; log: FastifyBaseLogger },
-): Promise<void> {
+): Promise<{ isDelayed?: true }> {
   await assertPhoneSupported(db, phone);
   const id = randomUUID();
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -78,15 +78,17 @@ export async function sendSignInCode(
     const description = `The SMS gateway did not send a sign-in code: ${describeError(error)}`;
     log.error(description);
     // A gateway that timed out may still deliver, so that code stays valid and counted.
-    const mayArrive = error instanceof Error && error.name === 'TimeoutError';
-    if (mayArrive) await markSent.execute();
+    const isDelayed = error instanceof Error && error.name === 'TimeoutError';
+    if (isDelayed) await markSent.execute();
     else await db.deleteFrom('signInCodes').where('id', '=', id).execute();
     await openIncident(db, { key: SMS_FAILURE_KEY, message: description, openedAt: clock.now() });
+    if (isDelayed) return { isDelayed };
     const message = "We couldn't send the text message. Check the number and try again.";
     throw new ApiError(502, { code: 'sms_failed', message });
   }
   await markSent.execute();
   await closeIncidents(db, [SMS_FAILURE_KEY]);
+  return {};
 }
 
 /** Uses up the phone's latest code if `code` matches it; otherwise records a miss and throws. */

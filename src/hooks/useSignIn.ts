@@ -6,40 +6,56 @@ import { useState } from 'react';
 import { useDeviceState } from '../context/deviceState';
 import { usePreferences } from '../context/preferences';
 import { useServices } from '../context/services';
-import { formatWait } from '../utils/dates';
-import { getErrorMessage, hasStatus } from '../utils/errors';
+import { hasStatus } from '../utils/errors';
 import { useCountdown } from './useCountdown';
 
+const RESEND_DELAY_SECONDS = 30;
+
+/** Runs the mutations in turn: a code can arrive before the request that makes it valid ends. */
+const SIGN_IN_SCOPE = { id: 'sign-in' };
+
 export type SignIn = ReturnType<typeof useSignIn>;
+
+function getRetryAfterSeconds(error: Error): number {
+  return error instanceof ApiError ? (error.body.retryAfter ?? 0) : 0;
+}
 
 export function useSignIn(onSignedIn: (outcome: { needsRegionStep: boolean }) => void) {
   const { api } = useServices();
   const { sessionStore } = useDeviceState();
   const { pricing, isConfirmed, setPricing } = usePreferences();
-  const { secondsLeft, startCountdown } = useCountdown();
-  const [sentTo, setSentTo] = useState<string | null>(null);
-  const [sentCount, setSentCount] = useState(0);
+  // A limit on sending leaves the last code valid, so only wrong codes lock its field.
+  const resendDelay = useCountdown();
+  const lockout = useCountdown();
+  const [codePhone, setCodePhone] = useState<string | null>(null);
   const [error, setError] = useState<Error | null>(null);
 
-  function showError(nextError: Error | null): void {
-    setError(nextError);
-    startCountdown(nextError instanceof ApiError ? (nextError.body.retryAfter ?? 0) : 0);
-  }
-  const errorHandlers = { onMutate: () => showError(null), onError: showError };
-
   const codeRequest = useMutation({
-    ...errorHandlers,
+    scope: SIGN_IN_SCOPE,
     mutationFn: (phone: string) => api.request(requestSignInCodeEndpoint, { body: { phone } }),
+    onMutate() {
+      setError(null);
+      return { isResend: codePhone !== null };
+    },
     onSuccess({ phone }) {
-      setSentCount(phone === sentTo ? sentCount + 1 : 1);
-      setSentTo(phone);
+      setCodePhone(phone);
+      resendDelay.startCountdown(RESEND_DELAY_SECONDS);
+    },
+    onError(requestError) {
+      setError(requestError);
+      resendDelay.startCountdown(getRetryAfterSeconds(requestError));
     },
   });
 
   const verification = useMutation({
-    ...errorHandlers,
+    scope: SIGN_IN_SCOPE,
     mutationFn: (body: { phone: string; code: string }) =>
       api.request(verifySignInCodeEndpoint, { body }),
+    onMutate: () => setError(null),
+    onError(verificationError) {
+      setError(verificationError);
+      lockout.startCountdown(getRetryAfterSeconds(verificationError));
+    },
     onSuccess(session) {
       const { regionCode: region, currency } = session.user;
       const adoptsAccountPricing = region !== DEFAULT_REGION && !isConfirmed;
@@ -50,28 +66,30 @@ export function useSignIn(onSignedIn: (outcome: { needsRegionStep: boolean }) =>
     },
   });
 
-  function describeError(): string | null {
-    if (secondsLeft > 0)
-      return `${getErrorMessage(error)} Try again in ${formatWait(secondsLeft)}.`;
-    if (hasStatus(error, 429)) return sentTo && 'You can ask for a new code now.';
-    return error && getErrorMessage(error);
-  }
+  const resendWaitSeconds = Math.max(resendDelay.secondsLeft, lockout.secondsLeft);
+  const isLimitOver = hasStatus(error, 429) && resendWaitSeconds === 0;
 
   return {
-    /** The number that the last code went to, in E.164. */
-    sentTo,
-    errorMessage: describeError(),
-    isLocked: secondsLeft > 0,
-    isCodeResent: codeRequest.isSuccess && sentCount > 1,
+    /** The number whose code is asked for, in E.164; `null` while the number is asked for. */
+    codePhone,
     /** The number as last submitted, to correct it. */
     lastPhone: codeRequest.variables,
+    error: isLimitOver ? null : error,
+    resendWaitSeconds,
+    isLockedOut: lockout.secondsLeft > 0,
+    isCodeResent: codeRequest.isSuccess && codeRequest.context?.isResend,
+    isCodeDelayed: codeRequest.data?.isDelayed,
     isRequesting: codeRequest.isPending,
     isVerifying: verification.isPending,
     requestCode: codeRequest.mutate,
     verifyCode: verification.mutate,
+    /** For a code that arrived although its request failed, or before this screen was opened. */
+    openCodeStep: setCodePhone,
     changeNumber: () => {
-      setSentTo(null);
-      showError(null);
+      setCodePhone(null);
+      setError(null);
+      resendDelay.startCountdown(0);
+      lockout.startCountdown(0);
     },
   };
 }

@@ -1,10 +1,12 @@
 import { formatPhone } from '@troyline/domain/phone';
 import { getRegionName } from '@troyline/domain/regions';
+import { useState } from 'react';
 import { AccountActions } from '../components/account/AccountActions';
 import { SignInPrompt } from '../components/account/SignInPrompt';
 import { Body } from '../components/ui/Body';
 import { CardList } from '../components/ui/Card';
 import { ListRow } from '../components/ui/ListRow';
+import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { usePreferences } from '../context/preferences';
 import { useAccount } from '../context/session';
@@ -15,11 +17,21 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const account = useAccount();
   const { region, currency } = usePreferences().pricing;
   const buyerProfile = useBuyerProfile(account).value;
+  const [deletedUserId, setDeletedUserId] = useState<string | null>(null);
+  // The confirmation ends when somebody signs in again.
+  if (account && deletedUserId !== null && account.user.id !== deletedUserId)
+    setDeletedUserId(null);
   const openRegion = () => navigation.navigate('Region');
 
   return (
     <Screen title="Account" subtitle={account ? formatPhone(account.user.phone) : undefined}>
       <Body>
+        {deletedUserId !== null && (
+          <Notice
+            icon="check"
+            message="Your account is deleted, with its price lists, offers and buyer profile."
+          />
+        )}
         <CardList>
           <ListRow title="Region" value={getRegionName(region)} onPress={openRegion} />
           <ListRow title="Currency" value={currency} onPress={openRegion} />
@@ -32,7 +44,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           />
         </CardList>
         {account ? (
-          <AccountActions account={account} />
+          <AccountActions account={account} onDeleted={() => setDeletedUserId(account.user.id)} />
         ) : (
           <SignInPrompt purpose="keep lists and send offers" />
         )}

@@ -1,4 +1,4 @@
-import { getCallingCode } from '@troyline/domain/regions';
+import { getCallingCode } from '@troyline/domain/phone';
 import { CodeStep } from '../components/account/CodeStep';
 import { PhoneStep } from '../components/account/PhoneStep';
 import { Body } from '../components/ui/Body';
@@ -17,10 +17,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <Screen title="Sign in">
       <Body>
-        {signIn.sentTo === null ? (
+        {signIn.codePhone === null ? (
           <PhoneStep signIn={signIn} callingCode={getCallingCode(region)} />
         ) : (
-          <CodeStep signIn={signIn} phone={signIn.sentTo} />
+          <CodeStep signIn={signIn} phone={signIn.codePhone} />
         )}
       </Body>
     </Screen>

@@ -28,6 +28,28 @@ test('the region can be filled in from the location', async ({ openPhone }) => {
   await expect(phone.getField('Currency')).toContainText('PLN');
 });
 
+test('the region picker finds a region by its abbreviation', async ({ openPhone }) => {
+  const phone = await openPhone('/region');
+  await phone.getField('Region').tap();
+  await phone.page.getByPlaceholder('Search', { exact: true }).fill('UAE');
+  await expect(phone.getByText('United Arab Emirates')).toBeVisible();
+});
+
+test('picking the same region again keeps the currency', async ({ openPhone }) => {
+  const phone = await openPhone('/region', { pricing: { region: 'ZA', currency: 'USD' } });
+  await phone.selectOption('Region', 'South Africa');
+  await expect(phone.getByRole('dialog')).toHaveCount(0);
+  await expect(phone.getField('Currency')).toContainText('USD');
+});
+
+test('on a 720×1600 phone a list opens above where the keyboard will be', async ({ openPhone }) => {
+  const viewport = { width: 411, height: 914 };
+  const phone = await openPhone('/region', { viewport, deviceScaleFactor: 1.75 });
+  await phone.getField('Currency').tap();
+  const searchBox = await phone.page.getByPlaceholder('Search', { exact: true }).boundingBox();
+  expect(searchBox.y).toBeLessThan(viewport.height / 10);
+});
+
 test('acceptance 2: the calculation table shows 36.28 USD', async ({ seed, openPhone }) => {
   const { id } = await seed.addCatalyst({ ptGpt: '1000', pdGpt: '0', rhGpt: '0' });
   await seed.addPrices({ Pt: 1000 });

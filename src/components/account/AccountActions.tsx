@@ -6,9 +6,18 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { ErrorNotice, Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
-export function AccountActions({ account }: { account: Account }) {
-  const { signOut, countUnsentEdits, deletion } = useAccountActions(account);
+interface AccountActionsProps {
+  account: Account;
+  onDeleted: () => void;
+}
+
+export function AccountActions({ account, onDeleted }: AccountActionsProps) {
+  const { signOut, countUnsentEdits, deletion, isDeletionUnconfirmed } = useAccountActions(
+    account,
+    onDeleted,
+  );
   const { openStoreSettings } = useSubscription(account);
   const [isConfirming, setIsConfirming] = useState(false);
   const [unsentCount, setUnsentCount] = useState(0);
@@ -41,12 +50,18 @@ export function AccountActions({ account }: { account: Account }) {
             isBusy: deletion.isPending,
             onPress: () => deletion.mutate(),
           }}
+          cancelLabel={isDeletionUnconfirmed ? 'Close' : 'Cancel'}
           onCancel={() => setIsConfirming(false)}
         >
           <Notice message="Deleting the account doesn't stop a store subscription. Cancel that in the store.">
             <Button variant="link" label="Subscription settings" onPress={openStoreSettings} />
           </Notice>
           <ErrorNotice error={deletion.error} />
+          {isDeletionUnconfirmed && deletion.isError && (
+            <Text size="caption" color="muted">
+              Your request may have got through, so the account may already be deleted.
+            </Text>
+          )}
         </Dialog>
       )}
     </>

@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { SIGN_IN_CODE_LENGTH, requestSignInCodeEndpoint } from '@troyline/domain/api/signIn';
 import { useForm } from 'react-hook-form';
 import type { SignIn } from '../../hooks/useSignIn';
+import { formatWait } from '../../utils/dates';
 import { Button } from '../ui/Button';
 import { FormField } from '../ui/FormField';
-import { Notice } from '../ui/Notice';
+import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 export function PhoneStep({ signIn, callingCode }: { signIn: SignIn; callingCode: string }) {
@@ -29,12 +30,22 @@ export function PhoneStep({ signIn, callingCode }: { signIn: SignIn; callingCode
         autoFocus
         onSubmitEditing={() => void submitForm()}
       />
-      {signIn.errorMessage !== null && <Notice isWarning message={signIn.errorMessage} />}
+      <ErrorNotice error={signIn.error} />
+      {signIn.resendWaitSeconds > 0 && (
+        <Text size="caption" color="muted">
+          Try again in {formatWait(signIn.resendWaitSeconds)}.
+        </Text>
+      )}
       <Button
         variant="primary"
         label="Send code"
         isBusy={signIn.isRequesting}
         onPress={submitForm}
+      />
+      <Button
+        variant="link"
+        label="I already have a code"
+        onPress={handleSubmit(({ phone }) => signIn.openCodeStep(phone))}
       />
     </>
   );

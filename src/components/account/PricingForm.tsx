@@ -37,13 +37,17 @@ export function PricingForm({
   const [usesLocation, setUsesLocation] = useState(prefillsFromLocation);
   const [pickedPricing, setPickedPricing] = useState<Pricing | null>(null);
   const locatedRegion = useRegionAt(usesLocation ? locator.position : null);
-  const isRegionDifferent = locatedRegion !== null && locatedRegion !== initialPricing.region;
-  const pricing =
-    pickedPricing ?? (isRegionDifferent ? getRegionPricing(locatedRegion) : initialPricing);
+  const manualPricing = pickedPricing ?? initialPricing;
+  const isRegionDifferent = locatedRegion !== null && locatedRegion !== manualPricing.region;
+  const pricing = isRegionDifferent ? getRegionPricing(locatedRegion) : manualPricing;
+
+  function pickPricing(nextPricing: Pricing): void {
+    setPickedPricing(nextPricing);
+    setUsesLocation(false);
+  }
 
   async function fillFromLocation(): Promise<void> {
-    setUsesLocation(true);
-    if (await locator.requestPosition()) setPickedPricing(null);
+    if (await locator.requestPosition()) setUsesLocation(true);
   }
 
   return (
@@ -53,13 +57,13 @@ export function PricingForm({
       </Text>
       <RegionSelect
         value={pricing.region}
-        onChange={(region) => setPickedPricing(getRegionPricing(region))}
+        onChange={(region) => pickPricing(getRegionPricing(region))}
       />
       <Select
         label="Currency"
         options={CURRENCY_OPTIONS}
         value={pricing.currency}
-        onChange={(currency) => setPickedPricing({ ...pricing, currency })}
+        onChange={(currency) => pickPricing({ ...pricing, currency })}
       />
       <Button
         icon="navigation"

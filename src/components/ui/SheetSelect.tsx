@@ -1,4 +1,4 @@
-import { includesText } from '@troyline/domain/text';
+import { includesWordPrefix } from '@troyline/domain/text';
 import { useState } from 'react';
 import { ListBody } from './Body';
 import { CardList } from './Card';
@@ -6,17 +6,28 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 
+interface SelectOption {
+  value: string;
+  label: string;
+  /** Other names that a search finds this option by. */
+  aliases?: string[];
+}
+
 export interface SelectProps {
   label: string;
-  options: { value: string; label: string }[];
+  options: SelectOption[];
   value: string;
   onChange: (value: string) => void;
+}
+
+export function matchesOption({ label, aliases = [] }: SelectOption, searchText: string): boolean {
+  return [label, ...aliases].some((name) => includesWordPrefix(name, searchText));
 }
 
 export function SheetSelect({ label, options, value, onChange }: SelectProps) {
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter((option) => includesText(option.label, searchText));
+  const matches = options.filter((option) => matchesOption(option, searchText));
 
   function chooseValue(chosenValue: string): void {
     onChange(chosenValue);
