@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { createThemedStyles } from '../../context/theme';
 import { SCREEN_PADDING } from '../../utils/theme';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Row } from './layout';
+import { Modal } from './Modal';
 import { Text } from './Text';
 
 interface DialogProps extends PropsWithChildren {
@@ -33,8 +34,6 @@ export function Dialog({
       aria-label={title}
       transparent
       animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
       onRequestClose={() => {
         if (!confirm.isBusy) onCancel();
       }}

@@ -25,7 +25,8 @@ export function Field({ label, tag, hint, error, children }: PropsWithChildren<F
       </Text>
       {children}
       {message ? (
-        <Text size="caption" color={error ? 'down' : 'muted'} aria-live="polite">
+        // React Native maps `aria-live` on a View only.
+        <Text size="caption" color={error ? 'down' : 'muted'} accessibilityLiveRegion="polite">
           {message}
         </Text>
       ) : null}

@@ -1,8 +1,17 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '../../context/theme';
 import { useFieldStyles } from './Field';
 import { Row } from './layout';
+import { WindowFocusContext } from './Modal';
 
 export interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
@@ -11,10 +20,28 @@ export interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   isInvalid?: boolean;
 }
 
-export function Input({ leading, trailing, isInvalid, style, ...props }: InputProps) {
+export function Input({
+  ref,
+  autoFocus,
+  leading,
+  trailing,
+  isInvalid,
+  style,
+  ...props
+}: InputProps) {
   const fieldStyles = useFieldStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  // The native `autoFocus` acts only on mounting, which in a modal can be too early.
+  const hasWindowFocus = use(WindowFocusContext);
+  const [isAutoFocusDeferred] = useState(autoFocus && !hasWindowFocus);
+  useEffect(() => {
+    if (isAutoFocusDeferred && hasWindowFocus) inputRef.current?.focus();
+  }, [isAutoFocusDeferred, hasWindowFocus]);
+
   return (
     <Row
       style={[
@@ -27,6 +54,8 @@ export function Input({ leading, trailing, isInvalid, style, ...props }: InputPr
       {leading}
       <TextInput
         {...props}
+        ref={inputRef}
+        autoFocus={autoFocus && !isAutoFocusDeferred}
         aria-disabled={props.readOnly}
         placeholderTextColor={colors.muted}
         cursorColor={colors.brand}

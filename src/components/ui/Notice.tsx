@@ -4,7 +4,7 @@ import { useAnnouncement } from '../../hooks/useAccessibility';
 import { CARD_PADDING, RADIUS } from '../../utils/theme';
 import { getErrorMessage } from '../../utils/errors';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './layout';
+import { Column, LIVE_REGION_PROPS, Row } from './layout';
 import { Text } from './Text';
 
 interface NoticeProps extends PropsWithChildren {
@@ -20,7 +20,7 @@ export function Notice({ message, icon, isWarning, children }: NoticeProps) {
   return (
     <Row
       role={isWarning ? 'alert' : 'status'}
-      aria-live="polite"
+      {...LIVE_REGION_PROPS}
       gap={10}
       style={[styles.notice, isWarning && styles.warning]}
     >

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Frame, FrameTitle } from './Frame';
 import { IconButton } from './IconButton';
+import { Modal } from './Modal';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -18,13 +18,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     </>
   );
   return (
-    <Modal
-      aria-label={title}
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Modal aria-label={title} animationType="slide" onRequestClose={onClose}>
       {/* On Android a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView>
         <Frame header={header}>{children}</Frame>

@@ -1,5 +1,8 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+/** For a view whose changes are spoken. Android would flatten its children out of the region. */
+export const LIVE_REGION_PROPS = { 'aria-live': 'polite', collapsable: false } as const;
+
 interface LayoutProps extends ViewProps {
   gap?: number;
   /** Takes the space that its siblings leave. */
