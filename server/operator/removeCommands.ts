@@ -2,6 +2,7 @@ import type { Day } from '@troyline/domain/days';
 import { formatCount } from '@troyline/domain/text';
 import type { Command } from 'commander';
 import { sql } from 'kysely';
+import { advanceUpdatedAt } from '../catalog/advanceUpdatedAt';
 import type { Database } from '../database/connect';
 import { runExclusively } from '../database/locks';
 import { QUOTE_SERIES, RATE_SERIES, type PriceSeries } from '../imports/market/priceSeries';
@@ -14,7 +15,7 @@ import { parseCurrency, parseDay, parseId, parseMetal } from './parseArguments';
 async function removeCatalyst(transaction: Database, id: string, now: Date): Promise<string> {
   const catalyst = await transaction
     .updateTable('catalysts')
-    .set({ removedAt: now, updatedAt: now })
+    .set({ removedAt: now, updatedAt: advanceUpdatedAt(now) })
     .where('id', '=', id)
     .where('removedAt', 'is', null)
     .returning('code')
@@ -26,7 +27,7 @@ async function removeCatalyst(transaction: Database, id: string, now: Date): Pro
 async function removePhoto(transaction: Database, id: string, now: Date): Promise<string> {
   const catalyst = await transaction
     .updateTable('catalysts')
-    .set({ photoIds: sql`array_remove(photo_ids, ${id})`, updatedAt: now })
+    .set({ photoIds: sql`array_remove(photo_ids, ${id})`, updatedAt: advanceUpdatedAt(now) })
     .where(sql<boolean>`${id} = any(photo_ids)`)
     .returning('code')
     .executeTakeFirstOrThrow(() => new Error(`No catalyst has a photo with the id ${id}.`));

@@ -72,6 +72,14 @@ describe('writing', () => {
     ]);
   });
 
+  test('updatedAt increases even if the clock is behind it', async () => {
+    setTime(LATER_TIME);
+    await importNames('code,models', ['K685,207']);
+    setTime('2024-09-01T00:00:00.000Z');
+    await importNames('code,models', ['K685,308']);
+    expect(await listCatalysts()).toMatchObject([{ updatedAt: '2024-10-01T09:00:00.001Z' }]);
+  });
+
   test('columns that a file lacks stay as they are, also for search', async () => {
     await importNames('code,aliases,brand,models', ['K685,K686,Peugeot,207']);
     await importNames('code,models', ['K685,308']);

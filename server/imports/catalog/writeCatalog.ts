@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { advanceUpdatedAt } from '../../catalog/advanceUpdatedAt';
 import type { Database } from '../../database/connect';
 import type { CatalystTable } from '../../database/tables';
 import { computeSearchColumns, updateSearchIndex } from '../../search/searchIndex';
@@ -78,7 +79,7 @@ export async function writeChanges(
     update catalysts stored
     set (${listColumns(updatedColumns)}) = (${listColumns(updatedColumns, 'staged')}),
       ref = catalyst_ref,
-      updated_at = ${now},
+      updated_at = ${advanceUpdatedAt(now)},
       content_revised_at =
         case when ${compareColumns(ASSAY_COLUMNS)} then ${now} else content_revised_at end,
       removed_at = null

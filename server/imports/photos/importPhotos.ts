@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk.js';
 import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { advanceUpdatedAt } from '../../catalog/advanceUpdatedAt';
 import type { Database } from '../../database/connect';
 import { runExclusively } from '../../database/locks';
 import { encodeImage, InvalidImageError, type EncodedImage } from '../../media/encodeImage';
@@ -72,7 +73,7 @@ async function storePhoto(
   if (!inserted) return false;
   await transaction
     .updateTable('catalysts')
-    .set({ photoIds: sql`array_append(photo_ids, ${id})`, updatedAt: now })
+    .set({ photoIds: sql`array_append(photo_ids, ${id})`, updatedAt: advanceUpdatedAt(now) })
     .where('id', '=', catalystId)
     .execute();
   return true;
