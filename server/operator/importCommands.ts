@@ -102,6 +102,7 @@ function addTableCommand(parent: Command, name: string): Command {
       'read a column from another header; repeatable',
       appendMapping,
     )
+    .option('--sheet <name>', 'the sheet of a workbook to read')
     .addOption(
       new Option('--decimal <mark>', 'the decimal mark, if the file does not show it').choices(
         DECIMAL_MARKS,

@@ -49,6 +49,12 @@ export async function setUpOperator() {
     return runCommand(['import', kind, 'input.csv', ...options]);
   }
 
+  /** Imports a file of test/cases/imports, whose name starts with the kind of its import. */
+  function importCase(fileName: string, ...options: string[]) {
+    const filePath = path.resolve('test/cases/imports', fileName);
+    return runCommand(['import', fileName.replace(/-.*/, ''), filePath, ...options]);
+  }
+
   async function importWorkbook(kind: string, fillWorkbook: (workbook: ExcelJS.Workbook) => void) {
     const workbook = new ExcelJS.Workbook();
     fillWorkbook(workbook);
@@ -62,6 +68,7 @@ export async function setUpOperator() {
     directory,
     runCommand,
     importCsv,
+    importCase,
     importWorkbook,
     setTime: (timestamp: string) => (now = timestamp),
     listCatalysts: () =>

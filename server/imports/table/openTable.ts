@@ -22,13 +22,13 @@ import {
   type SheetRow,
 } from './sheet';
 import { TableRow, type TableFormat } from './tableRow';
-import { listWorkbookSheets } from './workbookSheets';
 
 const PROGRESS_INTERVAL_ROWS = 5000;
 
 export interface TableOptions {
   /** Mappings of the form `code=Description`. */
   column?: string[];
+  sheet?: string;
   decimal?: DecimalMark;
   dates?: DateOrder;
 }
@@ -55,7 +55,20 @@ async function listSheets(filePath: string): Promise<Sheet[]> {
   if (stats.size > MAX_FILE_BYTES) {
     throw new ImportError(`The file is larger than the limit of ${MAX_FILE_MB} MB. Split it.`);
   }
-  return isWorkbookPath(filePath) ? listWorkbookSheets(filePath) : listCsvSheets(filePath);
+  if (!isWorkbookPath(filePath)) return listCsvSheets(filePath);
+  // The workbook library is slow to load.
+  const { listWorkbookSheets } = await import('./workbookSheets');
+  return listWorkbookSheets(filePath);
+}
+
+const listSheetNames = (sheets: Sheet[]) => sheets.flatMap(({ name }) => name ?? []);
+
+function filterSheets(sheets: Sheet[], chosenName?: string): Sheet[] {
+  if (chosenName === undefined) return sheets;
+  const sheet = sheets.find(({ name }) => name?.toLowerCase() === chosenName.toLowerCase());
+  if (sheet) return [sheet];
+  const names = quoteTexts(listSheetNames(sheets)) || 'none';
+  throw new ImportError(`The file has no sheet "${chosenName}". Its sheets: ${names}.`);
 }
 
 function assertWithinRowLimit(rowCount: number): void {
@@ -123,12 +136,14 @@ function createAlignmentCheck({ sheet, headers }: Header, cellCounts: Set<number
 function listIgnoredParts(header: Header, columns: Columns, sheets: Sheet[]): string[] {
   const usedIndexes = new Set([...columns.values()].map(({ index }) => index));
   const headers = header.headers.filter((text, index) => text && !usedIndexes.has(index));
-  const sheetNames = sheets.flatMap((sheet) =>
-    sheet.name && sheet !== header.sheet ? [sheet.name] : [],
-  );
+  const sheetNames = listSheetNames(sheets.filter((sheet) => sheet !== header.sheet));
   return [
     ...(headers.length > 0 ? [`Ignored columns: ${quoteTexts(headers)}`] : []),
-    ...(sheetNames.length > 0 ? [`Ignored sheets: ${quoteTexts(sheetNames)}`] : []),
+    ...(sheetNames.length > 0
+      ? [
+          `Ignored sheets: ${quoteTexts(sheetNames)}. To import one, add --sheet "${sheetNames[0]}".`,
+        ]
+      : []),
   ];
 }
 
@@ -141,7 +156,7 @@ export async function openTable(
 ): Promise<Table> {
   const mappedHeaders = parseColumnMappings(options.column ?? [], fields);
   const sheets = await listSheets(filePath);
-  const header = await findHeader(sheets, fields, mappedHeaders);
+  const header = await findHeader(filterSheets(sheets, options.sheet), fields, mappedHeaders);
   const columns = matchColumns(header.headers, fields, mappedHeaders);
   checkTitle(header.title, columns);
   if (!isWorkbookPath(filePath)) {

@@ -1,10 +1,21 @@
+import { read, utils, type CellObject, type ParsingOptions, type Range } from '@e965/xlsx';
 import { Decimal } from '@troyline/domain/decimal';
-import type { CellValue, Worksheet } from 'exceljs';
 import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
 import { ImportError } from '../errors';
 import { MAX_FILE_BYTES, MAX_FILE_MB } from '../limits';
 import type { Cell, Sheet, SheetRow } from './sheet';
+
+const PARSING_OPTIONS: ParsingOptions = {
+  dense: true,
+  cellNF: true,
+  cellDates: true,
+  UTC: true,
+  cellHTML: false,
+  cellText: false,
+  // With formulas, the library gives 0 for one that has no saved result.
+  cellFormula: false,
+};
 
 /** Spreadsheets keep 15 digits; any further ones are binary rounding error. */
 const SIGNIFICANT_DIGITS = 15;
@@ -33,32 +44,29 @@ function toNumberCell(number: number, numberFormat: string): Cell {
   return { type: 'number', text, value, unit };
 }
 
-function toCell(value: CellValue, numberFormat = ''): Cell {
-  if (value === null || value === undefined) return '';
-  if (typeof value === 'number') return toNumberCell(value, numberFormat);
-  if (typeof value !== 'object') return String(value);
-  if (value instanceof Date) {
-    if (Number.isNaN(value.getTime())) return '#VALUE!';
-    // A workbook's dates have no time zone; the library returns them as UTC.
-    return { type: 'date', text: value.toISOString().replace(/(\.000)?Z$/, '') };
-  }
-  if ('richText' in value) return value.richText.map((run) => run.text).join('');
-  if ('error' in value) return value.error;
-  if ('hyperlink' in value) return toCell(value.text);
-  // The library omits the result of a formula that evaluates to the empty string.
-  return '';
+function toCell(cell: CellObject | undefined): Cell {
+  if (!cell) return '';
+  const { t: type, v: value, z: numberFormat = '' } = cell;
+  if (type === 'e') return utils.format_cell(cell) || '#VALUE!';
+  if (typeof value === 'number') return toNumberCell(value, String(numberFormat));
+  if (!(value instanceof Date)) return String(value ?? '');
+  // A workbook's time has no zone, and is a binary fraction of a day: 14:05 can be 14:04:59.999.
+  const date = new Date(Math.round(value.getTime() / 1000) * 1000);
+  if (Number.isNaN(date.getTime())) return '#VALUE!';
+  return { type: 'date', text: date.toISOString().replace('.000Z', '') };
 }
 
-function* readWorksheetRows(worksheet: Worksheet, previewCount = Infinity): Generator<SheetRow> {
-  const lastLine = Math.min(worksheet.rowCount, previewCount);
-  for (let line = 1; line <= lastLine; line++) {
-    const row = worksheet.findRow(line);
-    if (!row) continue;
-    const cells = new Array<Cell>(row.cellCount).fill('');
-    row.eachCell((cell, columnNumber) => {
-      cells[columnNumber - 1] = toCell(cell.master.result ?? cell.value, cell.numFmt);
-    });
-    yield { line, cells };
+/** Repeats a cell that is merged over several rows, such as a brand, in each of them. */
+function fillMergedCells(rows: CellObject[][], merges: Range[]): void {
+  for (const { s: start, e: end } of merges) {
+    const cell = rows[start.r]?.[start.c];
+    if (cell) rows.slice(start.r, end.r + 1).forEach((row) => (row[start.c] = cell));
+  }
+}
+
+function* readWorksheetRows(rows: CellObject[][], previewCount?: number): Generator<SheetRow> {
+  for (const [index, row] of rows.slice(0, previewCount).entries()) {
+    if (row) yield { line: index + 1, cells: Array.from(row, toCell) };
   }
 }
 
@@ -74,31 +82,29 @@ function measureUnpackedBytes(archive: Buffer): number {
   return byteCount;
 }
 
-/**
- * Loads the whole workbook, hence the limit on its unpacked size. The library's streaming reader
- * decodes each chunk separately, which corrupts a character that spans two chunks.
- */
+function parseWorkbook(archive: Buffer): Sheet[] {
+  const workbook = read(archive, PARSING_OPTIONS);
+  return workbook.SheetNames.flatMap((name, index) => {
+    if (workbook.Workbook?.Sheets?.[index]?.Hidden) return [];
+    const worksheet = workbook.Sheets[name];
+    if (!worksheet) throw new Error(`Worksheet "${name}" failed to parse`);
+    const rows = worksheet['!data'] ?? [];
+    fillMergedCells(rows, worksheet['!merges'] ?? []);
+    return { name, readRows: (previewCount?: number) => readWorksheetRows(rows, previewCount) };
+  });
+}
+
+/** The visible sheets. Loads the whole workbook, hence the limit on its unpacked size. */
 export async function listWorkbookSheets(filePath: string): Promise<Sheet[]> {
-  const { default: ExcelJS } = await import('exceljs');
-  const workbook = new ExcelJS.Workbook();
   const archive = await readFile(filePath);
   try {
-    if (measureUnpackedBytes(archive) > MAX_FILE_BYTES) {
-      throw new ImportError(
-        `The workbook unpacks to more than the limit of ${MAX_FILE_MB} MB. Save it as "CSV UTF-8".`,
-      );
-    }
-    await workbook.xlsx.readFile(filePath);
-  } catch (error) {
-    if (error instanceof ImportError) throw error;
+    if (measureUnpackedBytes(archive) <= MAX_FILE_BYTES) return parseWorkbook(archive);
+  } catch {
     throw new ImportError(
       'The file is not a readable workbook. Save it again as .xlsx, without a password.',
     );
   }
-  return workbook.worksheets
-    .filter(({ state }) => state !== 'hidden' && state !== 'veryHidden')
-    .map((worksheet) => ({
-      name: worksheet.name,
-      readRows: (previewCount) => readWorksheetRows(worksheet, previewCount),
-    }));
+  throw new ImportError(
+    `The workbook unpacks to more than the limit of ${MAX_FILE_MB} MB. Save it as "CSV UTF-8".`,
+  );
 }
