@@ -9,6 +9,7 @@ import { useDeviceState } from './deviceState';
 import { usePreferences } from './preferences';
 import { REFRESH_INTERVAL_MS } from './queries';
 import { useServices } from './services';
+import { usePendingSignOuts } from './usePendingSignOuts';
 
 export interface Account {
   user: User;
@@ -69,6 +70,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
 
   usePricingUpload(account);
   useSignOutCleanup();
+  usePendingSignOuts();
   return <AccountContext value={account}>{children}</AccountContext>;
 }
 

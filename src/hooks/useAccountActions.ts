@@ -1,24 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import { deleteUserEndpoint, signOutEndpoint } from '@troyline/domain/api/accounts';
+import { deleteUserEndpoint } from '@troyline/domain/api/accounts';
 import { useState } from 'react';
 import { useDeviceState } from '../context/deviceState';
 import { useListSync } from '../context/priceLists';
-import { useServices } from '../context/services';
 import type { Account } from '../context/session';
-import { ConnectionError, hasStatus, isRejection } from '../utils/errors';
+import { ConnectionError, hasStatus } from '../utils/errors';
 import { createListStorage } from '../utils/priceLists/listStorage';
 
 export function useAccountActions({ user, api }: Account, onDeleted: () => void) {
-  const services = useServices();
-  const { sessionStore, storage } = useDeviceState();
+  const { sessionStore, pendingSignOutStore, storage } = useDeviceState();
   const listSync = useListSync();
   const [isDeletionUnconfirmed, setIsDeletionUnconfirmed] = useState(false);
-
-  const revocation = useMutation({
-    mutationFn: (refreshToken: string) =>
-      services.api.request(signOutEndpoint, { body: { refreshToken } }),
-    retry: (_, error) => !isRejection(error),
-  });
 
   const deletion = useMutation({
     async mutationFn() {
@@ -38,10 +30,10 @@ export function useAccountActions({ user, api }: Account, onDeleted: () => void)
     },
   });
 
-  /** Signs out at once, also offline; the server is told as soon as it can be reached. */
+  /** Signs out at once, also offline; `usePendingSignOuts` tells the server. */
   function signOut(): void {
     const session = sessionStore.getState();
-    if (session) revocation.mutate(session.refreshToken);
+    if (session) pendingSignOutStore.setState((tokens) => [...tokens, session.refreshToken], true);
     sessionStore.setState(null);
   }
 

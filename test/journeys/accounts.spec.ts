@@ -138,6 +138,24 @@ test("the next user of a phone neither sees nor sends the last user's lists", as
   ]);
 });
 
+test('a sign-out made offline reaches the server after a restart', async ({
+  backend,
+  seed,
+  openPhone,
+}) => {
+  const phone = await openPhone('/account', { session: await seed.addUser() });
+  await phone.disconnectApi();
+  await phone.tapButton('Sign out');
+  await expect(phone.getByRole('button', 'Sign in')).toBeVisible();
+  await phone.page.reload();
+  await expect(phone.getByRole('button', 'Sign in')).toBeVisible();
+
+  await phone.context.setOffline(true);
+  await phone.reconnectApi();
+  await phone.context.setOffline(false);
+  await expect.poll(() => backend.db.selectFrom('sessions').select('id').execute()).toEqual([]);
+});
+
 test('acceptance 12: deleting the account removes its lists and breaks their links', async ({
   backend,
   seed,

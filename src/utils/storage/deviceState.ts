@@ -26,6 +26,7 @@ export async function openDeviceState(backend: StorageBackend) {
     storage,
     pricingStore: await openStore(ENTRIES.pricing, null),
     sessionStore: await openStore(ENTRIES.session, null),
+    pendingSignOutStore: await openStore(ENTRIES.pendingSignOuts, []),
     recentSearchStore: await openStore(ENTRIES.recentSearches, []),
     watchlistStore: await openStore(ENTRIES.watchlist, []),
     chartStore: await openStore(ENTRIES.chart, DEFAULT_SELECTION),

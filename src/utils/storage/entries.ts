@@ -23,6 +23,8 @@ const catalystsSchema = z.array(catalystRecordSchema);
 export const ENTRIES = {
   pricing: { key: 'pricing', schema: pricingSchema.nullable() },
   session: { key: 'session', schema: sessionSchema.nullable() },
+  /** The refresh tokens of sessions that ended on the phone, but not yet on the server. */
+  pendingSignOuts: { key: 'pending-sign-outs', schema: z.array(z.string()) },
   recentSearches: { key: 'recent-searches', schema: z.array(recentSearchSchema) },
   watchlist: { key: 'watchlist', schema: watchlistSchema },
   chart: { key: 'chart', schema: selectionSchema },
