@@ -83,6 +83,25 @@ test('snapshots are exported with their code', async () => {
   );
 });
 
+test.each([
+  ['--from 2024-09-29', ['2024-09-29', '2024-09-30']],
+  ['--to 2024-09-29', ['2024-09-28', '2024-09-29']],
+  ['--from 2024-09-29 --to 2024-09-29', ['2024-09-29']],
+])('%s limits the days of a snapshot export', async (options, expectedDays) => {
+  await importCsv('catalog', ['code,weight,pt,pd,rh', 'K685,1.2,850,3120,310']);
+  const [{ id }] = await listCatalysts();
+  const snapshots = ['2024-09-28', '2024-09-29', '2024-09-30'].map((day) => ({
+    catalystId: id,
+    day,
+    netUsd: '180',
+    takenAt: TEST_NOW,
+  }));
+  await db.insertInto('valueSnapshots').values(snapshots).execute();
+  await runCommand(['export', 'snapshots', 'snapshots.csv', ...options.split(' ')]);
+  const csv = await readFile(path.join(directory, 'snapshots.csv'), 'utf8');
+  expect(csv.match(/2024-09-\d\d/g)).toEqual(expectedDays);
+});
+
 test('an export into a missing directory names the path', async () => {
   const result = await runCommand(['export', 'catalog', 'missing/catalog.xlsx']);
   expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('catalog.xlsx') });

@@ -1,3 +1,4 @@
+import type { Day } from '@troyline/domain/days';
 import { formatCount } from '@troyline/domain/text';
 import type { Command } from 'commander';
 import path from 'node:path';
@@ -8,11 +9,17 @@ import {
   type CatalogColumn,
 } from '../imports/catalog/catalogFields';
 import { printLines, runWithDatabase, type OperatorContext } from './context';
-import { parseExportPath } from './parseArguments';
+import { parseDay, parseExportPath } from './parseArguments';
 import { writeTable } from './writeTable';
 
 const BATCH_SIZE = 2000;
 const CONTENT_COLUMNS: CatalogColumn[] = ['ptGpt', 'pdGpt', 'rhGpt'];
+
+/** Both days are inclusive, and an absent one leaves that end open. */
+interface DayRange {
+  from?: Day;
+  to?: Day;
+}
 
 function formatCell(column: CatalogColumn, value: string | string[] | null): string {
   if (Array.isArray(value)) return value.join('|');
@@ -40,7 +47,8 @@ function exportCatalog(db: Database, filePath: string): Promise<number> {
   ]);
 }
 
-function exportSnapshots(db: Database, filePath: string): Promise<number> {
+function exportSnapshots(db: Database, filePath: string, { from, to }: DayRange): Promise<number> {
+  if (from && to && from > to) throw new Error(`--from ${from} is after --to ${to}.`);
   const columns = [
     { header: 'catalystId' },
     { header: 'code' },
@@ -51,6 +59,8 @@ function exportSnapshots(db: Database, filePath: string): Promise<number> {
     .selectFrom('valueSnapshots')
     .innerJoin('catalysts', 'catalysts.id', 'catalystId')
     .select(['catalystId', 'code', 'day', 'netUsd'])
+    .where('day', '>=', from ?? '-infinity')
+    .where('day', '<=', to ?? 'infinity')
     .orderBy('catalystId')
     .orderBy('day')
     .stream(BATCH_SIZE);
@@ -65,13 +75,13 @@ function exportSnapshots(db: Database, filePath: string): Promise<number> {
 export function addExportCommands(program: Command, context: OperatorContext): void {
   const parent = program.command('export').description('export the catalog or the value snapshots');
 
-  function addExportCommand(name: string, rowNoun: string, exportRows: typeof exportCatalog) {
+  function addExportCommand(name: string, rowNoun: string, exportRows: typeof exportSnapshots) {
     return parent
       .command(name)
       .argument('<file>', 'the .csv or .xlsx file to write', parseExportPath)
-      .action(async (file: string) => {
+      .action(async (file: string, range: DayRange) => {
         const filePath = path.resolve(context.workingDirectory, file);
-        const rowCount = await runWithDatabase(context, (db) => exportRows(db, filePath));
+        const rowCount = await runWithDatabase(context, (db) => exportRows(db, filePath, range));
         printLines(context.stdout, [`Exported ${formatCount(rowCount, rowNoun)} to ${filePath}`]);
       });
   }
@@ -79,7 +89,8 @@ export function addExportCommands(program: Command, context: OperatorContext): v
   addExportCommand('catalog', 'catalyst', exportCatalog).description(
     'every catalyst with its id, in the form that "import catalog" reads',
   );
-  addExportCommand('snapshots', 'snapshot', exportSnapshots).description(
-    'the USD value published for each catalyst on each day',
-  );
+  addExportCommand('snapshots', 'snapshot', exportSnapshots)
+    .description('the USD value published for each catalyst on each day')
+    .option('--from <day>', 'the first UTC day to export, such as 2024-09-01', parseDay)
+    .option('--to <day>', 'the last UTC day to export', parseDay);
 }

@@ -29,6 +29,14 @@ test("a relative path under npm run starts in the operator's directory", async (
   expect(await listCatalysts()).toHaveLength(4);
 });
 
+test('status succeeds when its reader closes the pipe', async () => {
+  const args = ['--import', 'tsx', 'server/operator/main.ts', 'status'];
+  const child = spawn(process.execPath, args, { env });
+  child.stdout.destroy();
+  const [exitCode] = await once(child, 'exit');
+  expect(exitCode).toBe(0);
+});
+
 test('an import killed after writing its catalysts leaves the database as it was', async () => {
   await db.transaction().execute(async (transaction) => {
     // The import writes the search index last, so it blocks here with its catalysts inserted.

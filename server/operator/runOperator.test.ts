@@ -37,6 +37,7 @@ test.each([
   ['import catalog missing.csv', 'No such file or folder'],
   ['import catalog missing.csv --column colour=Red', 'NAME one of: id, ref, code'],
   ['export catalog catalog.xls', 'a .csv or .xlsx file'],
+  ['export snapshots a.csv --from 2024-09-30 --to 2024-09-01', 'is after --to'],
   ['refresh', 'RATES_FEED_URL is required'],
   ['remove catalyst K685', 'an id from the catalog export'],
   ['remove catalyst 00000000-0000-4000-8000-000000000000', 'no catalyst with the id'],
@@ -136,11 +137,9 @@ describe('status', () => {
     expect(stdout).toContain('Rh has no quote');
   });
 
-  test('shows a failing feed', async () => {
+  test('starts with the open incidents', async () => {
     await refreshFromFeed({ base: 'EUR', rates: { XPT: 0.001 } });
-    expect((await runCommand(['status'])).stdout).toMatch(
-      /Last success: never\n.*base must be USD/,
-    );
+    expect((await runCommand(['status'])).stdout).toMatch(/^Open incidents: 1\n.*base must be USD/);
   });
 });
 

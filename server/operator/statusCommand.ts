@@ -29,6 +29,16 @@ function describeTime(timestamp: Timestamp | null, now: Date): string {
   return `${timestamp.slice(0, 16).replace('T', ' ')} UTC (${hourCount < 1 ? 'under an hour' : age} ago)`;
 }
 
+async function describeIncidents(db: Database, now: Date): Promise<string[]> {
+  const incidents = await db.selectFrom('incidents').selectAll().orderBy('openedAt').execute();
+  return [
+    `Open incidents: ${incidents.length}`,
+    ...incidents.map(
+      ({ openedAt, message }) => `  Since ${describeTime(openedAt, now)}: ${message}`,
+    ),
+  ];
+}
+
 async function describeCounts(db: Database, now: Date): Promise<string[]> {
   const { rows } = await sql<{ label: string; value: string }>`
     select * from (values
@@ -91,25 +101,22 @@ async function describeRates(db: Database, now: Date): Promise<string[]> {
 
 async function describeFeed(db: Database, now: Date): Promise<string[]> {
   const feed = await db.selectFrom('feedState').selectAll().executeTakeFirstOrThrow();
-  const incidents = await db.selectFrom('incidents').selectAll().orderBy('openedAt').execute();
   return [
     'Feed:',
     `  Last attempt: ${describeTime(feed.lastAttemptAt, now)}`,
     `  Last success: ${describeTime(feed.lastSuccessAt, now)}`,
-    ...incidents.map(
-      ({ openedAt, message }) => `  Since ${describeTime(openedAt, now)}: ${message}`,
-    ),
   ];
 }
 
 export function addStatusCommand(program: Command, context: OperatorContext): void {
   program
     .command('status')
-    .description("show counts, the age of quotes and rates, and the feed's state")
+    .description("show open incidents, counts, the age of quotes and rates, and the feed's state")
     .action(() =>
       runWithDatabase(context, async (db) => {
         const now = context.clock.now();
         for (const describeSection of [
+          describeIncidents,
           describeCounts,
           describeQuotes,
           describeRates,
