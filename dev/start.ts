@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { connectDatabase } from '../server/database/connect';
 import { migrateDatabase } from '../server/database/migrate';
@@ -10,6 +11,7 @@ import {
   createDatabaseIfMissing,
   getDevDatabaseUrl,
 } from './database/localServer';
+import { markDevDatabase } from './database/markDevDatabase';
 import { createOffsetClock, type DevAppSettings } from './devApi';
 import { fillSampleData } from './sample/fillSampleData';
 import { createSampleFeed } from './sample/sampleMarket';
@@ -41,6 +43,7 @@ function startExpo(port: number, appSettings: DevAppSettings): void {
 }
 
 async function runDevEnvironment(): Promise<void> {
+  const { values: options } = parseArgs({ options: { adopt: { type: 'boolean' } } });
   const clockOffsetMs = readClockOffsetMs();
   const clock = createOffsetClock(clockOffsetMs);
   const address = findLanAddress();
@@ -54,6 +57,7 @@ async function runDevEnvironment(): Promise<void> {
 
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const db = connectDatabase(settings.DATABASE_URL);
+  await markDevDatabase(db, options);
   await migrateDatabase(db);
   const isSampleData = await fillSampleData(db, clock.now());
 

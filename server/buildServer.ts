@@ -31,6 +31,8 @@ import { registerAppLinkRoutes } from './sharing/appLinks';
 import { registerSharingRoutes } from './sharing/routes';
 
 const MAX_JSON_BODY_BYTES = 64 * 1024;
+const SOCKET_INACTIVITY_TIMEOUT_MS = 60_000;
+const REQUEST_RECEIVE_TIMEOUT_MS = 120_000;
 
 export interface ServerDependencies extends Pick<
   RouteContext,
@@ -76,6 +78,8 @@ export async function buildServer({ logStream, ...services }: ServerDependencies
   const server = Fastify({
     ...createLoggingOptions(logStream),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     trustProxy: services.settings.TRUST_PROXY ?? false,
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();

@@ -2,7 +2,8 @@ import { systemClock } from '@troyline/domain/clock';
 import { createSmtpMailer } from './alerts/mailer';
 import { createHttpSmsSender } from './auth/smsSender';
 import { buildServer } from './buildServer';
-import { connectDatabase } from './database/connect';
+import { REQUEST_TIMEOUTS, connectDatabase } from './database/connect';
+import { removeDevMarker } from './database/devMarker';
 import { migrateDatabase } from './database/migrate';
 import { describeError } from './describeError';
 import { createHttpRatesFeed } from './feed/ratesFeed';
@@ -11,12 +12,14 @@ import { readSettings, serverSettingsSchema } from './settings';
 
 try {
   const settings = readSettings(serverSettingsSchema, process.env);
-  const db = connectDatabase(settings.DATABASE_URL);
-  await migrateDatabase(db);
+  const migrationDb = connectDatabase(settings.DATABASE_URL);
+  await migrateDatabase(migrationDb);
+  await removeDevMarker(migrationDb);
+  await migrationDb.destroy();
 
   const services = {
     settings,
-    db,
+    db: connectDatabase(settings.DATABASE_URL, REQUEST_TIMEOUTS),
     clock: systemClock,
     logStream: process.stdout,
     smsSender: createHttpSmsSender(settings.SMS_GATEWAY_URL, {

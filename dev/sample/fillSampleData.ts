@@ -57,18 +57,22 @@ async function insertCatalog(db: Database, now: Date): Promise<void> {
   await insertCatalysts(db, catalysts, now);
 }
 
+export async function isSampleDatabase(db: Database): Promise<boolean> {
+  const { rows } = await sql`
+    select where to_regproc('reject_import_into_sample_data') is not null`.execute(db);
+  return rows.length > 0;
+}
+
 /**
  * Fills an empty database, and brings the prices of one that it filled earlier up to `now`.
  * Returns false, and writes nothing, for a database that holds imported data.
  */
 export async function fillSampleData(db: Database, now: Date): Promise<boolean> {
-  const { rows } = await sql<{ isSample: boolean; isEmpty: boolean }>`
-    select
-      to_regproc('reject_import_into_sample_data') is not null as is_sample,
-      not exists (
-        select from catalysts union all select from metal_quotes union all select from fx_rates
-      ) as is_empty`.execute(db);
-  const { isSample, isEmpty } = rows[0] ?? {};
+  const isSample = await isSampleDatabase(db);
+  const { rows } = await sql`
+    select from catalysts union all select from metal_quotes union all select from fx_rates limit 1
+  `.execute(db);
+  const isEmpty = rows.length === 0;
   if (!isSample && !isEmpty) return false;
 
   if (isSample) {

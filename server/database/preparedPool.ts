@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { createPool } from './connect';
+import { REQUEST_TIMEOUTS, createPool } from './connect';
 
 /** Connections for the named statements of search and catalog lookups. */
 export type PreparedPool = pg.Pool;
@@ -17,7 +17,7 @@ const SESSION_SETTINGS = [
 
 export function createPreparedPool(databaseUrl: string): PreparedPool {
   return createPool(databaseUrl, {
+    ...REQUEST_TIMEOUTS,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
-    idleTimeoutMillis: 0,
   });
 }

@@ -4,7 +4,13 @@ import PgBoss from 'pg-boss';
 import { checkPriceAges } from '../alerts/checkPriceAges';
 import type { Mailer } from '../alerts/mailer';
 import { reportIncidents } from '../alerts/reportIncidents';
-import type { Database } from '../database/connect';
+import {
+  CONNECTION_TIMEOUT_MS,
+  REQUEST_TIMEOUTS,
+  connectDatabase,
+  type Database,
+  type PoolOptions,
+} from '../database/connect';
 import { runExclusively } from '../database/locks';
 import type { RatesFeed } from '../feed/ratesFeed';
 import { refreshRates } from '../feed/refreshRates';
@@ -29,6 +35,29 @@ interface Trigger {
 const SCHEDULE_JITTER_MS = 30_000;
 const STOP_TIMEOUT_MS = 5000;
 
+/** In milliseconds. One statement of the maintenance job can scan the whole catalog. */
+const MAINTENANCE_TIMEOUTS: PoolOptions = {
+  idle_in_transaction_session_timeout: 60_000,
+  statement_timeout: 600_000,
+  checkoutTimeoutMs: 610_000,
+};
+
+/** pg-boss passes these to its own pool, which discards a connection whose query timed out. */
+const QUEUE_POOL_OPTIONS = {
+  max: 2,
+  connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  statement_timeout: REQUEST_TIMEOUTS.statement_timeout,
+  query_timeout: REQUEST_TIMEOUTS.checkoutTimeoutMs,
+};
+
+function runWithMaintenanceDatabase<Result>(
+  { settings }: JobDependencies,
+  operation: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const db = connectDatabase(settings.DATABASE_URL, MAINTENANCE_TIMEOUTS);
+  return operation(db).finally(() => db.destroy());
+}
+
 async function isRefreshDue({ db, clock, settings }: JobDependencies): Promise<boolean> {
   const { lastAttemptAt } = await db.selectFrom('feedState').selectAll().executeTakeFirstOrThrow();
   const elapsedMs = clock.now().getTime() - new Date(lastAttemptAt ?? 0).getTime();
@@ -44,9 +73,12 @@ async function runMarketJob(dependencies: JobDependencies, { isStartup }: Trigge
   await reportIncidents(dependencies, clock.now());
 }
 
-async function runMaintenanceJob({ db, clock }: JobDependencies): Promise<void> {
-  await takeSnapshots(db, clock.now());
-  await deleteExpiredRows(db, clock.now());
+function runMaintenanceJob(dependencies: JobDependencies): Promise<void> {
+  const { clock } = dependencies;
+  return runWithMaintenanceDatabase(dependencies, async (db) => {
+    await takeSnapshots(db, clock.now());
+    await deleteExpiredRows(db, clock.now());
+  });
 }
 
 /** `expireInSeconds` frees a job whose server died while running it. */
@@ -59,15 +91,16 @@ function createBoss(
   { settings, log }: JobDependencies,
   options: PgBoss.ConstructorOptions = {},
 ): PgBoss {
-  return new PgBoss({ connectionString: settings.DATABASE_URL, max: 2, ...options }).on(
-    'error',
-    (error) => log.error({ err: error }, 'job queue error'),
-  );
+  return new PgBoss({
+    connectionString: settings.DATABASE_URL,
+    ...QUEUE_POOL_OPTIONS,
+    ...options,
+  }).on('error', (error) => log.error({ err: error }, 'job queue error'));
 }
 
 /** Creating a queue alters pg-boss's tables, which deadlocks with any concurrent use of them. */
-function startBoss(dependencies: JobDependencies): Promise<PgBoss> {
-  return runExclusively(dependencies.db, 'job-queues', async () => {
+function startBoss(db: Database, dependencies: JobDependencies): Promise<PgBoss> {
+  return runExclusively(db, 'job-queues', async () => {
     const idleBoss = await createBoss(dependencies, { schedule: false, supervise: false }).start();
     for (const { name, expireInSeconds } of JOBS) {
       // A stately queue holds at most one waiting and one running job.
@@ -81,7 +114,7 @@ function startBoss(dependencies: JobDependencies): Promise<PgBoss> {
 /** Runs each job at start and on its schedule, on one of the servers that share the database. */
 export async function startJobs(dependencies: JobDependencies): Promise<{ stop(): Promise<void> }> {
   const { log } = dependencies;
-  const boss = await startBoss(dependencies);
+  const boss = await runWithMaintenanceDatabase(dependencies, (db) => startBoss(db, dependencies));
   for (const { name, cron, run } of JOBS) {
     await boss.schedule(name, cron, { isStartup: false } satisfies Trigger);
     await boss.send(name, { isStartup: true } satisfies Trigger);

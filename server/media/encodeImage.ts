@@ -6,6 +6,9 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const IMAGE_SIZE_PX = 1600;
 const THUMBNAIL_SIZE_PX = 192;
 
+// The cache keeps each progressive JPEG's decoder, 150 MB at 25 megapixels, outside its own limit.
+sharp.cache(false);
+
 export class InvalidImageError extends Error {}
 
 export interface EncodedImage {
@@ -15,6 +18,15 @@ export interface EncodedImage {
 
 function throwUnreadableImage(): never {
   throw new InvalidImageError('must be an undamaged JPEG, PNG or WebP image');
+}
+
+function encodeAtSize(source: Buffer, sizePx: number): Promise<Buffer> {
+  return sharp(source)
+    .autoOrient()
+    .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
+    .webp()
+    .toBuffer()
+    .catch(throwUnreadableImage);
 }
 
 /** Encodes `source` afresh: upright, without metadata, at display size and as a thumbnail. */
@@ -30,17 +42,6 @@ export async function encodeImage(source: Buffer, maxMegapixels: number): Promis
     );
   }
 
-  const encodeAtSize = (sizePx: number) =>
-    sharp(source)
-      .autoOrient()
-      .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
-      .webp()
-      .toBuffer()
-      .catch(throwUnreadableImage);
-
-  const [image, thumbnail] = await Promise.all([
-    encodeAtSize(IMAGE_SIZE_PX),
-    encodeAtSize(THUMBNAIL_SIZE_PX),
-  ]);
-  return { image, thumbnail };
+  const image = await encodeAtSize(source, IMAGE_SIZE_PX);
+  return { image, thumbnail: await encodeAtSize(image, THUMBNAIL_SIZE_PX) };
 }

@@ -22,18 +22,22 @@ export function startProductionServer(buildDirectory, environment) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
+  const logLines = [];
+  const sendSignal = (signal) => child.kill(signal);
 
   /** Resolves to the exit code. */
   async function stop(signal = 'SIGKILL') {
-    child.kill(signal);
+    sendSignal(signal);
     return (await exited)[0];
   }
 
   return new Promise((resolve, reject) => {
     exited.then(([exitCode]) => reject(new Error(`the server exited with code ${exitCode}`)));
     createInterface(child.stdout).on('line', (line) => {
+      logLines.push(line);
       const [url] = line.match(/http:\/\/127\.0\.0\.1:\d+/) ?? [];
-      if (url && line.includes('listening')) resolve({ url, stop });
+      if (url && line.includes('listening'))
+        resolve({ url, pid: child.pid, logLines, sendSignal, stop });
     });
   });
 }
