@@ -10,6 +10,8 @@ export interface Atlas {
   /** Web Mercator tiles by `zoom/x/y`, at `OVERVIEW_ZOOM` and `DETAIL_ZOOM`. Open sea has none. */
   tiles: Record<string, Tile>;
   countries: { code: string; name: string; center: LatLng; bounds: [LatLng, LatLng] }[];
+  /** By falling population. */
+  towns: [name: string, lat: number, lng: number][];
 }
 
 export const TILE_EXTENT = 8192;

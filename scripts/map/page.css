@@ -10,6 +10,10 @@ body,
     13px system-ui,
     sans-serif;
 }
+/* Until the app sends its colours, its own background shows through. */
+#map:not(.themed) {
+  opacity: 0;
+}
 .leaflet-tile svg {
   display: block;
 }
@@ -23,27 +27,68 @@ body,
   stroke-linejoin: round;
   vector-effect: non-scaling-stroke;
 }
-.country {
-  color: var(--border);
+.label {
+  position: absolute;
+  width: max-content;
+  max-width: 168px;
+  line-height: 1.25;
   text-align: center;
+  overflow-wrap: break-word;
 }
-.pin {
-  fill: var(--pin);
-  fill-opacity: 1;
-  stroke: var(--pin);
-  stroke-opacity: 0.12;
-  outline: none;
+.country,
+.town {
+  color: var(--border);
+  font-size: 12px;
+  text-shadow:
+    0 0 2px var(--land),
+    0 0 2px var(--land);
 }
-#map .leaflet-tooltip {
-  max-width: 140px;
-  overflow: hidden;
-  padding: 2px 6px;
-  border: 1px solid var(--border);
-  box-shadow: none;
+.country {
+  font-size: 11px;
   font-weight: 600;
-  text-overflow: ellipsis;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
 }
-#map .leaflet-tooltip,
+.town-dot {
+  fill: var(--border);
+  fill-opacity: 1;
+  stroke: none;
+}
+.company {
+  padding: 3px 6px;
+  border: 1px solid var(--border);
+  border-radius: 6px;
+  font-weight: 600;
+}
+/* The button is the touch target; the smaller disc inside it is what shows. */
+.marker {
+  position: relative;
+  display: block;
+  width: 100%;
+  height: 100%;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: var(--onPin);
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
+.marker::before {
+  content: '';
+  position: absolute;
+  z-index: -1;
+  border: 2px solid var(--land);
+  border-radius: 50%;
+  background: var(--pin);
+}
+.pin::before {
+  inset: 11px;
+}
+.group::before {
+  inset: 5px;
+}
+.company,
 #map .leaflet-bar a,
 #map .leaflet-control-scale-line,
 #map .leaflet-control-attribution {
@@ -55,4 +100,8 @@ body,
   width: 44px;
   height: 44px;
   line-height: 44px;
+}
+#map .leaflet-control-attribution {
+  padding-right: 12px;
+  font-size: 11px;
 }

@@ -2,7 +2,9 @@
 import L from 'leaflet';
 import type { MapEvent, MapState } from '../../src/utils/mapMessages';
 import { OVERVIEW_ZOOM, type Atlas } from './atlas';
-import { addCountryNames, addTileLayer, createTextElement } from './baseLayers';
+import { createNameLayer } from './nameLayer';
+import { FIT_PADDING, createPinLayer } from './pinLayer';
+import { addTileLayer } from './tileLayer';
 
 declare const ATLAS: Atlas;
 declare const window: Window & { ReactNativeWebView?: { postMessage(message: string): void } };
@@ -10,8 +12,7 @@ declare const window: Window & { ReactNativeWebView?: { postMessage(message: str
 const MAX_ZOOM = 13;
 const MAX_FITTED_ZOOM = 9;
 const LONE_PIN_ZOOM = 5;
-const MAX_LABEL_COUNT = 12;
-const LABEL_SIZE_PX = { width: 156, height: 26 };
+const CREDIT = 'Natural Earth · GeoNames, CC BY 4.0';
 
 function sendEvent(event: MapEvent): void {
   if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(JSON.stringify(event));
@@ -25,53 +26,30 @@ const map = L.map('map', {
   zoomSnap: 0.5,
   attributionControl: false,
 });
-L.control.scale().addTo(map);
-L.control.attribution({ prefix: 'Natural Earth' }).addTo(map);
+L.control.scale({ position: 'topright' }).addTo(map);
+L.control.attribution({ prefix: CREDIT }).addTo(map);
 addTileLayer(map, ATLAS);
-addCountryNames(map, ATLAS);
 
-const pinLayer = L.featureGroup().addTo(map);
-const labelLayer = L.layerGroup().addTo(map);
+const nameLayer = createNameLayer(map, ATLAS);
+const pinLayer = createPinLayer(map, sendEvent);
 let shownState: MapState | null = null;
 
-function drawPins({ pins, isPicking }: MapState): void {
-  pinLayer.clearLayers();
-  for (const { id, lat, lng } of pins) {
-    // The wide, faint stroke makes the pin a 44-point touch target.
-    L.circleMarker([lat, lng], { className: 'pin', radius: 9, weight: 26, interactive: !isPicking })
-      .on('click', () => sendEvent({ type: 'pinPress', id }))
-      .addTo(pinLayer);
-  }
-}
-
-/** Names the visible pins, in their order, as far as the names do not overlap. */
-function drawLabels({ pins, isPicking }: MapState): void {
-  labelLayer.clearLayers();
-  const labelledPoints: L.Point[] = [];
-  for (const pin of pins) {
-    if (labelledPoints.length === MAX_LABEL_COUNT) return;
-    const point = map.latLngToContainerPoint(pin);
-    const isCrowded = labelledPoints.some(
-      ({ x, y }) =>
-        Math.abs(x - point.x) < LABEL_SIZE_PX.width && Math.abs(y - point.y) < LABEL_SIZE_PX.height,
-    );
-    if (isCrowded || !map.getBounds().contains(pin)) continue;
-
-    labelledPoints.push(point);
-    L.tooltip({ direction: 'top', offset: [0, -10], permanent: true, interactive: !isPicking })
-      .setLatLng(pin)
-      .setContent(createTextElement(pin.label))
-      .on('click', () => sendEvent({ type: 'pinPress', id: pin.id }))
-      .addTo(labelLayer);
-  }
+function drawLayers(state: MapState): void {
+  const pinBoxes = pinLayer.drawPins(state);
+  nameLayer.drawNames(pinBoxes);
 }
 
 function fitView({ pins, region }: MapState): void {
   const country = ATLAS.countries.find(({ code }) => code === region);
-  const bounds = pins.length > 0 ? pinLayer.getBounds() : country?.bounds;
+  const bounds = pins.length > 0 ? L.latLngBounds(pins) : country?.bounds;
   // A lone pin is shown with enough of its country around it to tell where it is.
   const maxZoom = pins.length === 1 ? LONE_PIN_ZOOM : MAX_FITTED_ZOOM;
-  if (bounds) map.fitBounds(bounds, { padding: [48, 48], maxZoom, animate: false });
+  if (bounds)
+    map.fitBounds(bounds, {
+      padding: pins.length > 0 ? FIT_PADDING : undefined,
+      maxZoom,
+      animate: false,
+    });
   else map.fitWorld();
 }
 
@@ -85,14 +63,14 @@ function showState(state: MapState): void {
   for (const [name, color] of Object.entries(state.colors)) {
     document.documentElement.style.setProperty(`--${name}`, color);
   }
+  map.getContainer().classList.add('themed');
   map.invalidateSize();
-  drawPins(state);
   if (shouldFitView(state)) fitView(state);
-  drawLabels(state);
+  drawLayers(state);
   shownState = state;
 }
 
-map.on('moveend', () => shownState && drawLabels(shownState));
+map.on('moveend', () => shownState && drawLayers(shownState));
 
 map.on('click', ({ latlng }) => {
   const { lat, lng } = latlng.wrap();

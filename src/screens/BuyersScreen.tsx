@@ -2,8 +2,8 @@ import { getRegionName } from '@troyline/domain/regions';
 import { formatCount } from '@troyline/domain/text';
 import { useState } from 'react';
 import { RegionSelect } from '../components/account/RegionSelect';
+import { BuyerMap } from '../components/buyers/BuyerMap';
 import { BuyerRow } from '../components/buyers/BuyerRow';
-import { PinMap } from '../components/buyers/PinMap';
 import { FixedBody, ListBody } from '../components/ui/Body';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -43,17 +43,11 @@ export function BuyersScreen({ route, navigation }: ScreenProps<'Buyers'>) {
   );
 
   if (view === 'map' && buyers?.length) {
-    const pins = buyers.map(({ id, lat, lng, companyName }) => ({
-      id,
-      lat,
-      lng,
-      label: companyName,
-    }));
     return (
       <Screen title="Buyers">
         <FixedBody>
           {filters}
-          <PinMap pins={pins} region={region} onPinPress={openBuyer} />
+          <BuyerMap buyers={buyers} region={region} onOpenBuyer={openBuyer} />
         </FixedBody>
       </Screen>
     );

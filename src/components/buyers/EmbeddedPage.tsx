@@ -1,5 +1,5 @@
-import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 export interface EmbeddedPageHandle {
@@ -18,14 +18,21 @@ function WebViewPage({ ref, title, html, onMessage }: EmbeddedPageProps) {
   useImperativeHandle(ref, () => ({
     postMessage: (message) => webViewRef.current?.postMessage(message),
   }));
+  // The system may end the page's process. Android cannot use that WebView again, so it is replaced.
+  const [restartCount, setRestartCount] = useState(0);
+  const restartWebView = () => setRestartCount((count) => count + 1);
   return (
     <WebView
+      key={restartCount}
       ref={webViewRef}
       aria-label={title}
       source={{ html }}
       originWhitelist={['*']}
       scrollEnabled={false}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+      onContentProcessDidTerminate={restartWebView}
+      onRenderProcessGone={restartWebView}
+      style={styles.webView}
     />
   );
 }
@@ -56,3 +63,6 @@ function IframePage({ ref, title, html, onMessage }: EmbeddedPageProps) {
 
 /** A bundled HTML page that exchanges text messages with the app. */
 export const EmbeddedPage = Platform.OS === 'web' ? IframePage : WebViewPage;
+
+// A WebView is white by default, which would flash in the dark theme.
+const styles = StyleSheet.create({ webView: { backgroundColor: 'transparent' } });

@@ -12,11 +12,13 @@ interface PinMapProps {
   pins: MapPin[];
   region: string;
   onPinPress?: (id: string) => void;
+  /** Called for a group of pins that no zoom separates. */
+  onGroupPress?: (ids: string[]) => void;
   onMapPress?: (position: Coordinates) => void;
 }
 
-export function PinMap({ pins, region, onPinPress, onMapPress }: PinMapProps) {
-  const { well, card, muted, ink, brand } = useColors();
+export function PinMap({ pins, region, onPinPress, onGroupPress, onMapPress }: PinMapProps) {
+  const { well, card, muted, ink, brand, onBrand } = useColors();
   const mapPage = useDeferredModule('map-page', () => import('../../../assets/map/page.json'));
   const pageRef = useRef<EmbeddedPageHandle>(null);
   const [loadCount, setLoadCount] = useState(0);
@@ -25,7 +27,7 @@ export function PinMap({ pins, region, onPinPress, onMapPress }: PinMapProps) {
     pins,
     region,
     isPicking: onMapPress !== undefined,
-    colors: { sea: well, land: card, border: muted, text: ink, pin: brand },
+    colors: { sea: well, land: card, border: muted, text: ink, pin: brand, onPin: onBrand },
   } satisfies MapState);
 
   useEffect(() => {
@@ -36,6 +38,7 @@ export function PinMap({ pins, region, onPinPress, onMapPress }: PinMapProps) {
     const event = mapEventSchema.parse(JSON.parse(message));
     if (event.type === 'ready') setLoadCount(loadCount + 1);
     else if (event.type === 'pinPress') onPinPress?.(event.id);
+    else if (event.type === 'groupPress') onGroupPress?.(event.ids);
     else onMapPress?.({ lat: event.lat, lng: event.lng });
   }
 

@@ -1,13 +1,6 @@
 import L from 'leaflet';
 import { DETAIL_ZOOM, OVERVIEW_ZOOM, TILE_EXTENT, type Atlas } from './atlas';
 
-const MIN_LABELLED_WIDTH_PX = 64;
-
-/** Leaflet treats a string as HTML, so all text goes through an element. */
-export function createTextElement(text: string): HTMLElement {
-  return Object.assign(document.createElement('span'), { textContent: text });
-}
-
 /** Any zoom is drawn from a part of a bundled vector tile, so outlines stay sharp. */
 export function addTileLayer(map: L.Map, { tiles }: Atlas): void {
   class AtlasLayer extends L.GridLayer {
@@ -32,23 +25,4 @@ export function addTileLayer(map: L.Map, { tiles }: Atlas): void {
     }
   }
   new AtlasLayer({ noWrap: true }).addTo(map);
-}
-
-export function addCountryNames(map: L.Map, { countries }: Atlas): void {
-  const labels = L.layerGroup().addTo(map);
-  map.on('moveend', () => {
-    labels.clearLayers();
-    for (const { name, center, bounds } of countries) {
-      const widthPx = map.project(bounds[1]).x - map.project(bounds[0]).x;
-      if (widthPx < MIN_LABELLED_WIDTH_PX || !map.getBounds().contains(center)) continue;
-      const icon = L.divIcon({
-        html: createTextElement(name),
-        className: 'country',
-        iconSize: [120, 16],
-      });
-      L.marker(center, { icon, interactive: false, keyboard: false, pane: 'tilePane' }).addTo(
-        labels,
-      );
-    }
-  });
 }
