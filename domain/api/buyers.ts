@@ -32,6 +32,7 @@ const buyerSummarySchema = buyerSchema
   .pick({ id: true, companyName: true, discountPct: true, lat: true, lng: true })
   .extend({ distanceKm: z.number().nullable() });
 
+export type Buyer = z.infer<typeof buyerSchema>;
 export type BuyerSummary = z.infer<typeof buyerSummarySchema>;
 
 export const listBuyersEndpoint = {

@@ -63,3 +63,65 @@ test('the open count covers every page', async ({ seed, seller, buyer, sendReque
   });
   expect(body).toMatchObject({ openCount: 53, nextPage: 2 });
 });
+
+test('a buyer cannot send an offer to their own company', async ({ sendRequest, buyer }) => {
+  const response = await sendRequest('POST /contact-requests', {
+    session: buyer.session,
+    body: { id: randomUUID(), buyerId: buyer.id, quantity: 1 },
+  });
+  expect(response).toMatchObject({ status: 409, body: { code: 'own_profile' } });
+});
+
+test('a repeat with replace changes the one offer', async ({ sendOffer, db }) => {
+  const { id } = (await sendOffer()).body;
+  await sendOffer({ id, quantity: 7, replace: true });
+  expect(await db.selectFrom('contactRequests').select('quantity').execute()).toEqual([
+    { quantity: 7 },
+  ]);
+});
+
+test('a first attempt that arrives late does not undo its replacement', async ({ sendOffer }) => {
+  const { id } = (await sendOffer({ quantity: 7, replace: true })).body;
+  expect((await sendOffer({ id })).body.quantity).toBe(7);
+});
+
+test('an answered offer cannot be replaced', async ({ sendOffer, seed, seller, buyer }) => {
+  const { id } = await seed.addContactRequest(seller, buyer, { status: 'replied' });
+  expect(await sendOffer({ id, quantity: 7, replace: true })).toMatchObject({
+    status: 409,
+    body: { code: 'offer_answered' },
+  });
+});
+
+test('an answered offer can be repeated unchanged', async ({ sendOffer, seed, seller, buyer }) => {
+  const { id, quantity } = await seed.addContactRequest(seller, buyer, { status: 'replied' });
+  expect((await sendOffer({ id, quantity, replace: true })).body.status).toBe('replied');
+});
+
+test("another user's offer cannot be replaced", async ({ sendOffer, seed, buyer, db }) => {
+  const { id, quantity } = await seed.addContactRequest(await seed.addUser(), buyer);
+  expect((await sendOffer({ id, quantity: 7, replace: true })).status).toBe(404);
+  expect(await db.selectFrom('contactRequests').select('quantity').execute()).toEqual([
+    { quantity },
+  ]);
+});
+
+test('the page after a cursor holds the remaining offers, also after a new one arrives', async ({
+  seed,
+  seller,
+  buyer,
+  sendRequest,
+  clock,
+}) => {
+  const getPage = async (query = '') =>
+    (await sendRequest(`GET /contact-requests?box=received${query}`, { session: buyer.session }))
+      .body;
+  const getSortedIds = (requests) => requests.map(({ id }) => id).sort();
+  const requests = await Promise.all(times(55, () => seed.addContactRequest(seller, buyer)));
+
+  const firstPage = await getPage();
+  clock.advanceBy(1);
+  await seed.addContactRequest(seller, buyer);
+  const secondPage = await getPage(`&cursor=${firstPage.nextCursor}`);
+  expect(getSortedIds([...firstPage.items, ...secondPage.items])).toEqual(getSortedIds(requests));
+});

@@ -1,4 +1,5 @@
 import type { Mailbox } from '@troyline/domain/api/contactRequests';
+import { createNotFoundError } from '@troyline/domain/api/errors';
 import type { Database } from '../database/connect';
 
 /** The requests that a user sent, or that their buyer profile received. */
@@ -25,4 +26,15 @@ export function selectMailbox(db: Database, userId: string, box: Mailbox) {
 
 export function findRequest(db: Database, userId: string, box: Mailbox, requestId: string) {
   return selectMailbox(db, userId, box).where('request.id', '=', requestId).executeTakeFirst();
+}
+
+export async function requireRequest(
+  db: Database,
+  userId: string,
+  box: Mailbox,
+  requestId: string,
+) {
+  const request = await findRequest(db, userId, box, requestId);
+  if (!request) throw createNotFoundError('This request no longer exists.');
+  return request;
 }

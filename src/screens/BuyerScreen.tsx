@@ -1,16 +1,36 @@
+import type { Buyer } from '@troyline/domain/api/buyers';
 import { SignInPrompt } from '../components/account/SignInPrompt';
 import { BuyerCard } from '../components/buyers/BuyerCard';
 import { OfferForm } from '../components/buyers/OfferForm';
 import { Body } from '../components/ui/Body';
+import { Notice } from '../components/ui/Notice';
 import { ResourceView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
 import { useAccount } from '../context/session';
+import { useBuyerProfile } from '../hooks/useBuyerProfile';
 import { useBuyer } from '../hooks/useBuyers';
 import type { ScreenProps } from '../navigation/routes';
 
 export function BuyerScreen({ route, navigation }: ScreenProps<'Buyer'>) {
   const resource = useBuyer(route.params.id);
   const account = useAccount();
+  const ownProfile = useBuyerProfile(account).value;
+
+  function renderOfferSection(buyer: Buyer) {
+    if (!account) return <SignInPrompt purpose="send an offer" />;
+    if (buyer.id === ownProfile?.id) {
+      return <Notice message="This is your own listing. Sellers send you offers from here." />;
+    }
+    return (
+      <OfferForm
+        account={account}
+        buyerId={buyer.id}
+        initialCatalystId={route.params.catalystId}
+        onOpenSent={() => navigation.replace('Inbox', { box: 'sent' })}
+      />
+    );
+  }
+
   return (
     <Screen title="Buyer">
       <Body>
@@ -18,16 +38,7 @@ export function BuyerScreen({ route, navigation }: ScreenProps<'Buyer'>) {
           {(buyer) => (
             <>
               <BuyerCard buyer={buyer} />
-              {account ? (
-                <OfferForm
-                  account={account}
-                  buyerId={buyer.id}
-                  initialCatalystId={route.params.catalystId}
-                  onOpenSent={() => navigation.replace('Inbox', { box: 'sent' })}
-                />
-              ) : (
-                <SignInPrompt purpose="send an offer" />
-              )}
+              {renderOfferSection(buyer)}
             </>
           )}
         </ResourceView>

@@ -46,6 +46,9 @@ export function createBuyerHandlers({ clock, buyers, requests, catalysts }) {
       return withStatus(Object.assign(requireProfile(user), body));
     },
 
+    'PATCH /me/buyer-profile': ({ user, body }) =>
+      withStatus(Object.assign(requireProfile(user), body)),
+
     'POST /dev/subscription'({ user, body }) {
       const profile = requireProfile(user);
       Object.assign(profile, applySubscriptionEvent(profile, body.event, clock.now()));
@@ -76,7 +79,12 @@ export function createBuyerHandlers({ clock, buyers, requests, catalysts }) {
         requests,
         query.box === 'sent' ? { senderId: user.id } : { recipientId: user.id },
       );
-      return { items, nextPage: null, openCount: filter(items, { status: 'open' }).length };
+      return {
+        items,
+        nextPage: null,
+        nextCursor: null,
+        openCount: filter(items, { status: 'open' }).length,
+      };
     },
   };
 }

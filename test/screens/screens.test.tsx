@@ -92,7 +92,7 @@ test.each([
   ['price-lists/:list', 'Send link'],
   ['s/:token', '3 × R 3,177.17'],
   ['buyers', '8% below catalog'],
-  ['buyers/:buyer', 'Send offer'],
+  ['buyers/:buyer', 'Pays 8% below catalog value'],
   ['inbox', 'No offers received'],
 ])('the link troyline://%s shows "%s"', async (path, expectedText) => {
   await openLink(path);
