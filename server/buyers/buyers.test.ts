@@ -92,8 +92,37 @@ test('a website typed without a scheme is https', async ({ backend }) => {
 });
 
 test.for([
+  'https://kat-ankauf-münchen.de',
+  'https://катализатор.рф',
+  'http://example.com:8080',
+  'https://example.com/@acme?lang=en',
+])('%s is a website', async (website, { backend }) => {
+  expect((await putProfile(backend, { website })).body.website).toBe(website);
+});
+
+test.for([{ address: '2 New Road' }, { website: null }, {}])(
+  'patching %j keeps the other fields',
+  async (changes, { seed, sendRequest }) => {
+    const { session } = await seed.addBuyer();
+    const { body } = await sendRequest('PATCH /me/buyer-profile', { session, body: changes });
+    expect(body).toMatchObject({ ...BUYER_PROFILE, ...changes });
+  },
+);
+
+test('a patched name moves in the order of buyers', async ({ seed, sendRequest }) => {
+  const { session } = await seed.addBuyer({ companyName: 'Alpha' });
+  await seed.addBuyer({ companyName: 'Bravo' });
+  await sendRequest('PATCH /me/buyer-profile', { session, body: { companyName: 'Zulu' } });
+  expect(await listCompanyNames(sendRequest)).toEqual(['Bravo', 'Zulu']);
+});
+
+test.for([
   ['website', 'javascript:alert(1)'],
   ['website', 'ftp://example.com'],
+  ['website', 'info@acme.co.za'],
+  ['website', 'https://bank.example@acme.co.za'],
+  ['website', 'acme'],
+  ['website', 'acme metals.com'],
   ['discountPct', 4.99],
   ['discountPct', '30.01'],
   ['lat', 91],

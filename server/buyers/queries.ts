@@ -9,3 +9,11 @@ export function selectListedBuyers(db: Database, now: Date) {
 export function createBuyerNotFoundError(): ApiError {
   return createNotFoundError('This buyer is not available.');
 }
+
+export function requireProfile(db: Database, ownerId: string) {
+  return db
+    .selectFrom('buyerProfiles')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('You have no buyer profile.'));
+}

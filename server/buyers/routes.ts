@@ -2,16 +2,17 @@ import { getBuyerEndpoint, listBuyersEndpoint } from '@troyline/domain/api/buyer
 import {
   getBuyerProfileEndpoint,
   putBuyerProfileEndpoint,
+  updateBuyerProfileEndpoint,
   type BuyerProfile,
 } from '@troyline/domain/api/buyerProfile';
-import { createInvalidRequestError, createNotFoundError } from '@troyline/domain/api/errors';
+import { createInvalidRequestError } from '@troyline/domain/api/errors';
 import { getSubscriptionStatus } from '@troyline/domain/subscription';
 import { requireUser } from '../auth/authentication';
 import type { RouteContext, Server } from '../http/server';
 import { listBuyers } from './listBuyers';
 import { getBuyerPageUrl } from './page';
-import { createBuyerNotFoundError, selectListedBuyers } from './queries';
-import { saveBuyerProfile } from './saveBuyerProfile';
+import { createBuyerNotFoundError, requireProfile, selectListedBuyers } from './queries';
+import { saveBuyerProfile, updateBuyerProfile } from './saveBuyerProfile';
 
 export function registerBuyerRoutes(server: Server, { db, clock, settings }: RouteContext): void {
   function toProfile(row: Omit<BuyerProfile, 'pageUrl'>): BuyerProfile {
@@ -47,19 +48,18 @@ export function registerBuyerRoutes(server: Server, { db, clock, settings }: Rou
 
   server.route({
     ...getBuyerProfileEndpoint,
-    async handler(request) {
-      const row = await db
-        .selectFrom('buyerProfiles')
-        .selectAll()
-        .where('ownerId', '=', requireUser(request).id)
-        .executeTakeFirstOrThrow(() => createNotFoundError('You have no buyer profile.'));
-      return toProfile(row);
-    },
+    handler: async (request) => toProfile(await requireProfile(db, requireUser(request).id)),
   });
 
   server.route({
     ...putBuyerProfileEndpoint,
     handler: async (request) =>
       toProfile(await saveBuyerProfile(db, requireUser(request).id, request.body)),
+  });
+
+  server.route({
+    ...updateBuyerProfileEndpoint,
+    handler: async (request) =>
+      toProfile(await updateBuyerProfile(db, requireUser(request).id, request.body)),
   });
 }

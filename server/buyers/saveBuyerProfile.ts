@@ -5,6 +5,7 @@ import { NO_SUBSCRIPTION } from '@troyline/domain/subscription';
 import { toSortKey } from '@troyline/domain/text';
 import { runAsUser } from '../accounts/runAsUser';
 import type { Database } from '../database/connect';
+import { requireProfile } from './queries';
 
 const MAX_SLUG_NAME_LENGTH = 60;
 
@@ -37,6 +38,24 @@ export function saveBuyerProfile(db: Database, ownerId: string, input: BuyerProf
       .insertInto('buyerProfiles')
       .values({ id, ownerId, pageSlug, ...fields, ...NO_SUBSCRIPTION })
       .onConflict((conflict) => conflict.column('ownerId').doUpdateSet(fields))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}
+
+/** Keeps the fields that `changes` omits. */
+export function updateBuyerProfile(
+  db: Database,
+  ownerId: string,
+  changes: Partial<BuyerProfileInput>,
+) {
+  return runAsUser(db, ownerId, async (transaction) => {
+    const stored = await requireProfile(transaction, ownerId);
+    if (changes.logoId) await assertOwnUpload(transaction, ownerId, changes.logoId);
+    return transaction
+      .updateTable('buyerProfiles')
+      .set({ ...changes, sortName: toSortKey(changes.companyName ?? stored.companyName) })
+      .where('id', '=', stored.id)
       .returningAll()
       .executeTakeFirstOrThrow();
   });

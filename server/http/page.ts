@@ -42,7 +42,7 @@ const renderLayout = compileTemplate(`<!doctype html>
   .button { display: block; padding: 12px; border-radius: 14px; background: var(--brand);
     color: var(--card); font-weight: 600; text-align: center; text-decoration: none; }
   .logo { display: block; width: 96px; height: 96px; margin-top: 24px; border-radius: 14px;
-    object-fit: contain; }
+    background: #C8CACE; object-fit: contain; }
   .description { white-space: pre-line; }
 </style>
 </head>

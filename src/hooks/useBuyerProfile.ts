@@ -2,11 +2,14 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
   getBuyerProfileEndpoint,
   putBuyerProfileEndpoint,
+  updateBuyerProfileEndpoint,
+  type BuyerProfile,
   type BuyerProfileInput,
 } from '@troyline/domain/api/buyerProfile';
 import { uploadMediaEndpoint } from '@troyline/domain/api/media';
 import { shouldRetry } from '../context/queries';
 import { getUserQueryKey, type Account } from '../context/session';
+import { pickChangedFields } from '../utils/buyerForm';
 import { mapNotFoundToNull } from '../utils/errors';
 import { pickLogo } from '../utils/pickLogo';
 import { setResourceValue, useResource } from './useResource';
@@ -24,13 +27,29 @@ export function useBuyerProfile(account: Account | null) {
   });
 }
 
+interface ProfileEdit {
+  /** The profile that the form showed; `null` for a new one. */
+  profile: BuyerProfile | null;
+  input: BuyerProfileInput;
+}
+
+/** Sends only the fields that the user changed, so that another phone's changes stay. */
 export function useSaveBuyerProfile(account: Account) {
   const queryClient = useQueryClient();
+  const queryKey = getBuyerProfileQueryKey(account);
   return useMutation({
-    mutationFn: (body: BuyerProfileInput) => account.api.request(putBuyerProfileEndpoint, { body }),
+    mutationFn: ({ profile, input }: ProfileEdit) =>
+      profile
+        ? account.api.request(updateBuyerProfileEndpoint, {
+            body: pickChangedFields(input, profile),
+          })
+        : account.api.request(putBuyerProfileEndpoint, { body: input }),
     retry: shouldRetry,
-    onSuccess: (profile) =>
-      setResourceValue(queryClient, getBuyerProfileQueryKey(account), profile),
+    async onSuccess(saved) {
+      // A refresh that began before the save would bring the old profile back.
+      await queryClient.cancelQueries({ queryKey });
+      setResourceValue(queryClient, queryKey, saved);
+    },
   });
 }
 

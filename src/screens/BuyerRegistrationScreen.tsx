@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { SignInPrompt } from '../components/account/SignInPrompt';
 import { BuyerProfileForm } from '../components/buyers/BuyerProfileForm';
 import { SubscriptionCard } from '../components/buyers/SubscriptionCard';
@@ -27,9 +28,10 @@ export function BuyerRegistrationScreen() {
 function Registration({ account }: { account: Account }) {
   const resource = useBuyerProfile(account);
   const subscription = useSubscription(account);
+  const [hasJustRegistered, setHasJustRegistered] = useState(false);
   return (
     // The key scrolls back to the top after the first save, where the next step is.
-    <Body key={resource.value?.id}>
+    <Body key={String(hasJustRegistered)}>
       <ResourceView resource={resource} skeletonHeights={[140, 70, 70, 70]}>
         {(profile) => (
           <>
@@ -38,7 +40,11 @@ function Registration({ account }: { account: Account }) {
             ) : (
               <Notice message="Save your company's profile first. Then subscribe monthly to appear in the Buyers list and get a public page." />
             )}
-            <BuyerProfileForm account={account} profile={profile} />
+            <BuyerProfileForm
+              account={account}
+              profile={profile}
+              onRegistered={() => setHasJustRegistered(true)}
+            />
           </>
         )}
       </ResourceView>

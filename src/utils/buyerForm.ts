@@ -1,19 +1,23 @@
-import { buyerProfileInputSchema, type BuyerProfile } from '@troyline/domain/api/buyerProfile';
+import {
+  buyerFieldsSchema,
+  type BuyerProfile,
+  type BuyerProfileInput,
+} from '@troyline/domain/api/buyerProfile';
 import { formatPhone } from '@troyline/domain/phone';
+import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { createNumberTextSchema } from './formSchemas';
 
-const { website, discountPct, description } = buyerProfileInputSchema.shape;
+const { website, discountPct } = buyerFieldsSchema.shape;
 const pinSchema = z.object({ lat: z.number(), lng: z.number() }, 'must be set');
 
 /** The API's rules for a buyer profile, applied to the text in the form's fields. */
-export const buyerFormSchema = buyerProfileInputSchema
+export const buyerFormSchema = buyerFieldsSchema
   .omit({ lat: true, lng: true })
   .extend({
     pin: pinSchema.nullable().pipe(pinSchema),
-    website: website.unwrap().unwrap(),
+    website: website.unwrap(),
     discountPct: createNumberTextSchema('percent', discountPct),
-    description: description.unwrap(),
   })
   .transform(({ pin, ...fields }) => ({ ...fields, ...pin }));
 
@@ -35,4 +39,12 @@ export function toBuyerFormValues(
     description: profile?.description ?? '',
     logoId: profile?.logoId ?? null,
   };
+}
+
+/** The fields of `input` that differ from `profile`. */
+export function pickChangedFields(
+  input: BuyerProfileInput,
+  profile: BuyerProfile,
+): Partial<BuyerProfileInput> {
+  return pickBy(input, (value, name) => value !== profile[name as keyof BuyerProfileInput]);
 }

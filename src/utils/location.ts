@@ -4,12 +4,17 @@ import * as Location from 'expo-location';
 
 const POSITION_TIMEOUT_MS = 15_000;
 
+export interface Position extends Coordinates {
+  /** The radius of uncertainty. It is kilometres if the user allows only an approximate location. */
+  accuracyMeters: number | null;
+}
+
 /** Resolves to `null` if permission is missing or the phone cannot find its position in time. */
 export async function findPosition({
   mayPrompt,
 }: {
   mayPrompt: boolean;
-}): Promise<Coordinates | null> {
+}): Promise<Position | null> {
   let timeout: ReturnType<typeof setTimeout> | undefined;
   try {
     const permission = mayPrompt
@@ -26,7 +31,9 @@ export async function findPosition({
         (resolve) => (timeout = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS)),
       ),
     ]);
-    return position && { lat: position.coords.latitude, lng: position.coords.longitude };
+    if (!position) return null;
+    const { latitude, longitude, accuracy } = position.coords;
+    return { lat: latitude, lng: longitude, accuracyMeters: accuracy };
   } catch {
     return null;
   } finally {

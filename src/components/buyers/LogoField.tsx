@@ -1,5 +1,3 @@
-import type { Account } from '../../context/session';
-import { useUploadLogo } from '../../hooks/useBuyerProfile';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
@@ -8,15 +6,14 @@ import { ErrorNotice } from '../ui/Notice';
 import { Logo } from './Logo';
 
 interface LogoFieldProps {
-  account: Account;
   logoId: string | null;
-  onChange: (logoId: string | null) => void;
+  isUploading: boolean;
+  error: Error | null;
+  onChoose: () => void;
+  onRemove: () => void;
 }
 
-export function LogoField({ account, logoId, onChange }: LogoFieldProps) {
-  const upload = useUploadLogo(account);
-  const chooseLogo = () =>
-    upload.mutate(undefined, { onSuccess: (media) => media && onChange(media.id) });
+export function LogoField({ logoId, isUploading, error, onChoose, onRemove }: LogoFieldProps) {
   return (
     <Field label="Logo">
       <Row>
@@ -25,14 +22,12 @@ export function LogoField({ account, logoId, onChange }: LogoFieldProps) {
           fill
           icon="image"
           label={logoId ? 'Change logo' : 'Choose logo'}
-          isBusy={upload.isPending}
-          onPress={chooseLogo}
+          isBusy={isUploading}
+          onPress={onChoose}
         />
-        {logoId !== null && (
-          <IconButton icon="trash-2" label="Remove logo" onPress={() => onChange(null)} />
-        )}
+        {logoId !== null && <IconButton icon="trash-2" label="Remove logo" onPress={onRemove} />}
       </Row>
-      <ErrorNotice error={upload.error} />
+      <ErrorNotice error={error} />
     </Field>
   );
 }

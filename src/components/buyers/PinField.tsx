@@ -1,6 +1,7 @@
 import type { Coordinates } from '@troyline/domain/distance';
 import { useState } from 'react';
 import { usePosition } from '../../hooks/usePosition';
+import type { Position } from '../../utils/location';
 import { FixedBody } from '../ui/Body';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/Card';
@@ -8,9 +9,19 @@ import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { PinMap } from './PinMap';
+
+/** Twice the accuracy that the app asks the phone for. */
+const MAX_PRECISE_ACCURACY_METERS = 200;
+
+function describeInaccuracy({ accuracyMeters }: Position): string | undefined {
+  if (accuracyMeters === null || accuracyMeters <= MAX_PRECISE_ACCURACY_METERS) return undefined;
+  const accuracyKm = Math.round(accuracyMeters / 100) / 10;
+  return `Your phone gave an approximate location, so the pin may be ${accuracyKm} km off.`;
+}
 
 interface PinFieldProps {
   pin: Coordinates | null;
@@ -21,15 +32,21 @@ interface PinFieldProps {
 
 export function PinField({ pin, region, error, onChange }: PinFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const [warning, setWarning] = useState<string>();
   const locator = usePosition();
+
+  function movePin({ lat, lng }: Coordinates, nextWarning?: string): void {
+    onChange({ lat, lng });
+    setWarning(nextWarning);
+  }
 
   async function pinOwnPosition(): Promise<void> {
     const position = await locator.requestPosition();
-    if (position) onChange(position);
+    if (position) movePin(position, describeInaccuracy(position));
   }
 
   return (
-    <Field label="Map pin" error={error}>
+    <Field label="Map pin" error={error} hint={warning}>
       <CardList>
         <ListRow
           leading={<Icon name="map-pin" color="brand" />}
@@ -49,8 +66,14 @@ export function PinField({ pin, region, error, onChange }: PinFieldProps) {
             <PinMap
               pins={pin ? [{ ...pin, id: 'own', label: 'Your yard' }] : []}
               region={region}
-              onMapPress={onChange}
+              onMapPress={movePin}
             />
+            {warning !== undefined && (
+              <Notice
+                isWarning
+                message={`${warning} Tap the map where your yard is, or allow precise location in the phone's settings.`}
+              />
+            )}
             <Row wrap>
               <Button
                 fill
