@@ -46,7 +46,7 @@ export function computeGrams(assay: Assay, metal: Metal): Decimal {
 }
 
 /** Every catalyst of a page or a list is valued with the same deductions. */
-const parseDeductions = memoizeByIdentity((deductions: Deductions) => {
+export const parseDeductions = memoizeByIdentity((deductions: Deductions) => {
   const dryFraction = Decimal.sub(100, deductions.moisturePct).times(ONE_PERCENT);
   return {
     payableFractions: mapMetals((metal) => dryFraction.times(deductions[RECOVERY_FIELDS[metal]])),

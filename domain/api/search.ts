@@ -10,11 +10,13 @@ export const SEARCH_PAGE_SIZE = 20;
 
 const TOO_LONG_MESSAGE = `must have at most ${MAX_KEY_LENGTH} letters or digits`;
 
-const searchTextSchema = z
+export const searchTextSchema = z
   .string()
   .max(4 * MAX_KEY_LENGTH, { error: TOO_LONG_MESSAGE, abort: true })
   .refine(isSearchable, `must have at least ${MIN_KEY_LENGTH} letters or digits`)
   .refine((text) => toQueryGroups(text).join('').length <= MAX_KEY_LENGTH, TOO_LONG_MESSAGE);
+
+const searchModeSchema = z.enum(SEARCH_MODES, 'must be code or model');
 
 const matchSchema = z.object({
   /** `null` in car-model mode. */
@@ -27,6 +29,10 @@ const searchResultSchema = catalystRecordSchema.extend(matchSchema.shape);
 const recordPageSchema = z.object({
   items: z.array(searchResultSchema),
   nextPage: z.number().nullable(),
+  /** The mode that found `items`. Only with `fallback` can it differ from the requested one. */
+  mode: searchModeSchema,
+  /** A trailing year or generation that was left out, because nothing matches it. */
+  omittedText: z.string().nullable(),
 });
 
 const valuedPageSchema = recordPageSchema.extend({
@@ -40,7 +46,11 @@ export const searchCatalystsEndpoint = {
     summary: 'Search by code, serial number or car model',
     querystring: valuesQuerySchema.extend({
       q: searchTextSchema,
-      mode: z.enum(SEARCH_MODES, 'must be code or model').default('code'),
+      mode: searchModeSchema.default('code'),
+      fallback: z
+        .stringbool({ truthy: ['true'], falsy: ['false'], error: 'must be true or false' })
+        .optional()
+        .describe('Whether to search in the other mode if only that one has a direct match'),
       page: pageSchema,
     }),
     response: { 200: z.union([valuedPageSchema, recordPageSchema]) },
@@ -50,9 +60,17 @@ export const searchCatalystsEndpoint = {
 export const searchRecordsEndpoint = narrowResponse(searchCatalystsEndpoint, recordPageSchema);
 
 export type SearchMode = (typeof SEARCH_MODES)[number];
+export type SearchMatch = z.infer<typeof matchSchema>;
 export type SearchResult = z.infer<typeof searchResultSchema>;
 
 export interface SearchRequest {
   q: string;
   mode: SearchMode;
+  fallback?: boolean;
+}
+
+export interface SearchOutcome<Item> {
+  items: Item[];
+  mode: SearchMode;
+  omittedText: string | null;
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toSearchKey } from './keys';
-import { markDifferences } from './markDifferences';
 
 test('a key is its own key', () => {
   fc.assert(
@@ -18,17 +17,5 @@ test('separators and letter case do not change a key', () => {
     fc.property(groupsArbitrary, separatorArbitrary, (groups, separator) => {
       expect(toSearchKey(groups.join(separator).toLowerCase())).toBe(groups.join(''));
     }),
-  );
-});
-
-test.each([
-  ['1K0 178 CA', '1k0178ea', '1K0 178 [C]A'],
-  ['UFJM03', 'UFMJ03', 'UF[JM]03'],
-  ['4S71-5E211-CA', '4S71 CA', '4S71-[5E211]-CA'],
-  ['6N0 131', '6NO 1?1', '6N[0] 1[3]1'],
-])('%s for the query "%s" is marked %s', (code, query, expected) => {
-  const segments = markDifferences(code, query);
-  expect(segments.map(({ text, isDifferent }) => (isDifferent ? `[${text}]` : text)).join('')).toBe(
-    expected,
   );
 });

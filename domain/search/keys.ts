@@ -1,3 +1,4 @@
+import { foldDigits } from '../digits';
 import { removeAccents } from '../text';
 
 export const MIN_KEY_LENGTH = 2;
@@ -13,6 +14,7 @@ interface CharacterMap {
 }
 
 const CYRILLIC_TO_LATIN: CharacterMap = { from: 'АВЕКМНОРСТУХІЈЅ', to: 'ABEKMHOPCTYXIJS' };
+const GREEK_TO_LATIN: CharacterMap = { from: 'ΑΒΕΖΗΙΚΜΝΟΡΤΥΧ', to: 'ABEZHIKMNOPTYX' };
 
 /** Letters and digits that are confused on stamped steel. */
 export const LOOK_ALIKES: CharacterMap = { from: 'OIBSZG', to: '018526' };
@@ -27,7 +29,8 @@ const PRINTABLE_ASCII = /^[ -~]*$/;
 
 function normalizeCode(text: string): string {
   if (PRINTABLE_ASCII.test(text)) return text.toUpperCase();
-  return translateCharacters(removeAccents(text).toUpperCase(), CYRILLIC_TO_LATIN);
+  const upperCaseText = foldDigits(removeAccents(text)).toUpperCase();
+  return [CYRILLIC_TO_LATIN, GREEK_TO_LATIN].reduce(translateCharacters, upperCaseText);
 }
 
 /** The runs of letters and digits in a code: `4s71-5e211` has the groups `4S71` and `5E211`. */
@@ -39,7 +42,10 @@ export function toQueryGroups(query: string): string[] {
   return normalizeCode(query).match(/[\p{L}\p{N}?]+/gu) ?? [];
 }
 
-/** A code's letters and digits in upper case, with Cyrillic look-alikes read as Latin. */
+/**
+ * A code's letters and digits in upper case, with Cyrillic and Greek look-alikes read as Latin, and
+ * the digits of every script as 0 to 9.
+ */
 export function toSearchKey(code: string): string {
   return toCodeGroups(code).join('');
 }
@@ -50,4 +56,10 @@ export function foldLookAlikes(key: string): string {
 
 export function isSearchable(query: string): boolean {
   return toSearchKey(query).length >= MIN_KEY_LENGTH;
+}
+
+/** The order of PostgreSQL's "C" collation; `localeCompare` would differ between phones. */
+export function compareKeys(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
 }

@@ -1,11 +1,11 @@
 import type { CodeQuery } from './codeQuery';
-import { WILDCARD, foldLookAlikes, toCodeGroups } from './keys';
+import { WILDCARD, compareKeys, foldLookAlikes, toCodeGroups } from './keys';
 
 export const MATCH_KINDS = ['exact', 'prefix', 'partial', 'close'] as const;
 export type MatchKind = (typeof MATCH_KINDS)[number];
 
 const MAX_CLOSE_MATCHES = 10;
-const MIN_TYPO_QUERY_LENGTH = 4;
+const MIN_TYPO_QUERY_LENGTH = 3;
 
 /** A catalyst's code, or one of its aliases. */
 export interface Candidate {
@@ -13,18 +13,26 @@ export interface Candidate {
   code: string;
 }
 
-export interface CodeMatch extends Candidate {
-  kind: MatchKind;
+interface CodeMatch extends Candidate {
+  match: MatchKind;
   /** The index of the rule that matched; lower is likelier. */
   ruleIndex: number;
-  /** Orders close matches of one rule; lower is likelier. */
+  /** Orders the matches of one rule; lower is likelier. */
   distance: number;
+  key: string;
+  /** What the server's index for the rule is ordered by. */
+  indexKey: string;
 }
 
 interface ParsedCode {
   key: string;
   foldedKey: string;
   foldedGroups: string[];
+}
+
+/** `match` is `null` in car-model mode, which has no close matches. */
+export function isDirectMatch({ match }: { match: MatchKind | null }): boolean {
+  return match !== 'close';
 }
 
 /** One wrong, missing, extra or swapped character. */
@@ -47,31 +55,64 @@ function omitsOneGroup(query: CodeQuery, { foldedGroups }: ParsedCode): boolean 
   );
 }
 
-/** The index at which a wildcard query occurs in the code, or -1. */
-function findWildcardIndex(query: CodeQuery, code: ParsedCode): number {
-  if (!query.hasWildcard) return -1;
+/** The index at which the query occurs in `foldedKey`, with any character for a wildcard; or -1. */
+export function findQueryIndex(query: CodeQuery, foldedKey: string): number {
   // A key holds only letters, digits and wildcards, so it needs no escaping.
-  return code.foldedKey.search(new RegExp(query.foldedKey.replaceAll(WILDCARD, '.'), 'u'));
+  return foldedKey.search(new RegExp(query.foldedKey.replaceAll(WILDCARD, '.'), 'u'));
 }
 
-type MatchRule = [kind: MatchKind, matches: (query: CodeQuery, code: ParsedCode) => boolean];
+/** Of the suffixes of `key` that start with `text`, the first in key order. */
+function findFirstSuffix(key: string, text: string): string {
+  const suffixes = Array.from({ length: key.length }, (_, index) => key.slice(index));
+  return suffixes.filter((suffix) => suffix.startsWith(text)).sort(compareKeys)[0] ?? key;
+}
+
+interface MatchRule {
+  kind: MatchKind;
+  matches: (query: CodeQuery, code: ParsedCode) => boolean;
+  /**
+   * For a rule that can match thousands of codes: the key of the server's index for it. Its matches
+   * are taken in that order, not by distance, so that the server reads only the first entries.
+   */
+  getIndexKey?: (query: CodeQuery, code: ParsedCode) => string;
+}
 
 /** In order of likelihood. */
 const MATCH_RULES: MatchRule[] = [
-  ['exact', (query, code) => code.key === query.key],
-  ['prefix', (query, code) => code.key.startsWith(query.key)],
-  ['partial', (query, code) => code.key.includes(query.key)],
-  ['close', (query, code) => code.foldedKey === query.foldedKey],
-  ['close', (query, code) => code.foldedKey.startsWith(query.foldedKey)],
-  ['close', (query, code) => findWildcardIndex(query, code) === 0],
-  ['close', (query, code) => findWildcardIndex(query, code) > 0],
-  ['close', (query, code) => query.foldedPhrases.includes(code.foldedKey)],
-  ['close', omitsOneGroup],
-  [
-    'close',
-    (query, code) =>
+  { kind: 'exact', matches: (query, code) => code.key === query.key },
+  {
+    kind: 'prefix',
+    matches: (query, code) => code.key.startsWith(query.key),
+    getIndexKey: (_, code) => code.key,
+  },
+  {
+    kind: 'partial',
+    matches: (query, code) => code.key.includes(query.key),
+    getIndexKey: (query, code) => findFirstSuffix(code.key, query.key),
+  },
+  { kind: 'close', matches: (query, code) => code.foldedKey === query.foldedKey },
+  {
+    kind: 'close',
+    matches: (query, code) => code.foldedKey.startsWith(query.foldedKey),
+    getIndexKey: (_, code) => code.foldedKey,
+  },
+  { kind: 'close', matches: (query, code) => query.foldedPhrases.includes(code.foldedKey) },
+  { kind: 'close', matches: omitsOneGroup },
+  {
+    kind: 'close',
+    matches: (query, code) =>
       query.key.length >= MIN_TYPO_QUERY_LENGTH && isOneEditApart(query.foldedKey, code.foldedKey),
-  ],
+  },
+  {
+    kind: 'close',
+    matches: (query, code) => code.foldedKey.includes(query.foldedKey),
+    getIndexKey: (query, code) => findFirstSuffix(code.foldedKey, query.foldedKey),
+  },
+];
+
+const WILDCARD_RULES: MatchRule[] = [
+  { kind: 'close', matches: (query, code) => findQueryIndex(query, code.foldedKey) === 0 },
+  { kind: 'close', matches: (query, code) => findQueryIndex(query, code.foldedKey) > 0 },
 ];
 
 /** The number of characters, in either key, that have no counterpart in the other. */
@@ -82,35 +123,45 @@ function countUnpairedCharacters(left: string, right: string): number {
   return left.length + right.length - 2 * pairCount;
 }
 
-export function matchCode(query: CodeQuery, { id, code }: Candidate): CodeMatch | null {
+function matchCode(query: CodeQuery, { id, code }: Candidate): CodeMatch | null {
   const groups = toCodeGroups(code);
   const foldedGroups = groups.map(foldLookAlikes);
   const parsedCode = { key: groups.join(''), foldedKey: foldedGroups.join(''), foldedGroups };
-  for (const [ruleIndex, [kind, matches]] of MATCH_RULES.entries()) {
-    if (!matches(query, parsedCode)) continue;
-    const distance = kind === 'close' ? countUnpairedCharacters(query.key, parsedCode.key) : 0;
-    return { id, code, kind, ruleIndex, distance };
-  }
-  return null;
+  const rules = query.hasWildcard ? WILDCARD_RULES : MATCH_RULES;
+  const ruleIndex = rules.findIndex(({ matches }) => matches(query, parsedCode));
+  const rule = rules[ruleIndex];
+  if (!rule) return null;
+  const distance = rule.getIndexKey ? 0 : countUnpairedCharacters(query.key, parsedCode.key);
+  const indexKey = rule.getIndexKey?.(query, parsedCode) ?? parsedCode.key;
+  return { id, code, match: rule.kind, ruleIndex, distance, key: parsedCode.key, indexKey };
 }
 
-/**
- * Orders the matching candidates, keeping each catalyst once under its best match. Equally good
- * matches keep their order in `candidates`.
- */
+/** A total order, so that the result does not depend on the order of the candidates. */
+function sortMatches(matches: CodeMatch[], keyField: 'key' | 'indexKey'): CodeMatch[] {
+  return matches.sort(
+    (left, right) =>
+      left.ruleIndex - right.ruleIndex ||
+      left.distance - right.distance ||
+      compareKeys(left[keyField], right[keyField]) ||
+      compareKeys(left.id, right.id) ||
+      compareKeys(left.key, right.key),
+  );
+}
+
+/** Orders the matching candidates, keeping each catalyst once under its best match. */
 export function rankCandidates(query: CodeQuery, candidates: Candidate[]): CodeMatch[] {
   const matches = candidates
     .map((candidate) => matchCode(query, candidate))
-    .filter((match) => match !== null)
-    .sort((left, right) => left.ruleIndex - right.ruleIndex || left.distance - right.distance);
+    .filter((match) => match !== null);
 
   const bestMatchById = new Map<string, CodeMatch>();
-  for (const match of matches) {
+  for (const match of sortMatches(matches, 'indexKey')) {
     if (!bestMatchById.has(match.id)) bestMatchById.set(match.id, match);
   }
   const bestMatches = [...bestMatchById.values()];
-  const directCount = bestMatches.filter((match) => match.kind !== 'close').length;
-  return bestMatches.slice(0, directCount + MAX_CLOSE_MATCHES);
+  const directMatches = bestMatches.filter(isDirectMatch);
+  const closeMatches = bestMatches.slice(directMatches.length).slice(0, MAX_CLOSE_MATCHES);
+  return [...directMatches, ...sortMatches(closeMatches, 'key')];
 }
 
 export function listCandidates(catalyst: Candidate & { serialAliases: string[] }): Candidate[] {

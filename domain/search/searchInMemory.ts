@@ -1,31 +1,58 @@
+/** The server's search rules without its indexes, for the catalysts stored on a phone. */
 import type { Catalyst } from '../api/catalog';
-import type { SearchRequest, SearchResult } from '../api/search';
-import { parseCodeQuery } from './codeQuery';
-import { findMatchedAlias, listCandidates, rankCandidates } from './matchCode';
-import { listVehicleWords, matchesVehicle, toVehicleWords } from './vehicleWords';
+import type { SearchMatch, SearchOutcome, SearchRequest } from '../api/search';
+import { memoizeByIdentity } from '../memoize';
+import type { CodeQuery } from './codeQuery';
+import { compareKeys } from './keys';
+import { findMatchedAlias, isDirectMatch, listCandidates, rankCandidates } from './matchCode';
+import { generateAttempts } from './searchAttempts';
+import { meetsCondition, type VehicleQuery } from './vehicleQuery';
+import { listVehicleTerms, toVehicleKey } from './vehicleWords';
 
 type Searchable = Pick<Catalyst, 'id' | 'code' | 'serialAliases' | 'brand' | 'carModels'>;
 
-/** The server's search rules without its indexes, for the catalysts saved on a phone. */
+const getVehicleTerms = memoizeByIdentity(listVehicleTerms);
+
+function findByCode<Item extends Searchable>(catalysts: Item[], query: CodeQuery) {
+  const catalystsById = new Map(catalysts.map((catalyst) => [catalyst.id, catalyst]));
+  return rankCandidates(query, catalysts.flatMap(listCandidates)).flatMap(({ id, match }) => {
+    const catalyst = catalystsById.get(id);
+    if (!catalyst) return [];
+    return { ...catalyst, match, matchedAlias: findMatchedAlias(query, catalyst) };
+  });
+}
+
+function findByVehicle<Item extends Searchable>(catalysts: Item[], query: VehicleQuery) {
+  const matches = catalysts.filter((item) => meetsCondition(getVehicleTerms(item), query.isMatch));
+  if (!matches.some((item) => meetsCondition(getVehicleTerms(item), query.isRequiredMatch))) {
+    return [];
+  }
+  return matches
+    .map((catalyst) => ({
+      catalyst,
+      isWholeWordMatch: meetsCondition(getVehicleTerms(catalyst), query.isWholeWordMatch),
+      vehicleKey: toVehicleKey(catalyst),
+    }))
+    .sort(
+      (left, right) =>
+        Number(right.isWholeWordMatch) - Number(left.isWholeWordMatch) ||
+        left.catalyst.carModels.length - right.catalyst.carModels.length ||
+        compareKeys(left.vehicleKey, right.vehicleKey) ||
+        compareKeys(left.catalyst.code, right.catalyst.code) ||
+        compareKeys(left.catalyst.id, right.catalyst.id),
+    )
+    .map(({ catalyst }) => ({ ...catalyst, match: null, matchedAlias: null }));
+}
+
 export function searchInMemory<Item extends Searchable>(
   catalysts: Item[],
-  { q, mode }: SearchRequest,
-): (Item & Pick<SearchResult, 'match' | 'matchedAlias'>)[] {
-  if (mode === 'model') {
-    const words = toVehicleWords(q);
-    return catalysts
-      .filter((catalyst) => matchesVehicle(words, listVehicleWords(catalyst)))
-      .map((catalyst) => ({ ...catalyst, match: null, matchedAlias: null }));
+  request: SearchRequest,
+): SearchOutcome<Item & SearchMatch> {
+  let closeMatches: (Item & SearchMatch)[] = [];
+  for (const { mode, query, omittedText } of generateAttempts(request)) {
+    const items = mode === 'code' ? findByCode(catalysts, query) : findByVehicle(catalysts, query);
+    if (items.some(isDirectMatch)) return { items, mode, omittedText };
+    if (mode === request.mode) closeMatches = items;
   }
-
-  const query = parseCodeQuery(q);
-  return rankCandidates(query, catalysts.flatMap(listCandidates)).flatMap(({ id, kind }) =>
-    catalysts
-      .filter((catalyst) => catalyst.id === id)
-      .map((catalyst) => ({
-        ...catalyst,
-        match: kind,
-        matchedAlias: findMatchedAlias(query, catalyst),
-      })),
-  );
+  return { items: closeMatches, mode: request.mode, omittedText: null };
 }

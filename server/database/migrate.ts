@@ -5,6 +5,7 @@ import { marketMigration } from './migrations/0002_market';
 import { accountsMigration } from './migrations/0003_accounts';
 import { buyersMigration } from './migrations/0004_buyers';
 import { gracePeriodsMigration } from './migrations/0005_grace_periods';
+import { migrateSearchTerms } from './migrations/0006_search_terms';
 
 function createMigration(statements: string): Migration {
   return {
@@ -21,6 +22,7 @@ const MIGRATIONS = {
   '0003_accounts': createMigration(accountsMigration),
   '0004_buyers': createMigration(buyersMigration),
   '0005_grace_periods': createMigration(gracePeriodsMigration),
+  '0006_search_terms': { up: migrateSearchTerms },
 };
 
 /** Safe to run from several processes at once; the migrator holds a lock. */

@@ -24,7 +24,9 @@ export interface CatalystTable extends Assay {
   photoIds: Generated<string[]>;
   /** The code, then each alias, as normalized groups separated by one space. */
   searchCodes: string[];
+  /** The result of `toVehicleKey`. */
   vehicleWords: string;
+  vehicleId: GeneratedAlways<string>;
   updatedAt: TimestampColumn;
   /** When the weight or a metal content last changed. */
   contentRevisedAt: TimestampColumn | null;

@@ -2,14 +2,16 @@
 import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import { SEARCH_PAGE_SIZE } from '@troyline/domain/api/search';
 import type { CodeQuery } from '@troyline/domain/search/codeQuery';
-import { rankCandidates, type Candidate, type MatchKind } from '@troyline/domain/search/matchCode';
+import { rankCandidates, type Candidate } from '@troyline/domain/search/matchCode';
 import { CATALYST_RECORD } from '../catalog/queries';
 import type { PreparedPool } from '../database/preparedPool';
 import { findByWildcard } from './findByWildcard';
+import { selectFoldedSuffixes } from './foldedSuffixes';
 import { matchPrefix } from './matchPrefix';
+import type { SearchHit, SearchHits } from './searchHits';
 
 /** Bounds on the index entries that one search reads for close matches. */
-const MAX_PREFIX_CANDIDATES = 20;
+const MAX_RANGE_CANDIDATES = 20;
 const MAX_VARIANT_CANDIDATES = 200;
 
 const CANDIDATES = `
@@ -28,7 +30,7 @@ const CANDIDATES = `
   select *, false from (
     (select catalyst_id, code from search_keys
       where ${matchPrefix('folded_key', '$2')} and not starts_with(key, $1)
-      order by folded_key, catalyst_id limit ${MAX_PREFIX_CANDIDATES})
+      order by folded_key, catalyst_id limit ${MAX_RANGE_CANDIDATES})
     union all
     (select catalyst_id, code from search_keys
       where folded_key = any($3) limit ${MAX_VARIANT_CANDIDATES})
@@ -36,7 +38,10 @@ const CANDIDATES = `
     (select catalyst_id, code from search_keys
       where list_key_variants(folded_code) && list_key_variants($2) and strpos(key, $1) = 0
       limit ${MAX_VARIANT_CANDIDATES})
-    order by code, catalyst_id
+    union all
+    select catalyst_id, code
+    from (${selectFoldedSuffixes('$2', MAX_RANGE_CANDIDATES, 'not starts_with(suffix, $1)')}) suffixes
+    join search_keys using (catalyst_id)
   ) close
   where (select count(*) from direct) < $4`;
 
@@ -50,18 +55,6 @@ const SELECT_CANDIDATES = {
     from (${CANDIDATES}) candidate`,
 };
 
-interface Hit {
-  id: string;
-  /** Absent in car-model mode. */
-  kind?: MatchKind;
-}
-
-export interface SearchHits {
-  hits: Hit[];
-  /** The catalysts that were fetched along with the hits. */
-  prefetchedRows: CatalystRecord[];
-}
-
 interface CandidateRow {
   id: string;
   /** `null` for a partial match, which is found by a suffix of its key. */
@@ -70,13 +63,13 @@ interface CandidateRow {
   catalyst: CatalystRecord | null;
 }
 
-function toHits(query: CodeQuery, rows: CandidateRow[]): Hit[] {
-  const directHits = new Map<string, Hit>();
+function toHits(query: CodeQuery, rows: CandidateRow[]): SearchHit[] {
+  const directHits = new Map<string, SearchHit>();
   const closeCandidates: Candidate[] = [];
   for (const { id, code, isDirect } of rows) {
     if (directHits.has(id)) continue;
-    if (code === null) directHits.set(id, { id, kind: 'partial' });
-    else if (isDirect) directHits.set(id, { id, kind: code === query.key ? 'exact' : 'prefix' });
+    if (code === null) directHits.set(id, { id, match: 'partial' });
+    else if (isDirect) directHits.set(id, { id, match: code === query.key ? 'exact' : 'prefix' });
     else closeCandidates.push({ id, code });
   }
   return [...directHits.values(), ...rankCandidates(query, closeCandidates)];
@@ -88,7 +81,7 @@ export async function findByCode(
   query: CodeQuery,
   count: number,
 ): Promise<SearchHits> {
-  if (query.hasWildcard) return { hits: await findByWildcard(pool, query), prefetchedRows: [] };
+  if (query.hasWildcard) return findByWildcard(pool, query);
 
   // One catalyst can fill several rows, through its aliases, so `count` rows may be too few.
   for (let rowLimit = Math.ceil(count * 1.1); ; rowLimit *= 2) {

@@ -5,36 +5,24 @@ import { afterAll, beforeAll, describe, expect } from 'vitest';
 import { generateCatalysts } from '../../dev/sample/generateCatalysts';
 import { createRandom } from '../../dev/sample/random';
 import { DAMAGE_KINDS, generateDamagedQueries } from '../../test/support/damageCode';
+import { SEARCH_CASES, SEARCH_CATALOG } from '../../test/support/searchCases';
+import { searchAllPages, searchPage, shareCatalog } from '../../test/support/searchCatalog';
 import { test } from '../../test/support/serverTest';
-import { startTestServer } from '../../test/support/testServer';
 
 const readCases = (name, delimiter) =>
   parse(readFileSync(`test/cases/${name}`), { columns: true, delimiter });
 
-async function searchPage({ sendRequest }, query) {
-  return (await sendRequest(`GET /catalysts?${new URLSearchParams(query)}`)).body;
-}
+describe('kinds of query', () => {
+  const catalog = shareCatalog(() => SEARCH_CATALOG);
 
-async function searchAllPages(backend, query) {
-  const items = [];
-  for (let page = 1; page !== null;) {
-    const reply = await searchPage(backend, { ...query, page });
-    items.push(...reply.items);
-    page = reply.nextPage;
-  }
-  return items;
-}
-
-/** One server for a whole `describe` block, whose tests only read. */
-function shareCatalog(listCatalysts) {
-  const shared = {};
-  beforeAll(async () => {
-    Object.assign(shared, await startTestServer());
-    shared.catalysts = await shared.seed.addCatalysts(listCatalysts());
+  test.each(SEARCH_CASES)('$q in $mode mode', async ({ q, mode, expected }) => {
+    expect(await searchPage(catalog, { q, mode, fallback: true })).toMatchObject(expected);
   });
-  afterAll(() => shared.stop());
-  return shared;
-}
+
+  test('without fallback, a search stays in the requested mode', async () => {
+    expect(await searchPage(catalog, { q: 'vw golf' })).toMatchObject({ items: [], mode: 'code' });
+  });
+});
 
 describe('worked answers', () => {
   const catalog = shareCatalog(() =>
@@ -114,7 +102,7 @@ describe('50,000 generated catalysts', () => {
         .filter(({ match }) => match !== 'close')
         .map(({ id, match }) => `${id} ${match}`)
         .sort();
-    const expected = listDirectMatches(searchInMemory(catalog.catalysts, query));
+    const expected = listDirectMatches(searchInMemory(catalog.catalysts, query).items);
     expect(listDirectMatches(await searchAllPages(catalog, query))).toEqual(expected);
   });
 
@@ -129,4 +117,10 @@ test('many matching aliases of one catalyst do not hide the others', async ({ ba
   await seed.addCatalysts([{ code: 'AB1', serialAliases }, { code: 'AB2' }]);
   const { items } = await searchPage(backend, { q: 'AB' });
   expect(items.map(({ code }) => code)).toEqual(['AB1', 'AB2']);
+});
+
+test('a catalyst is found by the last of hundreds of models', async ({ backend, seed }) => {
+  const carModels = [...generateCatalysts(400, 6)].map(({ code }) => code);
+  await seed.addCatalyst({ carModels: [...carModels, 'Touareg'] });
+  expect((await searchPage(backend, { q: 'touareg', mode: 'model' })).items).toHaveLength(1);
 });

@@ -54,7 +54,7 @@ export function useSearchResults({
   const localItems = useMemo(
     () =>
       isAwaitingServer
-        ? searchInMemory([...catalystStore.getState().values()], { q, mode }).filter(
+        ? searchInMemory([...catalystStore.getState().values()], { q, mode }).items.filter(
             ({ isWithdrawn, match }) => !isWithdrawn && match !== 'close',
           )
         : [],

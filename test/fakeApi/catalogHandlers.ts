@@ -1,5 +1,6 @@
 import { SEARCH_PAGE_SIZE } from '@troyline/domain/api/search';
 import { toDay } from '@troyline/domain/days';
+import { buildPriceGuide } from '@troyline/domain/search/priceGuide';
 import { searchInMemory } from '@troyline/domain/search/searchInMemory';
 import chunk from 'lodash/chunk.js';
 import { createMarketInputs } from '../support/market';
@@ -11,12 +12,17 @@ export function createCatalogHandlers(state) {
 
   return {
     'GET /catalysts'({ query }) {
-      const pages = chunk(searchInMemory(listRecords(), query), SEARCH_PAGE_SIZE);
+      const outcome = searchInMemory(listRecords(), query);
+      const pages = chunk(outcome.items, SEARCH_PAGE_SIZE);
       return {
+        ...outcome,
         items: pages[query.page - 1] ?? [],
         nextPage: pages[query.page] ? query.page + 1 : null,
       };
     },
+
+    'GET /price-guide': ({ query }) =>
+      buildPriceGuide(searchInMemory(listRecords(), { q: query.q, mode: 'model' }).items, query),
 
     'GET /catalyst-summaries': ({ query }) => ({
       items: listRecords().filter(({ id }) => query.ids.includes(id)),

@@ -21,7 +21,9 @@ export function createSeed({ db, clock, settings }) {
       ...CATALYST,
       ...overrides,
     }));
-    await insertCatalysts(db, catalysts, clock.now());
+    await db
+      .transaction()
+      .execute((transaction) => insertCatalysts(transaction, catalysts, clock.now()));
     return catalysts;
   }
 

@@ -45,7 +45,7 @@ export const LIST_IDS = {
 export const SHARE_TOKEN = '9SC0qn8-hym0E8oJvjy0SQUk';
 
 /** Like `createTestDatabase`, but the migrations run on the database of release 1.0.0. */
-export async function restoreReleasedDatabase() {
+export async function restoreReleasedDatabase({ extraStatements = '' } = {}) {
   const name = `troyline_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDevDatabaseUrl(), name);
   await createDatabaseIfMissing(url);
@@ -53,7 +53,9 @@ export async function restoreReleasedDatabase() {
   // The dump empties its connection's search_path, so it cannot use a pooled connection.
   const client = new pg.Client(url);
   await client.connect();
-  await client.query(readFixture('database-1.0.0.sql')).finally(() => client.end());
+  await client
+    .query(readFixture('database-1.0.0.sql') + extraStatements)
+    .finally(() => client.end());
 
   const db = connectDatabase(url);
   await migrateDatabase(db);

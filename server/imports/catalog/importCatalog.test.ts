@@ -84,7 +84,7 @@ describe('writing', () => {
     await importNames('code,aliases,brand,models', ['K685,K686,Peugeot,207']);
     await importNames('code,models', ['K685,308']);
     expect(await listCatalysts()).toMatchObject([
-      { brand: 'Peugeot', serialAliases: ['K686'], vehicleWords: 'peugeot 308' },
+      { brand: 'Peugeot', serialAliases: ['K686'], vehicleWords: 'PEUGEOT, 308' },
     ]);
     expect(await listSearchKeys()).toEqual(['K685', 'K686']);
   });

@@ -5,13 +5,9 @@ import { computeSearchColumns } from '../../search/searchIndex';
 import { ImportError } from '../errors';
 import { stageRows } from '../stageRows';
 import type { Table } from '../table/openTable';
-import { CATALOG_FIELDS } from './catalogFields';
 import { parseCatalogRow } from './parseCatalogRow';
 
 const MIN_HIGHEST_CONTENT_GPT = 10;
-
-/** An entry of a PostgreSQL btree index holds about 2,700 bytes. */
-const MAX_VEHICLE_WORDS_BYTES = 2500;
 
 const STAGED_COLUMN_TYPES = {
   line: 'integer',
@@ -38,10 +34,6 @@ async function* readCatalysts(table: Table) {
     const catalyst = parseCatalogRow(row, table.columns);
     if (!catalyst) continue;
     const searchColumns = computeSearchColumns(catalyst);
-    if (Buffer.byteLength(searchColumns.vehicleWords) > MAX_VEHICLE_WORDS_BYTES) {
-      row.rejectCell(CATALOG_FIELDS.carModels, 'lists too many models');
-      continue;
-    }
     yield { line: row.line, key: toSearchKey(catalyst.code), ...catalyst, ...searchColumns };
   }
 }

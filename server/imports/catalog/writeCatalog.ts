@@ -1,16 +1,12 @@
 import { sql } from 'kysely';
 import { advanceUpdatedAt } from '../../catalog/advanceUpdatedAt';
 import type { Database } from '../../database/connect';
-import type { CatalystTable } from '../../database/tables';
-import { computeSearchColumns, updateSearchIndex } from '../../search/searchIndex';
+import { recomputeSearchColumns, updateSearchIndex } from '../../search/searchIndex';
 import type { ImportCounts } from '../importRun';
-import { readBatches } from '../readBatches';
 import { CATALOG_COLUMNS, type CatalogColumn } from './catalogFields';
 
 const ASSAY_COLUMNS: CatalogColumn[] = ['monolithWeightKg', 'ptGpt', 'pdGpt', 'rhGpt'];
 const SEARCHED_COLUMNS = ['code', 'serialAliases', 'brand', 'carModels'] as const;
-
-type SearchedCatalyst = Pick<CatalystTable, 'id' | (typeof SEARCHED_COLUMNS)[number]>;
 
 /** The id and ref to store come from `matches`, not from the row. */
 function omitIdentity(columns: CatalogColumn[]): CatalogColumn[] {
@@ -51,24 +47,6 @@ export async function planChanges(
   return rows[0] as ImportCounts;
 }
 
-/** A changed catalyst's search columns can depend on stored columns that the file lacks. */
-async function recomputeSearchColumns(transaction: Database): Promise<void> {
-  const query = sql<SearchedCatalyst>`
-    select id, ${listColumns(SEARCHED_COLUMNS)} from catalysts
-    where id in (select catalyst_id from changes where needs_indexing and not is_new)`;
-  for await (const catalysts of readBatches(transaction, query)) {
-    const batch = catalysts.map((catalyst) => ({
-      id: catalyst.id,
-      ...computeSearchColumns(catalyst),
-    }));
-    await sql`
-      update catalysts set search_codes = "searchCodes", vehicle_words = "vehicleWords"
-      from json_to_recordset(${JSON.stringify(batch)})
-        as batch (id uuid, "searchCodes" text[], "vehicleWords" text)
-      where catalysts.id = batch.id`.execute(transaction);
-  }
-}
-
 export async function writeChanges(
   transaction: Database,
   fileColumns: CatalogColumn[],
@@ -85,7 +63,11 @@ export async function writeChanges(
       removed_at = null
     from changes join staged_catalysts staged using (line)
     where stored.id = catalyst_id and not is_new`.execute(transaction);
-  await recomputeSearchColumns(transaction);
+  // A changed catalyst's search columns can depend on stored columns that the file lacks.
+  await recomputeSearchColumns(
+    transaction,
+    sql`select catalyst_id from changes where needs_indexing and not is_new`,
+  );
 
   const insertedColumns = listColumns(omitIdentity(CATALOG_COLUMNS));
   await sql`
