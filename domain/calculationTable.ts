@@ -32,6 +32,7 @@ export interface CalculationTable extends ValueFigures {
   lines: Record<Metal | DeductionLine | 'floor', DecimalString>;
   gross: DecimalString;
   monolithWeightKg: DecimalString;
+  moisturePct: DecimalString;
   /** In the table's currency. */
   recyclingPerKg: DecimalString;
 }
@@ -71,6 +72,7 @@ export function buildCalculationTable(
     ...toValueFigures(afterLogistics),
     gross: toAmount(gross),
     monolithWeightKg: assay.monolithWeightKg,
+    moisturePct: deductions.moisturePct,
     recyclingPerKg: toAmount(scaleCost(deductions.recyclingCostPerKg) * prices.perUsd),
     metals: mapMetals((metal) => ({
       contentGpt: assay[CONTENT_FIELDS[metal]],

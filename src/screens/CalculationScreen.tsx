@@ -33,7 +33,8 @@ export function CalculationScreen({ route, navigation }: ScreenProps<'Calculatio
                   <NoQuoteNotice />
                 )}
                 <Button
-                  label="Try your own figures"
+                  icon="sliders"
+                  label="Open in the calculator"
                   onPress={() => navigation.navigate('Calculator', { catalystId: catalyst.id })}
                 />
                 <PriceSourceNote prices={prices} quotedAt={value?.quotedAt} />

@@ -1,5 +1,5 @@
 import { getPricingInputs } from '@troyline/domain/valuation';
-import { OwnFiguresCalculator } from '../components/calculation/OwnFiguresCalculator';
+import { Calculator } from '../components/calculation/Calculator';
 import { Body } from '../components/ui/Body';
 import { PendingView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
@@ -14,15 +14,9 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>) {
   const source = catalystId ? catalyst : market;
 
   return (
-    <Screen
-      title="Try your own figures"
-      subtitle={catalyst.value && `Starting from ${catalyst.value.code}`}
-    >
+    <Screen title="Calculator" subtitle={catalyst.value && `Starting from ${catalyst.value.code}`}>
       {source.value && market.value ? (
-        <OwnFiguresCalculator
-          inputs={getPricingInputs(market.value)}
-          catalogAssay={catalyst.value}
-        />
+        <Calculator inputs={getPricingInputs(market.value)} catalogAssay={catalyst.value} />
       ) : (
         <Body>
           <PendingView resource={source} skeletonHeights={[78, 280, 200]} />

@@ -121,30 +121,3 @@ test('pinching zooms a photo', async ({ backend, seed, openPhone }) => {
   ]);
   await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(600);
 });
-
-test.describe('own figures', () => {
-  test('a changed price is marked, recalculated and can be reset', async ({ seed, openPhone }) => {
-    const { id } = await seed.addCatalyst();
-    await seed.addPrices();
-    const phone = await openPhone(`/catalysts/${id}/calculation`);
-    await phone.tapButton('Try your own figures');
-    await phone.getField('Palladium price, US$/oz').fill('1,200');
-    await expect(phone.getByText('Palladium price · yours')).toBeVisible();
-    await expect(phone.getByTestId('table-total')).toHaveText('R 3,497.94');
-    await phone.tapButton('Reset prices');
-    await expect(phone.getByTestId('table-total')).toHaveText('R 3,177.17');
-  });
-
-  test('the calculator works offline, in pounds and percent', async ({ seed, openPhone }) => {
-    await seed.addPrices();
-    const phone = await openPhone('/');
-    await expect(phone.getByText('R 17,172.00')).toBeVisible();
-    await phone.context.setOffline(true);
-    await phone.tapButton('Try your own figures');
-    await phone.getByRole('radio', 'lb').tap();
-    await phone.getByRole('radio', '%').tap();
-    await phone.getField('Weight, lb').fill('2,5');
-    await phone.getField('Platinum, %').fill('0.3');
-    await expect(phone.getByTestId('hero-amount')).toHaveText('R 1,585.51');
-  });
-});

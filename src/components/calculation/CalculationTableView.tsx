@@ -22,6 +22,8 @@ interface CalculationTableViewProps {
   table: CalculationTable;
   inputs: PricingInputs;
   totalLabel: string;
+  /** Whether `table` was built with the user's deductions instead of those in `inputs`. */
+  hasCustomDeductions?: boolean;
 }
 
 function describeMetalRow({ contentGpt, grams, perOz }: MetalRow, currency: string): string {
@@ -29,10 +31,20 @@ function describeMetalRow({ contentGpt, grams, perOz }: MetalRow, currency: stri
   return `${formatNumber(contentGpt)}\u00a0g/t · ${formatRounded(grams, 3)}\u00a0g · ${quote}`;
 }
 
-export function CalculationTableView({ table, inputs, totalLabel }: CalculationTableViewProps) {
+function describeDeductions(regionCode: string): string {
+  return regionCode === DEFAULT_REGION
+    ? 'Standard deductions'
+    : `Deductions in ${getRegionName(regionCode)}`;
+}
+
+export function CalculationTableView({
+  table,
+  inputs,
+  totalLabel,
+  hasCustomDeductions,
+}: CalculationTableViewProps) {
   const { currency } = inputs.prices;
-  const { regionCode, moisturePct } = inputs.deductions;
-  const { lines, metals } = table;
+  const { lines, metals, moisturePct } = table;
 
   const renderDeduction = (key: keyof typeof lines, title: string, caption: string) => (
     <ListRow
@@ -66,9 +78,7 @@ export function CalculationTableView({ table, inputs, totalLabel }: CalculationT
 
       <SectionHeader
         title={
-          regionCode === DEFAULT_REGION
-            ? 'Standard deductions'
-            : `Deductions in ${getRegionName(regionCode)}`
+          hasCustomDeductions ? 'Your deductions' : describeDeductions(inputs.deductions.regionCode)
         }
       />
       <CardList>
@@ -91,13 +101,16 @@ export function CalculationTableView({ table, inputs, totalLabel }: CalculationT
             {formatMoney(table.net, currency)}
           </Text>
         </SplitRow>
-        <SplitRow>
-          <Text
-            size="caption"
-            color="muted"
-          >{`Buyers offer ${MIN_DISCOUNT_PCT}–${MAX_DISCOUNT_PCT}% below`}</Text>
-          <Text size="caption">{formatOfferRange(table, currency)}</Text>
-        </SplitRow>
+        {/* Buyers discount a value with the region's deductions. */}
+        {!hasCustomDeductions && (
+          <SplitRow>
+            <Text
+              size="caption"
+              color="muted"
+            >{`Buyers offer ${MIN_DISCOUNT_PCT}–${MAX_DISCOUNT_PCT}% below`}</Text>
+            <Text size="caption">{formatOfferRange(table, currency)}</Text>
+          </SplitRow>
+        )}
       </Card>
     </>
   );

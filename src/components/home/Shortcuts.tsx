@@ -11,7 +11,7 @@ const SHORTCUTS = [
   { screen: 'PriceLists', icon: 'list', label: 'My price lists' },
   { screen: 'Buyers', icon: 'map-pin', label: 'Buyers' },
   { screen: 'Account', icon: 'user', label: 'Account' },
-  { screen: 'Calculator', icon: 'sliders', label: 'Try your own figures' },
+  { screen: 'Calculator', icon: 'sliders', label: 'Calculator' },
   { screen: 'Inbox', icon: 'inbox', label: 'Inbox' },
 ] as const;
 

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { DEFAULT_CALCULATOR_SETTINGS } from '../calculator/settings';
 import { DEFAULT_SELECTION } from '../chart/selection';
 import { openCatalystStore } from './catalystStore';
 import { createDeviceStorage, type StorageBackend, type StorageEntry } from './deviceStorage';
@@ -30,6 +31,7 @@ export async function openDeviceState(backend: StorageBackend) {
     recentSearchStore: await openStore(ENTRIES.recentSearches, []),
     watchlistStore: await openStore(ENTRIES.watchlist, []),
     chartStore: await openStore(ENTRIES.chart, DEFAULT_SELECTION),
+    calculatorStore: await openStore(ENTRIES.calculator, DEFAULT_CALCULATOR_SETTINGS),
     marketStore: await openStore(ENTRIES.market, null),
     catalystStore: await openCatalystStore(storage),
   };

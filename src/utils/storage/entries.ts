@@ -4,6 +4,7 @@ import { catalystRecordSchema } from '@troyline/domain/api/catalog';
 import { currencyCodeSchema, regionCodeSchema } from '@troyline/domain/api/fields';
 import { SEARCH_MODES } from '@troyline/domain/api/search';
 import { z } from 'zod';
+import { calculatorSettingsSchema } from '../calculator/settings';
 import { selectionSchema } from '../chart/selection';
 import { storedMarketSchema } from '../viewerMarket';
 import { watchlistSchema } from '../watchlist';
@@ -28,6 +29,7 @@ export const ENTRIES = {
   recentSearches: { key: 'recent-searches', schema: z.array(recentSearchSchema) },
   watchlist: { key: 'watchlist', schema: watchlistSchema },
   chart: { key: 'chart', schema: selectionSchema },
+  calculator: { key: 'calculator', schema: calculatorSettingsSchema },
   market: { key: 'market', schema: storedMarketSchema.nullable() },
   watchedCatalysts: { key: 'watched-catalysts', schema: catalystsSchema },
   viewedCatalysts: { key: `${CACHE_KEY_PREFIX}viewed-catalysts`, schema: catalystsSchema },
