@@ -6,6 +6,7 @@ import { accountsMigration } from './migrations/0003_accounts';
 import { buyersMigration } from './migrations/0004_buyers';
 import { gracePeriodsMigration } from './migrations/0005_grace_periods';
 import { migrateSearchTerms } from './migrations/0006_search_terms';
+import { listMergingMigration } from './migrations/0007_list_merging';
 
 function createMigration(statements: string): Migration {
   return {
@@ -23,6 +24,7 @@ const MIGRATIONS = {
   '0004_buyers': createMigration(buyersMigration),
   '0005_grace_periods': createMigration(gracePeriodsMigration),
   '0006_search_terms': { up: migrateSearchTerms },
+  '0007_list_merging': createMigration(listMergingMigration),
 };
 
 /** Safe to run from several processes at once; the migrator holds a lock. */
