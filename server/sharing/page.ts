@@ -9,18 +9,26 @@ import { SHARE_PATH } from './shareUrl';
 const renderContent = compileTemplate(`
 <h1><%= it.title %></h1>
 <% if (it.isStale) { %><p><strong>Stale prices:</strong> they are more than 24 hours old.</p><% } %>
+<section class="card">
+  <p>
+    <small>Total<% if (it.quoteTime) { %> · prices from <%= it.quoteTime %> UTC<% } %></small><br>
+    <strong class="total"><%= it.total %></strong>
+  </p>
+</section>
+<% if (it.items.length > 0) { %>
 <ul class="card">
   <% for (const item of it.items) { %>
   <li>
     <div><code><%= item.code %></code><br><small><%= item.vehicle %></small></div>
-    <div><strong><%= item.total %></strong><br><small><%= item.breakdown %></small></div>
+    <div>
+      <strong><%= item.total %></strong>
+      <% if (item.breakdown) { %><br><small><%= item.breakdown %></small><% } %>
+    </div>
   </li>
   <% } %>
-  <li><strong>Total</strong><strong><%= it.total %></strong></li>
 </ul>
-<p><small>
-  <% if (it.quoteTime) { %>Prices from <%= it.quoteTime %> UTC. <% } %><%= it.footnote %>
-</small></p>
+<% } %>
+<p><small><%= it.items.length > 0 ? it.footnote : 'This list is empty.' %></small></p>
 <a class="button" href="<%= it.appUrl %>">Open in the Troyline app</a>`);
 
 export function renderSharedList(list: SharedList, token: string, now: Date): string {
