@@ -17,22 +17,33 @@ export function roundToCents(amount: DecimalString): DecimalString {
   return truncated?.[0] ?? new Decimal(amount).toFixed(2, Decimal.ROUND_FLOOR);
 }
 
-function computePercent(part: Decimal, whole: Decimal): DecimalString {
-  return part.times(100).dividedBy(whole).toDecimalPlaces(2, Decimal.ROUND_HALF_UP).toFixed(2);
+const toCents = (amount: DecimalString) => BigInt(roundToCents(amount).replace('.', ''));
+const getMagnitude = (value: bigint) => (value < 0n ? -value : value);
+
+function formatHundredths(hundredths: bigint): DecimalString {
+  const digits = getMagnitude(hundredths).toString().padStart(3, '0');
+  return `${hundredths < 0n ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-function getDirection(difference: Decimal): Direction {
-  if (difference.isZero()) return 'flat';
-  return difference.isPositive() ? 'up' : 'down';
+/** Rounds half away from zero. Returns `null` if `whole` is zero. */
+function computePercent(part: bigint, whole: bigint): DecimalString | null {
+  if (whole === 0n) return null;
+  const doubledHundredths = (part * 20_000n) / whole;
+  return formatHundredths((doubledHundredths + (doubledHundredths < 0n ? -1n : 1n)) / 2n);
+}
+
+function getDirection(difference: bigint): Direction {
+  if (difference === 0n) return 'flat';
+  return difference > 0n ? 'up' : 'down';
 }
 
 /** A change is the difference of the two displayed amounts, so a reader can check it. */
 export function computeChange(from: DecimalString, to: DecimalString): Change {
-  const start = new Decimal(roundToCents(from));
-  const difference = new Decimal(roundToCents(to)).minus(start);
+  const start = toCents(from);
+  const difference = toCents(to) - start;
   return {
-    amount: difference.toFixed(2),
-    percent: start.isZero() ? null : computePercent(difference, start),
+    amount: formatHundredths(difference),
+    percent: computePercent(difference, start),
     direction: getDirection(difference),
   };
 }
@@ -49,6 +60,5 @@ export function computePositionPct(
   low: DecimalString,
   high: DecimalString,
 ): DecimalString | null {
-  const span = new Decimal(computeChange(low, high).amount);
-  return span.isZero() ? null : computePercent(new Decimal(computeChange(low, value).amount), span);
+  return computePercent(toCents(value) - toCents(low), toCents(high) - toCents(low));
 }

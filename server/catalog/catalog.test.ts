@@ -47,3 +47,27 @@ test('summaries leave out unknown and withdrawn catalysts', async ({ seed, sendR
   );
   expect(body.items.map(({ code }) => code)).toEqual(['AA1']);
 });
+
+test('values=false gives a catalyst without amounts', async ({ seed, sendRequest, clock }) => {
+  const catalyst = await seed.addCatalyst();
+  const { body } = await sendRequest(`GET /catalysts/${catalyst.id}?values=false`);
+  expect(body).toEqual({
+    ...catalyst,
+    photoIds: [],
+    updatedAt: clock.now().toISOString(),
+    revision: null,
+    isWithdrawn: false,
+  });
+});
+
+test('values=false reports a withdrawal as the newest change', async ({
+  seed,
+  sendRequest,
+  clock,
+}) => {
+  const catalyst = await seed.addCatalyst();
+  clock.advanceBy(5000);
+  await seed.withdrawCatalyst(catalyst);
+  const { body } = await sendRequest(`GET /catalyst-summaries?ids=${catalyst.id}&values=false`);
+  expect(body.items).toMatchObject([{ isWithdrawn: true, updatedAt: clock.now().toISOString() }]);
+});

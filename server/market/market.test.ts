@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { startServerForTest, test } from '../../test/support/serverTest';
 
 async function getPlatinumQuote(sendRequest, currency = 'USD') {
@@ -62,4 +62,36 @@ test('a catalyst added today has a full year of history', async ({ seed, sendReq
   const { id } = await seed.addCatalyst();
   const { body } = await sendRequest(`GET /history?catalystId=${id}&range=365`);
   expect(body.series[0].values.filter(Boolean)).toHaveLength(366);
+});
+
+describe("the market's version", () => {
+  const MARKET_ROUTE = 'GET /market?region=ZA&currency=ZAR&extraCurrencies=EUR';
+
+  async function pollAfter(change, { seed, sendRequest }) {
+    await seed.addDailyPrices(10, () => ({ Pt: 1000, ZAR: 17, EUR: 0.9 }));
+    const { version } = (await sendRequest(MARKET_ROUTE)).body;
+    await change();
+    return sendRequest(`${MARKET_ROUTE}&knownVersion=${version}`);
+  }
+
+  test.for([
+    ['a quote', ({ seed }) => seed.addPrices({ Pt: 1001 })],
+    ['an earlier close', ({ seed }) => seed.addPrices({ Pt: 1001 }, '2024-09-25T13:00:00Z')],
+    ["the viewer's rate", ({ seed }) => seed.addPrices({ ZAR: 18 })],
+    ['an extra rate', ({ seed }) => seed.addPrices({ EUR: 0.91 })],
+    ['the deductions', ({ seed }) => seed.setDeductions({ logisticsPerUnit: '7' }, 'ZA')],
+    ['the day', ({ clock }) => clock.advanceBy(86_400_000)],
+  ])('changes with %s', async ([, change], { backend }) => {
+    expect((await pollAfter(() => change(backend), backend)).status).toBe(200);
+  });
+
+  test("stays with another currency's rate, so the response is empty", async ({
+    backend,
+    seed,
+  }) => {
+    expect(await pollAfter(() => seed.addPrices({ GBP: 0.75 }), backend)).toMatchObject({
+      status: 204,
+      body: '',
+    });
+  });
 });

@@ -5,7 +5,7 @@ import { createContext, useMemo, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 import type { Resource } from '../utils/resource';
 import { buildViewerMarket, storedMarketSchema, type ViewerMarket } from '../utils/viewerMarket';
-import { listWatchCurrencies } from '../utils/watchlist';
+import { listWatchCurrencies } from '../utils/watchlist/watches';
 import { useDeviceState } from './deviceState';
 import { useOutdatedReason } from './outdatedReason';
 import { usePreferences } from './preferences';

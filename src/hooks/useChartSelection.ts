@@ -1,29 +1,46 @@
 import debounce from 'lodash/debounce';
+import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo, useState } from 'react';
 import { useDeviceState } from '../context/deviceState';
 import type { ScreenProps } from '../navigation/routes';
 import {
   parseSelection,
-  toRememberedSelection,
+  rememberChange,
+  setPriceList,
   toSelectionParams,
   type Selection,
 } from '../utils/chart/selection';
+import { useOwnLists } from './useOwnLists';
 
 /** Updating the link renders the navigator, so it waits until the chart has been redrawn. */
 const LINK_UPDATE_DELAY_MS = 300;
 
-/** The chart's selection: read from the link, written back to it, and remembered on the phone. */
+/**
+ * The chart's selection, which is read from the link and written back to it; `null` if the link is
+ * damaged. The user's own changes are remembered on the phone.
+ */
 export function useChartSelection({ route, navigation }: ScreenProps<'PriceHistory'>) {
   const { chartStore } = useDeviceState();
-  const readLink = () => parseSelection(route.params ?? {}, chartStore.getState());
+  const { lists } = useOwnLists();
+
+  function readLink(): Selection | null {
+    const remembered = chartStore.getState();
+    const hasOwnList = lists?.some(({ id }) => id === remembered.priceListId);
+    return parseSelection(
+      route.params ?? {},
+      hasOwnList ? remembered : setPriceList(remembered, undefined),
+    );
+  }
   const [selection, setSelection] = useState(readLink);
 
   // A link opened while this screen is showing replaces the selection.
   const [seenParams, setSeenParams] = useState(route.params);
   if (seenParams !== route.params) {
     setSeenParams(route.params);
-    const toLinkKey = (linked: Selection) => JSON.stringify(toSelectionParams(linked));
-    if (toLinkKey(readLink()) !== toLinkKey(selection)) setSelection(readLink());
+    const linked = readLink();
+    const isShown =
+      linked && selection && isEqual(toSelectionParams(linked), toSelectionParams(selection));
+    if (!isShown) setSelection(linked);
   }
 
   const updateLink = useMemo(
@@ -34,12 +51,16 @@ export function useChartSelection({ route, navigation }: ScreenProps<'PriceHisto
       ),
     [navigation],
   );
-
   useEffect(() => {
-    chartStore.setState(toRememberedSelection(selection), true);
-    updateLink(selection);
+    if (selection) updateLink(selection);
     return () => updateLink.cancel();
-  }, [selection, chartStore, updateLink]);
+  }, [selection, updateLink]);
 
-  return [selection, setSelection] as const;
+  function changeSelection(next: Selection): void {
+    if (selection)
+      chartStore.setState(rememberChange(chartStore.getState(), selection, next), true);
+    setSelection(next);
+  }
+
+  return { selection, changeSelection, showSelection: setSelection };
 }

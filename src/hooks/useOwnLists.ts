@@ -1,6 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { PriceListItem } from '@troyline/domain/api/priceLists';
+import { useCallback } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useListSync } from '../context/priceLists';
+import { REFRESH_INTERVAL_MS } from '../context/queries';
 
 export interface OwnList {
   id: string;
@@ -9,9 +12,28 @@ export interface OwnList {
   items: PriceListItem[];
 }
 
-const NO_LISTS = createStore(() => ({ lists: null }));
+interface OwnLists {
+  /** With their unsent edits; `null` while signed out, or while they are read. */
+  lists: OwnList[] | null;
+  /** The server has confirmed which lists exist since the app started. */
+  isSynced: boolean;
+  error: Error | null;
+  refresh: () => Promise<unknown>;
+}
 
-/** The user's lists with their unsent edits; `null` while signed out, or while they are read. */
-export function useOwnLists(): OwnList[] | null {
-  return useStore(useListSync()?.store ?? NO_LISTS, ({ lists }) => lists);
+const SIGNED_OUT_STORE = createStore(() => ({ lists: null, isSynced: false, error: null }));
+
+/** With `isPolled`, the lists are synced while the screen is focused. */
+export function useOwnLists({ isPolled = false } = {}): OwnLists {
+  const sync = useListSync();
+  const { lists, isSynced, error } = useStore(sync?.store ?? SIGNED_OUT_STORE);
+  useFocusEffect(
+    useCallback(() => {
+      if (!sync || !isPolled) return;
+      void sync.syncLists();
+      const interval = setInterval(() => void sync.syncLists(), REFRESH_INTERVAL_MS);
+      return () => clearInterval(interval);
+    }, [sync, isPolled]),
+  );
+  return { lists, isSynced, error, refresh: async () => sync?.syncLists() };
 }

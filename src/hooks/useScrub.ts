@@ -1,7 +1,7 @@
 import type { Range } from '@troyline/domain/ranges';
 import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { createStore, useStore } from 'zustand';
+import { createStore } from 'zustand';
 
 export type Scrub = ReturnType<typeof useScrub>;
 
@@ -26,8 +26,4 @@ export function useScrub(range: Range) {
   // A screen reader leaves a day selected, and its index means another day in another range.
   useEffect(() => scrub.selectIndex(null), [scrub, range]);
   return scrub;
-}
-
-export function useScrubbedIndex({ indexStore }: Scrub): number | null {
-  return useStore(indexStore);
 }

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -19,7 +19,16 @@ export function useScrubGesture(
   // Shared, so that a change of range does not rebuild the native gesture handler.
   const xAxis = useSharedValue({ ...plot, dayWidth });
   useEffect(() => xAxis.set({ ...plot, dayWidth }), [xAxis, plot, dayWidth]);
-  const holdTimeout = useSharedValue<ReturnType<typeof setTimeout> | undefined>(undefined);
+
+  // A browser scrolls whatever gesture is active, unless its touch events are cancelled.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const preventScroll = (event: TouchEvent) => {
+      if (indexStore.getState() !== null && event.cancelable) event.preventDefault();
+    };
+    document.addEventListener('touchmove', preventScroll, { passive: false });
+    return () => document.removeEventListener('touchmove', preventScroll);
+  }, [indexStore]);
 
   return useMemo(() => {
     const publishIndex = (index: number | null) => indexStore.setState(index);
@@ -37,19 +46,19 @@ export function useScrubGesture(
       selectIndex(Math.round((clampedX - axis.left) / axis.dayWidth));
     };
 
-    const gesture = Gesture.Pan()
-      .activeOffsetX([-SIDEWAYS_THRESHOLD, SIDEWAYS_THRESHOLD])
-      .failOffsetY([-VERTICAL_THRESHOLD, VERTICAL_THRESHOLD])
-      .onBegin(({ x }) => holdTimeout.set(setTimeout(() => selectDayAt(x), HOLD_DURATION_MS)))
-      .onStart(({ x }) => {
-        clearTimeout(holdTimeout.get());
-        selectDayAt(x);
-      })
-      .onUpdate(({ x }) => selectDayAt(x))
-      .onFinalize(() => {
-        clearTimeout(holdTimeout.get());
-        selectIndex(null);
-      });
+    const createPan = () =>
+      Gesture.Pan()
+        .onStart(({ x }) => selectDayAt(x))
+        .onUpdate(({ x }) => selectDayAt(x))
+        .onEnd(() => selectIndex(null));
+    // Once either is active it keeps the finger, however far that drifts up or down.
+    const gesture = Gesture.Race(
+      createPan()
+        .activeOffsetX([-SIDEWAYS_THRESHOLD, SIDEWAYS_THRESHOLD])
+        .failOffsetY([-VERTICAL_THRESHOLD, VERTICAL_THRESHOLD])
+        .withTestId('scrub-drag'),
+      createPan().activateAfterLongPress(HOLD_DURATION_MS).withTestId('scrub-hold'),
+    );
 
     const hoverProps: ViewProps = {
       onPointerMove({ nativeEvent }) {
@@ -58,5 +67,5 @@ export function useScrubGesture(
       onPointerLeave: () => selectIndex(null),
     };
     return { gesture, hoverProps };
-  }, [sharedIndex, indexStore, xAxis, holdTimeout]);
+  }, [sharedIndex, indexStore, xAxis]);
 }

@@ -1,21 +1,28 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../context/services';
-import { useAccount } from '../context/session';
 import { useColors } from '../context/theme';
-import { CrashScreen } from '../screens/CrashScreen';
+import { AccountScreen } from '../screens/AccountScreen';
+import { AddToPriceListScreen } from '../screens/AddToPriceListScreen';
+import { BuyerRegistrationScreen } from '../screens/BuyerRegistrationScreen';
+import { BuyerScreen } from '../screens/BuyerScreen';
 import { BuyersScreen } from '../screens/BuyersScreen';
 import { CalculationScreen } from '../screens/CalculationScreen';
 import { CalculatorScreen } from '../screens/CalculatorScreen';
 import { CatalystScreen } from '../screens/CatalystScreen';
+import { CrashScreen } from '../screens/CrashScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { InboxScreen } from '../screens/InboxScreen';
 import { PriceHistoryScreen } from '../screens/PriceHistoryScreen';
+import { PriceListEditorScreen } from '../screens/PriceListEditorScreen';
+import { PriceListsScreen } from '../screens/PriceListsScreen';
 import { RegionScreen } from '../screens/RegionScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SharedListScreen } from '../screens/SharedListScreen';
-import { DeferredScreen } from './DeferredScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { WatchlistScreen } from '../screens/WatchlistScreen';
 import { createLinking } from './linking';
 import type { RouteParams } from './routes';
 
@@ -31,12 +38,6 @@ export function RootNavigator() {
   const { api } = useServices();
   const { background } = useColors();
   const linking = useMemo(() => createLinking(api.baseUrl), [api.baseUrl]);
-
-  // In a browser, price lists open offline only if their screens were downloaded beforehand.
-  const isSignedIn = useAccount() !== null;
-  useEffect(() => {
-    if (isSignedIn) void Promise.allSettled([import('./accountScreens')]);
-  }, [isSignedIn]);
 
   return (
     <NavigationContainer
@@ -57,16 +58,17 @@ export function RootNavigator() {
         <Stack.Screen name="Calculation" component={CalculationScreen} />
         <Stack.Screen name="Calculator" component={CalculatorScreen} />
         <Stack.Screen name="PriceHistory" component={PriceHistoryScreen} />
-        <Stack.Screen name="SignIn" component={DeferredScreen} />
-        <Stack.Screen name="Account" component={DeferredScreen} />
-        <Stack.Screen name="PriceLists" component={DeferredScreen} />
-        <Stack.Screen name="PriceListEditor" component={DeferredScreen} />
-        <Stack.Screen name="AddToPriceList" component={DeferredScreen} />
+        <Stack.Screen name="Watchlist" component={WatchlistScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen name="PriceLists" component={PriceListsScreen} />
+        <Stack.Screen name="PriceListEditor" component={PriceListEditorScreen} />
+        <Stack.Screen name="AddToPriceList" component={AddToPriceListScreen} />
         <Stack.Screen name="SharedList" component={SharedListScreen} />
         <Stack.Screen name="Buyers" component={BuyersScreen} />
-        <Stack.Screen name="Buyer" component={DeferredScreen} />
-        <Stack.Screen name="BuyerRegistration" component={DeferredScreen} />
-        <Stack.Screen name="Inbox" component={DeferredScreen} />
+        <Stack.Screen name="Buyer" component={BuyerScreen} />
+        <Stack.Screen name="BuyerRegistration" component={BuyerRegistrationScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import type { RouteParams } from './routes';
 
@@ -11,6 +11,7 @@ const SCREEN_PATHS: Record<keyof RouteParams, string> = {
   AddToPriceList: 'catalysts/:catalystId/add',
   Calculator: 'calculator',
   PriceHistory: 'history',
+  Watchlist: 'watching',
   SignIn: 'sign-in',
   Account: 'account',
   PriceLists: 'price-lists',
@@ -22,10 +23,23 @@ const SCREEN_PATHS: Record<keyof RouteParams, string> = {
   Inbox: 'inbox',
 };
 
+/**
+ * Makes every query parameter one string, as `RouteParams` declares. React Navigation would
+ * otherwise give an array for a repeated parameter, and `null` for one without a value.
+ */
+function normalizeQuery(path: string): string {
+  const queryIndex = path.indexOf('?');
+  if (queryIndex === -1) return path;
+  const params = new URLSearchParams(path.slice(queryIndex));
+  for (const name of new Set(params.keys())) params.set(name, params.getAll(name).join());
+  return `${path.slice(0, queryIndex)}?${params.toString()}`;
+}
+
 /** `serverUrl` is a prefix because share links point at the server. */
 export function createLinking(serverUrl: string): LinkingOptions<RouteParams> {
   return {
     prefixes: [createURL('/'), 'troyline://', serverUrl],
+    getStateFromPath: (path, options) => getStateFromPath(normalizeQuery(path), options),
     config: { initialRouteName: 'Home', screens: SCREEN_PATHS },
   };
 }

@@ -11,6 +11,7 @@ export type RouteParams = {
   Calculation: { id: string };
   Calculator: { catalystId?: string } | undefined;
   PriceHistory: SelectionParams | undefined;
+  Watchlist: undefined;
   SignIn: undefined;
   Account: undefined;
   PriceLists: undefined;

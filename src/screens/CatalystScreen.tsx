@@ -9,13 +9,15 @@ import { Row } from '../components/ui/layout';
 import { PriceNotices } from '../components/ui/PriceNotices';
 import { ResourceView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
-import { TargetCard } from '../components/watchlist/TargetCard';
 import { WatchButton } from '../components/watchlist/WatchButton';
+import { WatchCard } from '../components/watchlist/WatchCard';
 import { usePreferences } from '../context/preferences';
 import { useWatchlist } from '../context/watchlist';
 import { useBuyers } from '../hooks/useBuyers';
 import { useCatalyst } from '../hooks/useCatalyst';
 import type { ScreenProps } from '../navigation/routes';
+import { toCatalystSubject } from '../utils/watchlist/subjects';
+import { isCatalystWatch } from '../utils/watchlist/watches';
 
 const BUYER_COUNT = 5;
 
@@ -25,7 +27,8 @@ export function CatalystScreen({ route, navigation }: ScreenProps<'Catalyst'>) {
   const buyers = useBuyers(usePreferences().pricing.region, BUYER_COUNT);
   const { watchlist } = useWatchlist();
   // A starred catalyst that has left the catalog still needs its star, to be taken off the list.
-  const identity = resource.value ?? watchlist.find(({ id }) => id === catalystId);
+  const identity =
+    resource.value ?? watchlist.filter(isCatalystWatch).find(({ id }) => id === catalystId);
 
   return (
     <Screen
@@ -34,7 +37,14 @@ export function CatalystScreen({ route, navigation }: ScreenProps<'Catalyst'>) {
       subtitle={resource.value && describeVehicle(resource.value)}
       actions={
         identity && (
-          <WatchButton catalyst={identity} onOpenWatchlist={() => navigation.popToTop()} />
+          <WatchButton
+            subject={{
+              kind: 'catalyst',
+              id: identity.id,
+              label: identity.code,
+              catalyst: resource.value,
+            }}
+          />
         )
       }
     >
@@ -68,7 +78,7 @@ export function CatalystScreen({ route, navigation }: ScreenProps<'Catalyst'>) {
                   onPress={() => navigation.navigate('AddToPriceList', { catalystId })}
                 />
               </Row>
-              <TargetCard catalystId={catalyst.id} currency={catalyst.prices.currency} />
+              <WatchCard subject={toCatalystSubject(catalyst)} />
               <SpecificationTable catalyst={catalyst} />
               <RegionBuyers
                 resource={buyers}

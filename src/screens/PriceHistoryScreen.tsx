@@ -1,138 +1,121 @@
-import { BASE_CURRENCY } from '@troyline/domain/market';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { SignInPrompt } from '../components/account/SignInPrompt';
-import { AddCatalystSheet } from '../components/history/AddCatalystSheet';
+import { AddSeriesSheet } from '../components/history/AddSeriesSheet';
 import { ChartView } from '../components/history/ChartView';
-import { DayRow } from '../components/history/DayRow';
+import { DayTable } from '../components/history/DayTable';
 import { HistoryNotices } from '../components/history/HistoryNotices';
 import { MissingSeriesNotice } from '../components/history/MissingSeriesNotice';
-import { RangePicker } from '../components/history/RangePicker';
 import { SeriesChips } from '../components/history/SeriesChips';
-import { StartDayNote } from '../components/history/StartDayNote';
-import { Body, ListBody } from '../components/ui/Body';
+import { UsdToggle } from '../components/history/UsdToggle';
+import { Body } from '../components/ui/Body';
 import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
-import { PendingView } from '../components/ui/ResourceView';
+import { IncompleteLinkView, PendingView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
-import { usePreferences } from '../context/preferences';
 import { useChartSelection } from '../hooks/useChartSelection';
-import { useHistory } from '../hooks/useHistory';
+import { useChartYear } from '../hooks/useChartYear';
 import type { ScreenProps } from '../navigation/routes';
 import { buildChartModel } from '../utils/chart/chartModel';
-import {
-  DEFAULT_SELECTION,
-  addCatalyst,
-  listActiveCatalystIds,
-  toggleSeries,
-} from '../utils/chart/selection';
+import { DEFAULT_SELECTION, toggleSeries, type Selection } from '../utils/chart/selection';
 import { hasStatus } from '../utils/errors';
 
+const TITLE = 'Price history';
+
 export function PriceHistoryScreen(props: ScreenProps<'PriceHistory'>) {
-  const [selection, setSelection] = useChartSelection(props);
+  const { selection, changeSelection, showSelection } = useChartSelection(props);
+  const showMetals = () => showSelection(DEFAULT_SELECTION);
+  if (selection) {
+    return (
+      <PriceHistory selection={selection} onChange={changeSelection} onShowMetals={showMetals} />
+    );
+  }
+  return (
+    <Screen title={TITLE}>
+      <Body>
+        <IncompleteLinkView />
+        <Button variant="link" label="Show metal prices" onPress={showMetals} />
+      </Body>
+    </Screen>
+  );
+}
+
+interface PriceHistoryProps {
+  selection: Selection;
+  onChange: (selection: Selection) => void;
+  onShowMetals: () => void;
+}
+
+function PriceHistory({ selection, onChange, onShowMetals }: PriceHistoryProps) {
   const [isTableShown, setIsTableShown] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
-  const [isUsdChosen, setIsUsdChosen] = useState(false);
-  const { pricing } = usePreferences();
-  const resource = useHistory(selection, isUsdChosen ? BASE_CURRENCY : pricing.currency);
-
-  const history = resource.value;
-  const { activeKeys, range, hasOfferBand } = selection;
+  const [isInUsd, setIsInUsd] = useState(false);
+  const resource = useChartYear(selection, isInUsd);
+  const { value: year, missingSeries } = resource;
+  const { activeKeys, range } = selection;
   const model = useMemo(
-    () => history && buildChartModel(history, activeKeys, range),
-    [history, activeKeys, range],
+    () => year && buildChartModel(year, activeKeys, range),
+    [year, activeKeys, range],
   );
-  const handleToggle = useCallback(
-    (key: string) => setSelection((previous) => toggleSeries(previous, key)),
-    [setSelection],
-  );
-  const openAddSheet = useCallback(() => setIsAdding(true), []);
 
-  if (!history || !model) {
+  if (!year || !model) {
     return (
-      <Screen title="Price history">
+      <Screen title={TITLE}>
         <Body>
           {hasStatus(resource.error, 401) ? (
             <SignInPrompt purpose="follow a price list" />
           ) : (
-            <PendingView resource={resource} skeletonHeights={[36, 80, 310, 44, 160]} />
+            <PendingView resource={resource} skeletonHeights={[36, 62, 310, 44, 160]} />
           )}
-          {resource.error && (selection.priceListId ?? selection.catalystIds[0]) !== undefined && (
-            <Button
-              variant="link"
-              label="Show metal prices"
-              onPress={() => setSelection(DEFAULT_SELECTION)}
-            />
+          {missingSeries[0]?.error && (
+            <Button variant="link" label="Show metal prices" onPress={onShowMetals} />
           )}
         </Body>
       </Screen>
     );
   }
 
-  const chipsAndNotices = (
+  const handleToggle = (key: string) => onChange(toggleSeries(selection, key));
+  const actions = (
     <>
-      <SeriesChips
-        history={history}
-        activeKeys={activeKeys}
-        onToggle={handleToggle}
-        isLoading={resource.missingSeries.some(({ error }) => !error)}
-        onAdd={openAddSheet}
-      />
-      {resource.missingSeries.map(({ key, error }) => (
-        <MissingSeriesNotice key={key} error={error} onRemove={() => handleToggle(key)} />
-      ))}
-      <HistoryNotices
-        model={model}
-        outdatedReason={resource.outdatedReason}
-        isUsdChosen={isUsdChosen}
-        onUsdChange={setIsUsdChosen}
+      <UsdToggle isOn={isInUsd} onChange={setIsInUsd} />
+      <IconButton
+        icon={isTableShown ? 'trending-up' : 'grid'}
+        label={isTableShown ? 'Show as chart' : 'Show as table'}
+        onPress={() => setIsTableShown(!isTableShown)}
       />
     </>
   );
-  const rangePicker = (
-    <RangePicker
-      range={range}
-      onChange={(nextRange) => setSelection({ ...selection, range: nextRange })}
-    />
-  );
-  const viewToggle = (
-    <IconButton
-      icon={isTableShown ? 'trending-up' : 'grid'}
-      label={isTableShown ? 'Show as chart' : 'Show as table'}
-      onPress={() => setIsTableShown(!isTableShown)}
-    />
-  );
+  const HistoryView = isTableShown ? DayTable : ChartView;
 
   return (
-    <Screen title="Price history" actions={viewToggle}>
-      {isTableShown ? (
-        <ListBody
-          sections={[{ key: 'days', data: [...model.days].reverse() }]}
-          renderItem={(day) => <DayRow model={model} day={day} />}
-          onRefresh={resource.refresh}
-        >
-          {chipsAndNotices}
-          {rangePicker}
-          <StartDayNote model={model} />
-        </ListBody>
-      ) : (
-        <Body onRefresh={resource.refresh}>
-          {chipsAndNotices}
-          <ChartView
-            model={model}
-            hasOfferBand={hasOfferBand}
-            onOfferBandChange={(isOn) => setSelection({ ...selection, hasOfferBand: isOn })}
-            rangePicker={rangePicker}
-          />
-        </Body>
-      )}
+    <Screen title={TITLE} actions={actions}>
+      <HistoryView
+        model={model}
+        selection={selection}
+        onChange={onChange}
+        onRefresh={resource.refresh}
+      >
+        <SeriesChips
+          series={year.series}
+          activeKeys={activeKeys}
+          isLoading={missingSeries.some(({ error }) => !error)}
+          onToggle={handleToggle}
+          onAdd={() => setIsAdding(true)}
+        />
+        {missingSeries.map(({ key, error }) => (
+          <MissingSeriesNotice key={key} error={error} onRemove={() => handleToggle(key)} />
+        ))}
+        <HistoryNotices
+          model={model}
+          outdatedReason={resource.outdatedReason}
+          onShowUsd={() => setIsInUsd(true)}
+        />
+      </HistoryView>
       {isAdding && (
-        <AddCatalystSheet
-          chartedIds={listActiveCatalystIds(selection)}
+        <AddSeriesSheet
+          selection={selection}
+          onChange={onChange}
           onClose={() => setIsAdding(false)}
-          onPick={(id) => {
-            setSelection(addCatalyst(selection, id));
-            setIsAdding(false);
-          }}
         />
       )}
     </Screen>

@@ -4,8 +4,6 @@ import { YEAR_RANGE, type Range } from '@troyline/domain/ranges';
 import { findPeriodStart, type Period } from '@troyline/domain/trend';
 import { formatDay, formatRecentDay } from './dates';
 
-export const PERIOD_LABELS = { day: 'Day', 7: '7D', 30: '30D', 90: '90D', 365: '1Y' };
-
 export function describeRange(range: Range): string {
   return range === YEAR_RANGE ? 'a year' : `${range} days`;
 }

@@ -4,28 +4,8 @@ import { roundToCents } from '@troyline/domain/money';
 import { computePayable } from '@troyline/domain/value';
 import { createMarketCache } from '../../server/market/marketCache';
 import historyCases from '../cases/history.json' with { type: 'json' };
-import { expect, test as journeyTest } from '../support/journeyTest';
-import { createTestDatabase } from '../support/testDatabase';
-import { importRealFile } from './importRealFile';
-
-const test = journeyTest.extend({
-  sharedDatabase: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern
-    async ({}, provide) => {
-      const database = await createTestDatabase();
-      await importRealFile(database, 'quotes-jm-london-1994-2024.csv');
-      await importRealFile(database, 'fx-ecb-history.csv', '--base', 'EUR');
-      await importRealFile(
-        database,
-        'catalog-buyer-assay-log.csv',
-        ...'--column code=Description --column ref=Column1 --skip-invalid'.split(' '),
-      );
-      await provide(database);
-      await database.drop();
-    },
-    { scope: 'worker' },
-  ],
-});
+import { expect } from '../support/journeyTest';
+import { test } from './realDataTest';
 
 async function expectFirstPoint(phone, expectedText) {
   await phone.dragFingers(phone.getByTestId('price-chart'), [{ from: [0.5, 0.5], to: [0, 0.5] }]);
@@ -80,9 +60,9 @@ for (const { code, today, range, currency, catalyst, deductions, shown } of hist
         `${formatMoney(value, currency)}${Number(day.slice(-2))} `;
 
       await expect(phone.getByTestId('hero-amount')).toHaveText(formatMoney(shown.last, currency));
-      await expect(phone.getByTestId('figure-High')).toContainText(formatDatedValue(shown.high));
-      await expect(phone.getByTestId('figure-Low')).toContainText(formatDatedValue(shown.low));
-      await expect(phone.getByTestId('figure-Average')).toContainText(
+      await expect(phone.getByTestId('statistic-High')).toContainText(formatDatedValue(shown.high));
+      await expect(phone.getByTestId('statistic-Low')).toContainText(formatDatedValue(shown.low));
+      await expect(phone.getByTestId('statistic-Average')).toContainText(
         `${formatMoney(shown.average, currency)}${shown.quotedDays} quoted days`,
       );
       for (const [cause, amount] of Object.entries(shown.moved)) {

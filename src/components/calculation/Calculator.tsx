@@ -41,7 +41,7 @@ export function Calculator({ inputs, catalogAssay }: CalculatorProps) {
         <Text size="caption" color={fields.some(({ error }) => error) ? 'down' : 'muted'}>
           {prompt ?? totalLabel}
         </Text>
-        <HeroAmount>{table ? formatMoney(table.net, currency) : '–'}</HeroAmount>
+        <HeroAmount text={table ? formatMoney(table.net, currency) : '–'} />
       </Card>
       <Body>
         <PriceNotices quotedAt={quotedAt} />

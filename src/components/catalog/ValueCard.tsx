@@ -24,7 +24,7 @@ export function ValueCard({ catalyst, onOpenHistory }: ValueCardProps) {
       <Text size="caption" color="muted">
         Catalog value{value.quotedAt && ` · ${formatInstant(value.quotedAt, now)}`}
       </Text>
-      <HeroAmount>{formatMoney(value.net, value.currency)}</HeroAmount>
+      <HeroAmount text={formatMoney(value.net, value.currency)} />
       <Text size="caption">
         {value.belowRecoveryCost
           ? 'The metal in it is below recovery cost'

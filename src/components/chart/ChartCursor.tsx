@@ -1,12 +1,13 @@
-import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { createThemedStyles, useColors } from '../../context/theme';
-import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
+import type { Scrub } from '../../hooks/useScrub';
 import type { ChartGeometry, ChartLine } from '../../utils/chart/chartGeometry';
-import { formatDay } from '../../utils/dates';
+import type { ChartModel } from '../../utils/chart/chartModel';
+import { formatPointDay } from '../../utils/chart/describeChart';
 import { Text } from '../ui/Text';
+import { ScrubbedString } from './ScrubbedText';
 
 const DOT_SIZE = 12;
 const LABEL_WIDTH = 120;
@@ -14,7 +15,7 @@ const LABEL_WIDTH = 120;
 interface ChartCursorProps {
   scrub: Scrub;
   geometry: ChartGeometry;
-  days: string[];
+  model: ChartModel;
 }
 
 /** Mounted only while scrubbing, so that a change of range has no cursor to update. */
@@ -23,7 +24,7 @@ export function ChartCursor(props: ChartCursorProps) {
   return isScrubbing ? <MovingCursor {...props} /> : null;
 }
 
-function MovingCursor({ scrub, geometry, days }: ChartCursorProps) {
+function MovingCursor({ scrub, geometry, model }: ChartCursorProps) {
   const styles = useStyles();
   const { sharedIndex } = scrub;
   const { plot, dayWidth, lines } = geometry;
@@ -41,7 +42,7 @@ function MovingCursor({ scrub, geometry, days }: ChartCursorProps) {
           <CursorDot key={line.key} line={line} sharedIndex={sharedIndex} />
         ))}
       </Animated.View>
-      <CursorDate scrub={scrub} geometry={geometry} days={days} />
+      <CursorDate scrub={scrub} geometry={geometry} model={model} />
     </>
   );
 }
@@ -62,22 +63,31 @@ function CursorDot({
   return <Animated.View style={[useStyles().dot, { backgroundColor }, positionStyle]} />;
 }
 
-function CursorDate({ scrub, geometry, days }: ChartCursorProps) {
-  const dayIndex = useScrubbedIndex(scrub) ?? -1;
-  const day = days[dayIndex];
-  const x = geometry.plot.left + dayIndex * geometry.dayWidth;
-  const left = clamp(x - LABEL_WIDTH / 2, 0, geometry.width - LABEL_WIDTH);
+function CursorDate({ scrub, geometry, model }: ChartCursorProps) {
+  const { sharedIndex } = scrub;
+  const { plot, dayWidth, width } = geometry;
+  const positionStyle = useAnimatedStyle(() => {
+    const x = plot.left + (sharedIndex.get() ?? 0) * dayWidth;
+    return { transform: [{ translateX: clamp(x - LABEL_WIDTH / 2, 0, width - LABEL_WIDTH) }] };
+  });
+
+  function formatDayAt(dayIndex: number | null): string {
+    const day = model.days[dayIndex ?? -1];
+    return day ? formatPointDay(model, day, 'full') : '';
+  }
+
   return (
-    <Text
-      size="caption"
-      font="bold"
-      align="center"
-      allowFontScaling={false}
-      style={[useStyles().label, { left }]}
-      testID="chart-cursor"
-    >
-      {day && formatDay(day, 'full')}
-    </Text>
+    <Animated.View style={[useStyles().label, positionStyle]}>
+      <Text
+        size="caption"
+        font="bold"
+        align="center"
+        allowFontScaling={false}
+        testID="chart-cursor"
+      >
+        <ScrubbedString scrub={scrub} format={formatDayAt} />
+      </Text>
+    </Animated.View>
   );
 }
 

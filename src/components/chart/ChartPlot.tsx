@@ -4,6 +4,7 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import { useColors } from '../../context/theme';
 import type { ChartGeometry } from '../../utils/chart/chartGeometry';
 import { FONTS, FONT_SIZES } from '../../utils/theme';
+import { ReferenceLine } from './ReferenceLine';
 
 const BASELINE_OFFSET = 4.5;
 const LABEL_FONT = { fontFamily: FONTS.regular, fontSize: FONT_SIZES.caption };
@@ -43,6 +44,9 @@ export const ChartPlot = memo(function ChartPlot({ geometry }: { geometry: Chart
           <Path key={key} d={path} stroke={colors[style.color]} testID="chart-line" />
         ))}
       </G>
+      {geometry.referenceMarks.map((mark) => (
+        <ReferenceLine key={mark.color} mark={mark} right={plot.right} />
+      ))}
       {lines.map(
         ({ key, lastPoint, style }) =>
           lastPoint && (

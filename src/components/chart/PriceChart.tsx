@@ -5,26 +5,32 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Scrub } from '../../hooks/useScrub';
 import { useScrubGesture } from '../../hooks/useScrubGesture';
-import { buildChartGeometry, type ChartGeometry } from '../../utils/chart/chartGeometry';
+import {
+  buildChartGeometry,
+  type ChartGeometry,
+  type ChartOverlays,
+} from '../../utils/chart/chartGeometry';
 import type { ChartModel } from '../../utils/chart/chartModel';
 import { EmptyState } from '../ui/EmptyState';
 import { ChartCursor } from './ChartCursor';
 import { ChartPlot } from './ChartPlot';
 import { DayStepper } from './DayStepper';
 
-interface PriceChartProps {
+interface PriceChartProps extends ChartOverlays {
   model: ChartModel;
   scrub: Scrub;
   height: number;
-  hasOfferBand: boolean;
 }
 
-export function PriceChart({ model, scrub, height, hasOfferBand }: PriceChartProps) {
+export function PriceChart({ model, scrub, height, hasOfferBand, references }: PriceChartProps) {
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width;
   const geometry = useMemo(
-    () => (width ? buildChartGeometry(model, { width, height }, hasOfferBand) : undefined),
-    [model, width, height, hasOfferBand],
+    () =>
+      width
+        ? buildChartGeometry(model, { width, height }, { hasOfferBand, references })
+        : undefined,
+    [model, width, height, hasOfferBand, references],
   );
   return (
     <View onLayout={handleLayout} style={{ minHeight: height }} testID="price-chart">
@@ -43,7 +49,7 @@ function ScrubbableChart({
   return (
     <>
       <ChartPlot geometry={geometry} />
-      <ChartCursor scrub={scrub} geometry={geometry} days={model.days} />
+      <ChartCursor scrub={scrub} geometry={geometry} model={model} />
       <DayStepper model={model} scrub={scrub} />
       <TouchSurface {...scrubHandlers} />
     </>
@@ -67,7 +73,7 @@ function EmptyChart({ model }: { model: ChartModel }) {
     <EmptyState
       icon="percent"
       title="These can't be compared"
-      advice="There is no day on which all are worth more than zero. Switch one off."
+      advice="They were worth nothing when this range began. Show one at a time, or try another range."
     />
   ) : (
     <EmptyState

@@ -1,66 +1,81 @@
 import { MAX_DISCOUNT_PCT, MIN_DISCOUNT_PCT } from '@troyline/domain/catalogValue';
+import { RANGES } from '@troyline/domain/ranges';
 import clamp from 'lodash/clamp';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useWatchlist } from '../../context/watchlist';
 import { useScrub } from '../../hooks/useScrub';
 import type { ChartModel } from '../../utils/chart/chartModel';
+import { listReferences } from '../../utils/chart/referenceLines';
+import type { Selection } from '../../utils/chart/selection';
+import { PeriodPicker } from '../chart/PeriodPicker';
 import { PriceChart } from '../chart/PriceChart';
+import { Body } from '../ui/Body';
 import { Card } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Headline } from './Headline';
-import { Legend } from './Legend';
-import { SeriesFigures } from './SeriesFigures';
+import { LEGEND_ROW_HEIGHT, Legend } from './Legend';
+import { SeriesDetails } from './SeriesDetails';
 import { StartDayNote } from './StartDayNote';
 
-/** The chart takes the height that the header, readouts and range picker leave free. */
-const HEIGHT_OF_OTHER_BLOCKS = 500;
-const OFFER_SWITCH_HEIGHT = 48;
-const MIN_CHART_HEIGHT = 200;
+/** The chart takes the height that the system's bars, header, chips and ranges leave free. */
+const HEIGHT_OF_OTHER_BLOCKS = 400;
+/** The headline and the offer switch. */
+const SINGLE_SERIES_HEIGHT = 130;
+const MIN_CHART_HEIGHT = 190;
 const MAX_CHART_HEIGHT = 380;
 
-interface ChartViewProps {
+/** `children` are the chips and notices. */
+export interface HistoryViewProps extends PropsWithChildren {
   model: ChartModel;
-  hasOfferBand: boolean;
-  onOfferBandChange: (hasOfferBand: boolean) => void;
-  rangePicker: ReactNode;
+  selection: Selection;
+  onChange: (selection: Selection) => void;
+  onRefresh: () => Promise<unknown>;
 }
 
-export function ChartView({ model, hasOfferBand, onOfferBandChange, rangePicker }: ChartViewProps) {
+export function ChartView({ model, selection, onChange, onRefresh, children }: HistoryViewProps) {
   const scrub = useScrub(model.range);
-  // The figures are drawn just after the chart, so a change of range shows at once.
-  const figuresModel = useDeferredValue(model);
+  // The details are drawn just after the chart, so the chart and a change of range show at once.
+  const detailsModel = useDeferredValue<ChartModel | null>(model, null);
   const onlySeries = model.isComparison ? undefined : model.series[0];
-  const isOneCatalyst = onlySeries?.kind === 'catalyst';
-  const takenHeight = HEIGHT_OF_OTHER_BLOCKS + (isOneCatalyst ? OFFER_SWITCH_HEIGHT : 0);
-  const freeHeight = useWindowDimensions().height - takenHeight;
-  // The legend has to be in view while the chart is scrubbed.
-  const isShortScreen = freeHeight < MIN_CHART_HEIGHT;
-  const legend = model.isComparison && <Legend model={model} scrub={scrub} />;
+  const watch = useWatchlist().watchlist.find(({ id }) => id === onlySeries?.key);
+  const references = useMemo(() => listReferences(watch, model.currency), [watch, model.currency]);
+  const readoutHeight = onlySeries ? SINGLE_SERIES_HEIGHT : model.series.length * LEGEND_ROW_HEIGHT;
+  const freeHeight = useWindowDimensions().height - HEIGHT_OF_OTHER_BLOCKS - readoutHeight;
 
   return (
-    <>
-      {onlySeries && <Headline model={model} series={onlySeries} scrub={scrub} />}
+    <Body onRefresh={onRefresh}>
+      {children}
+      {/* Above the chart, the amounts stay in view and clear of the finger. */}
+      {onlySeries ? (
+        <Headline model={model} series={onlySeries} scrub={scrub} />
+      ) : (
+        <Legend model={model} scrub={scrub} />
+      )}
       <Card>
         <PriceChart
           model={model}
           scrub={scrub}
           height={clamp(freeHeight, MIN_CHART_HEIGHT, MAX_CHART_HEIGHT)}
-          hasOfferBand={hasOfferBand && isOneCatalyst}
+          hasOfferBand={selection.hasOfferBand}
+          references={references}
         />
         {model.isComparison && <StartDayNote model={model} />}
-        {isOneCatalyst && (
+        {onlySeries?.subject && (
           <SwitchRow
             label="Show what buyers offer"
-            caption={`An estimate, shaded ${MIN_DISCOUNT_PCT}–${MAX_DISCOUNT_PCT}% below the value`}
-            isOn={hasOfferBand}
-            onChange={onOfferBandChange}
+            caption={`An estimate, ${MIN_DISCOUNT_PCT}–${MAX_DISCOUNT_PCT}% below catalog value`}
+            isOn={selection.hasOfferBand}
+            onChange={(hasOfferBand) => onChange({ ...selection, hasOfferBand })}
           />
         )}
       </Card>
-      {isShortScreen && legend}
-      {rangePicker}
-      {!isShortScreen && legend}
-      <SeriesFigures model={figuresModel} />
-    </>
+      <PeriodPicker
+        options={RANGES}
+        value={selection.range}
+        onChange={(range) => onChange({ ...selection, range })}
+      />
+      {detailsModel && <SeriesDetails model={detailsModel} />}
+    </Body>
   );
 }

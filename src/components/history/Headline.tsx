@@ -1,8 +1,9 @@
 import { formatPrice } from '@troyline/domain/format';
-import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
-import { getReading, type ChartModel, type ChartSeries } from '../../utils/chart/chartModel';
-import { describePeriod } from '../../utils/chart/describeChart';
-import { ChangeText } from '../ui/ChangeText';
+import { StyleSheet } from 'react-native';
+import type { Scrub } from '../../hooks/useScrub';
+import { getValueAt, type ChartModel, type ChartSeries } from '../../utils/chart/chartModel';
+import { describeHeadline } from '../../utils/chart/describeChart';
+import { ScrubbedChange, ScrubbedString } from '../chart/ScrubbedText';
 import { HeroAmount } from '../ui/HeroAmount';
 import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -14,27 +15,31 @@ interface HeadlineProps {
 }
 
 /** Always three lines, so that the chart does not move under the finger. */
-export function Headline(props: HeadlineProps) {
+export function Headline({ model, series, scrub }: HeadlineProps) {
+  const formatValueAt = (dayIndex: number | null) =>
+    formatPrice(getValueAt(series, dayIndex), model.currency);
   return (
     <Column testID="headline">
-      <HeadlineReading {...props} />
-      <Text size="caption" color="muted">
-        {describePeriod(props.model, props.series)}
+      <HeroAmount
+        text={formatPrice(series.summary?.high.value ?? getValueAt(series, null), model.currency)}
+      >
+        <ScrubbedString scrub={scrub} format={formatValueAt} />
+      </HeroAmount>
+      <ScrubbedChange
+        scrub={scrub}
+        series={series}
+        currency={model.currency}
+        size="body"
+        style={styles.line}
+      />
+      <Text size="caption" color="muted" style={styles.line}>
+        <ScrubbedString
+          scrub={scrub}
+          format={(dayIndex) => describeHeadline(model, series, dayIndex)}
+        />
       </Text>
     </Column>
   );
 }
 
-function HeadlineReading({ model, series, scrub }: HeadlineProps) {
-  const { value, change } = getReading(series, useScrubbedIndex(scrub));
-  return (
-    <>
-      <HeroAmount>{formatPrice(value, model.currency)}</HeroAmount>
-      {change ? (
-        <ChangeText size="body" change={change} currency={model.currency} />
-      ) : (
-        <Text color="muted">–</Text>
-      )}
-    </>
-  );
-}
+const styles = StyleSheet.create({ line: { minHeight: 20 } });

@@ -1,6 +1,4 @@
-import { BASE_CURRENCY } from '@troyline/domain/market';
 import { findOldestTimestamp } from '@troyline/domain/prices';
-import { usePreferences } from '../../context/preferences';
 import type { ChartModel } from '../../utils/chart/chartModel';
 import { formatDay } from '../../utils/dates';
 import type { OutdatedReason } from '../../utils/resource';
@@ -11,17 +9,10 @@ import { PriceNotices } from '../ui/PriceNotices';
 interface HistoryNoticesProps {
   model: ChartModel;
   outdatedReason: OutdatedReason | null;
-  isUsdChosen: boolean;
-  onUsdChange: (isUsdChosen: boolean) => void;
+  onShowUsd: () => void;
 }
 
-export function HistoryNotices({
-  model,
-  outdatedReason,
-  isUsdChosen,
-  onUsdChange,
-}: HistoryNoticesProps) {
-  const ownCurrency = usePreferences().pricing.currency;
+export function HistoryNotices({ model, outdatedReason, onShowUsd }: HistoryNoticesProps) {
   const { currency, series, lastDayWithoutRate } = model;
   const quotedAt = findOldestTimestamp(series.map(({ current }) => current?.quotedAt));
   return (
@@ -31,20 +22,7 @@ export function HistoryNotices({
         <Notice
           message={`Exchange rates for ${currency} are missing for some days up to ${formatDay(lastDayWithoutRate, 'long')}, so those days are blank.`}
         >
-          <Button
-            variant="link"
-            label={`Show in ${BASE_CURRENCY}`}
-            onPress={() => onUsdChange(true)}
-          />
-        </Notice>
-      )}
-      {isUsdChosen && (
-        <Notice message="This chart is in US dollars.">
-          <Button
-            variant="link"
-            label={`Show in ${ownCurrency}`}
-            onPress={() => onUsdChange(false)}
-          />
+          <Button variant="link" label="Show in US dollars" onPress={onShowUsd} />
         </Notice>
       )}
     </>

@@ -1,35 +1,30 @@
 import { formatPrice } from '@troyline/domain/format';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { useScrubbedIndex, type Scrub } from '../../hooks/useScrub';
-import { useTextColumnWidth } from '../../hooks/useColumnWidth';
-import { getReading, type ChartModel, type ChartSeries } from '../../utils/chart/chartModel';
+import { StyleSheet, View } from 'react-native';
+import type { Scrub } from '../../hooks/useScrub';
+import { getValueAt, type ChartModel, type ChartSeries } from '../../utils/chart/chartModel';
+import { ScrubbedChange, ScrubbedString } from '../chart/ScrubbedText';
 import { SeriesMarker } from '../chart/SeriesMarker';
-import { CardList } from '../ui/Card';
-import { ChangeText } from '../ui/ChangeText';
-import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 
-const MIN_WIDTH_FOR_ONE_LINE = 340;
+export const LEGEND_ROW_HEIGHT = 26;
 
-interface LegendProps {
-  model: ChartModel;
-  scrub: Scrub;
-}
-
-export function Legend({ model, scrub }: LegendProps) {
-  const isOneLine = useTextColumnWidth() >= MIN_WIDTH_FOR_ONE_LINE;
+export function Legend({ model, scrub }: { model: ChartModel; scrub: Scrub }) {
   return (
-    <CardList testID="legend">
+    <View testID="legend">
       {model.series.map((series) => (
-        <Row key={series.key} style={styles.row}>
+        <View key={series.key} style={styles.row}>
           <LegendLabel label={series.label} kind={series.kind} style={series.style} />
-          <Column style={isOneLine ? styles.oneLine : styles.twoLines}>
-            <LegendReading series={series} currency={model.currency} scrub={scrub} />
-          </Column>
-        </Row>
+          <Text font="bold">
+            <ScrubbedString
+              scrub={scrub}
+              format={(dayIndex) => formatPrice(getValueAt(series, dayIndex), model.currency)}
+            />
+          </Text>
+          <ScrubbedChange scrub={scrub} series={series} align="right" style={styles.change} />
+        </View>
       ))}
-    </CardList>
+    </View>
   );
 }
 
@@ -52,30 +47,8 @@ const LegendLabel = memo(function LegendLabel({
   );
 });
 
-function LegendReading({
-  series,
-  currency,
-  scrub,
-}: {
-  series: ChartSeries;
-  currency: string;
-  scrub: Scrub;
-}) {
-  const { value, change } = getReading(series, useScrubbedIndex(scrub));
-  return (
-    <>
-      <Text font="bold" align="right">
-        {formatPrice(value, currency)}
-      </Text>
-      {change && <ChangeText change={change} align="right" style={styles.change} />}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: { minHeight: 40, paddingVertical: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: LEGEND_ROW_HEIGHT },
   label: { flex: 1 },
-  oneLine: { flexDirection: 'row', alignItems: 'center' },
-  twoLines: { minHeight: 38 },
-  change: { minWidth: 76 },
+  change: { minWidth: 64 },
 });

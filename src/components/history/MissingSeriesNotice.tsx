@@ -1,4 +1,4 @@
-import type { MissingSeries } from '../../hooks/useHistory';
+import type { MissingSeries } from '../../hooks/useChartYear';
 import { getErrorMessage } from '../../utils/errors';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

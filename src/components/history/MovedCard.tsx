@@ -1,11 +1,12 @@
 import type { Attribution } from '@troyline/domain/attribution';
 import { formatSignedMoney } from '@troyline/domain/format';
+import type { RangeSummary } from '@troyline/domain/history';
 import { METALS, METAL_NAMES } from '@troyline/domain/metals';
 import { computeChange } from '@troyline/domain/money';
 import { View } from 'react-native';
 import { createThemedStyles, useColors } from '../../context/theme';
 import { useTextColumnWidth } from '../../hooks/useColumnWidth';
-import type { ChartModel, ChartSeries } from '../../utils/chart/chartModel';
+import type { ChartModel } from '../../utils/chart/chartModel';
 import { describeSpan } from '../../utils/chart/describeChart';
 import { METAL_STYLES } from '../../utils/chart/seriesStyle';
 import { FONT_SIZES, estimateTextWidth, type ColorName } from '../../utils/theme';
@@ -28,13 +29,13 @@ const LABEL_WIDTH = 100;
 const SIDE_SPACING = 20;
 const MIN_BAR_LENGTH = 16;
 
-/** A catalyst's change over the range, split by cause. */
-export function MovedCard({ model, series }: { model: ChartModel; series: ChartSeries }) {
+/** A catalyst's or a list's change over the range, split by cause. */
+export function MovedCard({ model, summary }: { model: ChartModel; summary: RangeSummary }) {
   const styles = useStyles();
   const columnWidth = useTextColumnWidth();
-  if (!series.summary?.moved) return null;
+  const { moved, first, last } = summary;
+  if (!moved) return null;
 
-  const { moved, first, last } = series.summary;
   const rows = CAUSES.filter(({ key }) => key !== 'floor' || moved.floor !== '0.00').map(
     (cause) => ({
       ...cause,
@@ -53,7 +54,7 @@ export function MovedCard({ model, series }: { model: ChartModel; series: ChartS
     <Card gap={8}>
       <SplitRow testID="moved-total">
         <Text role="heading" font="bold">
-          What moved it {describeSpan(model, series.summary)}
+          What moved it {describeSpan(model, summary)}
         </Text>
         <Text font="bold" style={styles.total}>
           {formatSignedMoney(computeChange(first.value, last.value).amount, model.currency)}

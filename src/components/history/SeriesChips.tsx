@@ -1,7 +1,5 @@
-import type { History } from '@troyline/domain/api/history';
-import { memo } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { styleSeries } from '../../utils/chart/chartModel';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import type { YearSeries } from '../../utils/chart/yearSeries';
 import { SeriesMarker } from '../chart/SeriesMarker';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
@@ -9,7 +7,7 @@ import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 interface SeriesChipsProps {
-  history: History;
+  series: YearSeries[];
   activeKeys: string[];
   /** A chosen catalyst has not arrived yet. */
   isLoading: boolean;
@@ -17,42 +15,46 @@ interface SeriesChipsProps {
   onAdd: () => void;
 }
 
-export const SeriesChips = memo(function SeriesChips({
-  history,
-  activeKeys,
-  isLoading,
-  onToggle,
-  onAdd,
-}: SeriesChipsProps) {
+/** One row. The series scroll, and the add button stays in view. */
+export function SeriesChips({ series, activeKeys, isLoading, onToggle, onAdd }: SeriesChipsProps) {
   return (
-    <Row wrap gap={6} rowGap={0} style={styles.chips}>
-      {styleSeries(history).map(({ key, kind, label, style }) => (
-        <Chip
-          key={key}
-          aria-label={label}
-          isChecked={activeKeys.includes(key)}
-          onPress={() => onToggle(key)}
-        >
-          <SeriesMarker {...style} />
-          <Text
-            size="caption"
-            font={activeKeys.includes(key) ? 'bold' : 'regular'}
-            numberOfLines={1}
-            style={styles.label}
+    <Row gap={6} style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        {series.map(({ key, kind, label, style }) => (
+          <Chip
+            key={key}
+            aria-label={label}
+            isChecked={activeKeys.includes(key)}
+            onPress={() => onToggle(key)}
           >
-            {kind === 'metal' ? key : label}
-          </Text>
-        </Chip>
-      ))}
-      <Chip aria-label="Add a catalyst" onPress={onAdd}>
+            <SeriesMarker {...style} />
+            <Text
+              size="caption"
+              font={activeKeys.includes(key) ? 'bold' : 'regular'}
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {kind === 'metal' ? key : label}
+            </Text>
+          </Chip>
+        ))}
+      </ScrollView>
+      <Chip aria-label="Add to the chart" onPress={onAdd}>
         <Icon name="plus" size={18} />
       </Chip>
       {isLoading && <ActivityIndicator aria-label="Loading a catalyst" />}
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  chips: { marginVertical: -4 },
-  label: { flexShrink: 1 },
+  row: { marginVertical: -4 },
+  scroller: { flexGrow: 0 },
+  chips: { gap: 6 },
+  label: { maxWidth: 120 },
 });

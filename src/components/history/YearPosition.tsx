@@ -1,31 +1,33 @@
-import { toDay } from '@troyline/domain/days';
 import { formatMoney, formatRounded } from '@troyline/domain/format';
 import { computePositionPct } from '@troyline/domain/money';
 import { YEAR_RANGE } from '@troyline/domain/ranges';
 import { View } from 'react-native';
 import { createThemedStyles, useColors } from '../../context/theme';
-import { useNow } from '../../hooks/useNow';
 import type { ChartModel, ChartSeries } from '../../utils/chart/chartModel';
+import { coversWholeRange, describeSpan } from '../../utils/chart/describeChart';
 import { formatRecentDay } from '../../utils/dates';
 import { Column, SplitRow } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 const MARKER_SIZE = 14;
 
-/** Where the latest value stands between the year's low and high. */
+/** Where the latest value stands between the low and high of the year, or of the days there are. */
 export function YearPosition({ model, series }: { model: ChartModel; series: ChartSeries }) {
   const styles = useStyles();
   const backgroundColor = useColors()[series.style.color];
-  const today = toDay(useNow());
   const year = series.summaries.find(({ range }) => range === YEAR_RANGE);
   const positionPct = year && computePositionPct(year.last.value, year.low.value, year.high.value);
   if (!year || !positionPct) return null;
 
-  const subject = year.last.day === today ? 'Today' : formatRecentDay(year.last.day, today);
+  const isToday = model.isCurrent && year.last.day === model.today;
+  const subject = isToday ? 'Today' : formatRecentDay(year.last.day, model.today);
+  const bounds = coversWholeRange(year)
+    ? "the year's low to its high"
+    : `low to high ${describeSpan(model, year)}`;
   return (
     <Column gap={8} style={styles.section} testID="year-position">
       <Text size="caption">
-        {`${subject} is ${formatRounded(positionPct, 0)}% of the way from the year's low to its high`}
+        {`${subject} is ${formatRounded(positionPct, 0)}% of the way from ${bounds}`}
       </Text>
       <View style={styles.track}>
         <View style={[styles.marker, { backgroundColor, left: `${Number(positionPct)}%` }]} />

@@ -1,7 +1,7 @@
 import { BRAND_MARK_PATH } from '@troyline/domain/brand';
 import { getRegionName, type Pricing } from '@troyline/domain/regions';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../context/theme';
 import { Chip } from '../ui/Chip';
@@ -17,7 +17,9 @@ export function HomeHeader({ children }: PropsWithChildren) {
       <Text role="heading" size="title" font="bold">
         Troyline
       </Text>
-      <View style={styles.trailing}>{children}</View>
+      <Row fill gap={4} style={styles.trailing}>
+        {children}
+      </Row>
     </Row>
   );
 }
@@ -36,6 +38,6 @@ export function PricingChip({ pricing, onPress }: { pricing: Pricing; onPress: (
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 12 },
-  trailing: { flex: 1, alignItems: 'flex-end' },
+  trailing: { justifyContent: 'flex-end' },
   regionName: { flexShrink: 1, marginRight: -3 },
 });

@@ -6,13 +6,22 @@ import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const EXAMPLE_CODE = '1K0\u00a0178\u00a0EA';
+
 interface SearchLauncherProps {
   recentSearches: SearchRequest[];
+  /** Shows an example of what to type. */
+  isNewUser: boolean;
   onSearch: (request?: SearchRequest) => void;
   onClearRecent: () => void;
 }
 
-export function SearchLauncher({ recentSearches, onSearch, onClearRecent }: SearchLauncherProps) {
+export function SearchLauncher({
+  recentSearches,
+  isNewUser,
+  onSearch,
+  onClearRecent,
+}: SearchLauncherProps) {
   return (
     <>
       <Touchable onPress={() => onSearch()} style={useFieldStyles().box}>
@@ -23,6 +32,19 @@ export function SearchLauncher({ recentSearches, onSearch, onClearRecent }: Sear
           </Column>
         </Row>
       </Touchable>
+      {isNewUser && (
+        <Text size="caption" color="muted">
+          Type the code stamped on the converter's body, such as{' '}
+          <Text size="caption" font="monoBold">
+            {EXAMPLE_CODE}
+          </Text>
+          . If you can't read it, type the car, such as{' '}
+          <Text size="caption" font="bold">
+            VW Golf
+          </Text>
+          .
+        </Text>
+      )}
       {recentSearches.length > 0 && (
         <ChipScroller>
           <Text size="caption" color="muted">

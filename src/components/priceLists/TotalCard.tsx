@@ -15,7 +15,7 @@ export function TotalCard({ listTotal, children }: PropsWithChildren<{ listTotal
       <Text size="caption" color="muted">
         Total{quotedAt && ` · ${formatInstant(quotedAt, now)}`}
       </Text>
-      <HeroAmount>{formatPrice(total, currency)}</HeroAmount>
+      <HeroAmount text={formatPrice(total, currency)} />
       {children}
     </Card>
   );

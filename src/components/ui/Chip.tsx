@@ -4,7 +4,8 @@ import { createThemedStyles } from '../../context/theme';
 import { SCREEN_PADDING } from '../../utils/theme';
 import { Touchable } from './Touchable';
 
-interface ChipProps extends PropsWithChildren, Pick<PressableProps, 'aria-label' | 'onPress'> {
+interface ChipProps
+  extends PropsWithChildren, Pick<PressableProps, 'aria-label' | 'role' | 'onPress'> {
   /** Makes the chip a toggle. */
   isChecked?: boolean;
 }
@@ -13,8 +14,8 @@ export function Chip({ children, isChecked, ...props }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
-      {...props}
       role={isChecked === undefined ? 'button' : 'checkbox'}
+      {...props}
       aria-checked={isChecked}
       style={styles.target}
     >
@@ -39,7 +40,7 @@ export function ChipScroller({ children }: PropsWithChildren) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,19 +1,26 @@
+import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import { CARD_PADDING, FONT_SIZES, estimateTextWidth } from '../../utils/theme';
 import { Text } from './Text';
 
-/** The screen's main number. It shrinks to stay on one line, and keeps its line height. */
-export function HeroAmount({ children: text }: { children: string }) {
+/** The screen's main number, which shrinks to stay on one line. `children` replace `text`. */
+export function HeroAmount({ text, children = text }: PropsWithChildren<{ text: string }>) {
   const availableWidth = useTextColumnWidth() - 3 * CARD_PADDING;
-  const fontSize = Math.floor(availableWidth / estimateTextWidth(text, 1));
+  // A browser ignores `adjustsFontSizeToFit`.
+  const webStyle = Platform.OS === 'web' && {
+    fontSize: Math.min(FONT_SIZES.hero, Math.floor(availableWidth / estimateTextWidth(text, 1))),
+  };
   return (
     <Text
       size="hero"
       font="bold"
-      style={fontSize < FONT_SIZES.hero && { fontSize }}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={webStyle}
       testID="hero-amount"
     >
-      {text}
+      {children}
     </Text>
   );
 }

@@ -10,18 +10,20 @@ interface PendingViewProps {
   skeletonHeights: number[];
 }
 
+export function IncompleteLinkView() {
+  return (
+    <EmptyState
+      icon="link"
+      title="This link is not complete."
+      advice="Go back, or ask for it again."
+    />
+  );
+}
+
 /** The loading or error state of a resource that has no value. */
 export function PendingView({ resource: { error, refresh }, skeletonHeights }: PendingViewProps) {
   if (!error) return <Skeleton heights={skeletonHeights} />;
-  if (hasStatus(error, 400)) {
-    return (
-      <EmptyState
-        icon="link"
-        title="This link is not complete."
-        advice="Go back, or ask for it again."
-      />
-    );
-  }
+  if (hasStatus(error, 400)) return <IncompleteLinkView />;
   return (
     <EmptyState
       icon={error instanceof ConnectionError ? 'wifi-off' : 'alert-circle'}

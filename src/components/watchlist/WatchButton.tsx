@@ -1,33 +1,39 @@
-import { MAX_WATCHED_CATALYSTS } from '@troyline/domain/api/catalog';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../context/theme';
 import { useWatchlist } from '../../context/watchlist';
+import type { Subject } from '../../utils/watchlist/subjects';
+import type { Watch } from '../../utils/watchlist/watches';
 import { Dialog } from '../ui/Dialog';
 import { Touchable } from '../ui/Touchable';
+import { WatchLimitDialog } from './WatchLimitDialog';
 
 /** Drawn here because the icon font has no filled star. */
 const STAR_PATH = 'M12 2.5l3 6.2 6.8 1-4.9 4.8 1.2 6.7L12 18l-6.1 3.2 1.2-6.7-4.9-4.8 6.8-1z';
 
-interface WatchButtonProps {
-  catalyst: { id: string; code: string };
-  onOpenWatchlist: () => void;
+function describeLoss({ target, paid }: Watch): string {
+  if (target && paid) return 'Your target and what you paid are removed too.';
+  return target ? 'Your target for it is removed too.' : 'What you paid for it is removed too.';
 }
 
-export function WatchButton({ catalyst, onOpenWatchlist }: WatchButtonProps) {
+export function WatchButton({ subject }: { subject: Subject }) {
   const colors = useColors();
-  const { watchlist, isFull, watchCatalyst, unwatchCatalyst } = useWatchlist();
-  const [openDialog, setOpenDialog] = useState<'limit' | 'target' | null>(null);
-  const watched = watchlist.find(({ id }) => id === catalyst.id);
-  const isWatched = watched !== undefined;
+  const { watchlist, canWatch, saveWatch, removeWatch } = useWatchlist();
+  const [openDialog, setOpenDialog] = useState<'limit' | 'removal' | null>(null);
+  const watch = watchlist.find(({ id }) => id === subject.id);
   const closeDialog = () => setOpenDialog(null);
 
-  function toggleWatched(): void {
-    if (watched?.target) setOpenDialog('target');
-    else if (isWatched) unwatchCatalyst(catalyst.id);
-    else if (isFull) setOpenDialog('limit');
-    else watchCatalyst(catalyst);
+  function toggleWatch(): void {
+    if (watch?.target || watch?.paid) setOpenDialog('removal');
+    else if (watch) removeWatch(subject.id);
+    else if (canWatch(subject)) saveWatch(subject);
+    else setOpenDialog('limit');
+  }
+
+  function confirmRemoval(): void {
+    removeWatch(subject.id);
+    closeDialog();
   }
 
   return (
@@ -35,43 +41,29 @@ export function WatchButton({ catalyst, onOpenWatchlist }: WatchButtonProps) {
       <Touchable
         role="checkbox"
         aria-label="Watch"
-        aria-checked={isWatched}
-        onPress={toggleWatched}
+        aria-checked={watch !== undefined}
+        onPress={toggleWatch}
         style={styles.button}
       >
         <Svg width={24} height={24} aria-hidden>
           <Path
             d={STAR_PATH}
-            fill={isWatched ? colors.brand : 'none'}
-            stroke={isWatched ? colors.brand : colors.ink}
+            fill={watch ? colors.brand : 'none'}
+            stroke={watch ? colors.brand : colors.ink}
             strokeWidth={1.8}
             strokeLinejoin="round"
           />
         </Svg>
       </Touchable>
-      {openDialog === 'target' && (
+      {openDialog === 'removal' && watch && (
         <Dialog
-          title={`Stop watching ${catalyst.code}?`}
-          message="Your target for it is removed too."
-          confirm={{
-            label: 'Stop watching',
-            variant: 'danger',
-            onPress: () => {
-              unwatchCatalyst(catalyst.id);
-              closeDialog();
-            },
-          }}
+          title={`Stop watching ${subject.label}?`}
+          message={describeLoss(watch)}
+          confirm={{ label: 'Stop watching', variant: 'danger', onPress: confirmRemoval }}
           onCancel={closeDialog}
         />
       )}
-      {openDialog === 'limit' && (
-        <Dialog
-          title={`You are watching ${MAX_WATCHED_CATALYSTS} catalysts`}
-          message="That is the most the watchlist holds. Take the star off one first."
-          confirm={{ label: 'See watchlist', onPress: onOpenWatchlist }}
-          onCancel={closeDialog}
-        />
-      )}
+      {openDialog === 'limit' && <WatchLimitDialog onClose={closeDialog} />}
     </>
   );
 }

@@ -1,7 +1,9 @@
 import { MAX_DISCOUNT_PCT, MIN_DISCOUNT_PCT } from '@troyline/domain/catalogValue';
+import { sliceRange } from '@troyline/domain/ranges';
 import { FONT_SIZES, estimateTextWidth } from '../theme';
 import type { ChartModel, ChartSeries } from './chartModel';
 import { buildDateTicks, type DateTick } from './dateAxis';
+import { formatPointDay } from './describeChart';
 import {
   buildBandPath,
   buildLinePath,
@@ -11,6 +13,12 @@ import {
   type Point,
   type Positions,
 } from './paths';
+import {
+  extendToReferences,
+  placeReferences,
+  type Reference,
+  type ReferenceMark,
+} from './referenceLines';
 import type { SeriesStyle } from './seriesStyle';
 import { buildValueAxis } from './valueAxis';
 
@@ -32,8 +40,15 @@ export interface ChartGeometry extends Size {
   dayWidth: number;
   lines: ChartLine[];
   bandPath: string | null;
+  referenceMarks: ReferenceMark[];
   valueTicks: { y: number; label: string }[];
   dateTicks: DateTick[];
+}
+
+/** What is drawn with a single catalyst or list. */
+export interface ChartOverlays {
+  hasOfferBand?: boolean;
+  references?: Reference[];
 }
 
 /** Room for the cursor's date above the plot, and for the date labels below it. */
@@ -45,7 +60,7 @@ function toPositions(model: ChartModel, { values, start }: ChartSeries): Positio
   if (!model.isComparison) return mapPositions(values, Number);
   const startPosition = Number(start.value);
   const percentages = mapPositions(values, (value) => (Number(value) / startPosition - 1) * 100);
-  return percentages.fill(null, 0, model.days.indexOf(start.day));
+  return percentages.fill(null, 0, start.index);
 }
 
 function discountPositions(positions: Positions, discountPct: string): Positions {
@@ -56,19 +71,26 @@ function discountPositions(positions: Positions, discountPct: string): Positions
 export function buildChartGeometry(
   model: ChartModel,
   { width, height }: Size,
-  hasOfferBand: boolean,
+  { hasOfferBand, references = [] }: ChartOverlays = {},
 ): ChartGeometry | null {
   const plotted = model.series.map((series) => ({
     ...series,
     positions: toPositions(model, series),
   }));
-  const bandSource = hasOfferBand ? (plotted[0]?.positions ?? []) : [];
+  const catalogValues =
+    hasOfferBand && !model.isComparison && model.series[0]?.getCatalogValues?.();
+  const bandSource = catalogValues
+    ? mapPositions(sliceRange(catalogValues, model.range), Number)
+    : [];
   const bandLow = discountPositions(bandSource, MAX_DISCOUNT_PCT);
   const bandHigh = discountPositions(bandSource, MIN_DISCOUNT_PCT);
-  const extent = findExtent(bandLow.concat(...plotted.map(({ positions }) => positions)));
+  const extent = findExtent(bandLow.concat(bandHigh, ...plotted.map(({ positions }) => positions)));
   if (!extent) return null;
 
-  const { domain, ticks } = buildValueAxis(extent, model.isComparison ? 'percent' : 'money');
+  const { domain, ticks } = buildValueAxis(
+    extendToReferences(extent, references),
+    model.isComparison ? 'percent' : 'money',
+  );
   const labelWidths = ticks.map(({ label }) => estimateTextWidth(label, FONT_SIZES.caption));
   const plot = {
     left: PLOT_INSETS.left,
@@ -80,6 +102,7 @@ export function buildChartGeometry(
   const unitHeight = (plot.bottom - plot.top) / (domain[1] - domain[0]);
   const getX = (dayIndex: number) => plot.left + dayIndex * dayWidth;
   const getY = (position: number) => plot.bottom - (position - domain[0]) * unitHeight;
+  const lastLabel = formatPointDay(model, model.today, 'short');
 
   return {
     width,
@@ -90,11 +113,12 @@ export function buildChartGeometry(
       const ys = mapPositions(positions, getY);
       return { key, style, ys, path: buildLinePath(ys, getX), lastPoint: findLastPoint(ys, getX) };
     }),
-    bandPath: hasOfferBand
+    referenceMarks: placeReferences(references, getY, plot),
+    bandPath: catalogValues
       ? buildBandPath(mapPositions(bandLow, getY), mapPositions(bandHigh, getY), getX)
       : null,
     valueTicks: ticks.map(({ value, label }) => ({ y: getY(value), label })),
-    dateTicks: buildDateTicks(model.days, plot.right - plot.left).map((tick) => ({
+    dateTicks: buildDateTicks(model.days, plot.right - plot.left, lastLabel).map((tick) => ({
       ...tick,
       x: plot.left + tick.x,
     })),

@@ -1,96 +1,83 @@
-import type { History, HistorySeries } from '@troyline/domain/api/history';
 import type { Day } from '@troyline/domain/days';
 import type { DecimalString } from '@troyline/domain/decimal';
 import type { DatedValue, RangeSummary } from '@troyline/domain/history';
-import { isMetal } from '@troyline/domain/metals';
+import type { DailyValues } from '@troyline/domain/market';
 import { computeChange, roundToCents, type Change } from '@troyline/domain/money';
 import { sliceRange, type Range } from '@troyline/domain/ranges';
-import { CATALYST_STYLES, METAL_STYLES, PRICE_LIST_STYLE, type SeriesStyle } from './seriesStyle';
+import type { ChartYear, SeriesYear, YearSeries } from './yearSeries';
 
-interface StyledSeries extends HistorySeries {
-  style: SeriesStyle;
-}
-
-export interface ChartSeries extends StyledSeries {
+export interface ChartSeries extends YearSeries, SeriesYear {
   /** `undefined` if the range has no value. */
   summary: RangeSummary | undefined;
   /** The point that changes are measured from; `null` if the series cannot be drawn. */
-  start: DatedValue | null;
+  start: (DatedValue & { index: number }) | null;
 }
 
 /** The chosen series, cut to the chosen range. */
-export interface ChartModel {
+export interface ChartModel extends ChartYear {
   range: Range;
-  currency: string;
-  days: Day[];
   today: Day;
-  lastDayWithoutRate: Day | null;
   series: ChartSeries[];
   /** Several series are drawn as percent change, and one in money. */
   isComparison: boolean;
 }
 
-interface Reading {
-  value: DecimalString | null;
-  change: Change | null;
-}
-
-/** The price list and catalysts first, then the metals. */
-export function styleSeries(history: History): StyledSeries[] {
-  const catalysts = history.series.filter(({ kind }) => kind === 'catalyst');
-  const styled = history.series.map((series) => ({
-    ...series,
-    style: isMetal(series.key)
-      ? METAL_STYLES[series.key]
-      : (CATALYST_STYLES[catalysts.indexOf(series)] ?? PRICE_LIST_STYLE),
-  }));
-  return ['priceList', 'catalyst', 'metal'].flatMap((kind) =>
-    styled.filter((series) => series.kind === kind),
+/** The first day on which every series with any value has one, else on which the first has. */
+function findStartIndex(valueLists: DailyValues[]): number {
+  const valuedLists = valueLists.filter((values) => values.some(Boolean));
+  const [firstList = []] = valuedLists;
+  const commonIndex = firstList.findIndex((_, index) =>
+    valuedLists.every((values) => values[index]),
   );
+  return commonIndex === -1 ? firstList.findIndex(Boolean) : commonIndex;
 }
 
-function isDisplayedAboveZero(value: DecimalString | null | undefined): boolean {
-  return typeof value === 'string' && roundToCents(value) !== '0.00';
-}
-
-export function buildChartModel(history: History, activeKeys: string[], range: Range): ChartModel {
-  const days = sliceRange(history.days, range);
-  const chosen = styleSeries(history)
+export function buildChartModel(year: ChartYear, activeKeys: string[], range: Range): ChartModel {
+  const days = sliceRange(year.days, range);
+  const chosen = year.series
     .filter(({ key }) => activeKeys.includes(key))
-    .map((series) => ({
-      ...series,
-      values: sliceRange(series.values, range),
-      summary: series.summaries.find((summary) => summary.range === range),
-    }));
+    .map((series) => {
+      const seriesYear = series.getYear();
+      return {
+        ...series,
+        ...seriesYear,
+        values: sliceRange(seriesYear.values, range),
+        summary: seriesYear.summaries.find((summary) => summary.range === range),
+      };
+    });
   const isComparison = chosen.length > 1;
+  const index = findStartIndex(chosen.map(({ values }) => values));
 
-  // A series without any value is left out of the comparison instead of blanking it.
-  const compared = chosen.filter(({ summary }) => summary);
-  const commonIndex = days.findIndex((_, index) =>
-    compared.every(({ values }) => isDisplayedAboveZero(values[index])),
-  );
-
-  function findStart({ values, summary }: (typeof chosen)[number]): DatedValue | null {
-    if (!isComparison) return summary?.first ?? null;
-    const day = days[commonIndex];
-    const value = values[commonIndex];
-    return day && value ? { day, value } : null;
+  /** A comparison leaves out a series that starts at zero, since it has no percentage. */
+  function findStart(values: DailyValues): ChartSeries['start'] {
+    const [day, value] = [days[index], values[index]];
+    if (!day || !value || (isComparison && roundToCents(value) === '0.00')) return null;
+    return { index, day, value };
   }
 
   return {
+    ...year,
     range,
-    currency: history.currency,
     days,
     today: days.at(-1) ?? '',
-    lastDayWithoutRate: days.find((day) => day === history.lastDayWithoutRate) ?? null,
+    lastDayWithoutRate: days.find((day) => day === year.lastDayWithoutRate) ?? null,
     isComparison,
-    series: chosen.map((series) => ({ ...series, start: findStart(series) })),
+    series: chosen.map((series) => ({ ...series, start: findStart(series.values) })),
   };
 }
 
-/** The amount and change on the scrubbed day, or now if `dayIndex` is `null`. */
-export function getReading(series: ChartSeries, dayIndex: number | null): Reading {
-  const { start, values, current } = series;
-  const value = (dayIndex === null ? current?.value : values[dayIndex]) ?? null;
-  return { value, change: start && value !== null ? computeChange(start.value, value) : null };
+/** The amount on the scrubbed day, or now if `dayIndex` is `null`. */
+export function getValueAt(series: ChartSeries, dayIndex: number | null): DecimalString | null {
+  return (dayIndex === null ? series.current?.value : series.values[dayIndex]) ?? null;
+}
+
+/** The change up to the scrubbed day, or now. There is none before the start, or in a gap. */
+export function getChangeAt(
+  { start, values }: ChartSeries,
+  dayIndex: number | null,
+): Change | null {
+  const index = dayIndex ?? values.length - 1;
+  const value = values[index];
+  const hasEarlierValue = start && start.index < values.length - 1 && start.index <= index;
+  return value && hasEarlierValue ? computeChange(start.value, value) : null;
 }

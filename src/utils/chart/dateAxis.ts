@@ -44,9 +44,14 @@ function listMonthTicks(days: Day[], dayWidth: number): DateTick[] {
   return ticks;
 }
 
-/** Evenly spaced labels that never touch. The last one may reach under the value axis. */
-export function buildDateTicks(days: Day[], plotWidth: number): DateTick[] {
+/** Evenly spaced labels that never touch. `lastLabel` ends them, and reaches under the value axis. */
+export function buildDateTicks(days: Day[], plotWidth: number, lastLabel: string): DateTick[] {
   const dayWidth = plotWidth / (days.length - 1);
   const listTicks = days.length <= MAX_DAYS_LABELLED_BY_DAY ? listDayTicks : listMonthTicks;
-  return listTicks(days, dayWidth).filter(({ x, label }) => x >= getLabelWidth(label) / 2);
+  const maxRight = plotWidth - getLabelWidth(lastLabel) / 2 - LABEL_GAP / 2;
+  const fittingTicks = listTicks(days, dayWidth).filter(({ x, label }) => {
+    const halfWidth = getLabelWidth(label) / 2;
+    return x >= halfWidth && x + halfWidth <= maxRight;
+  });
+  return [...fittingTicks, { x: plotWidth, label: lastLabel }];
 }

@@ -1,25 +1,36 @@
-import { toDay } from '@troyline/domain/days';
+import { countDaysBetween, toDay, type Day } from '@troyline/domain/days';
 import { formatMoney } from '@troyline/domain/format';
 import type { RangeSummary } from '@troyline/domain/history';
-import { YEAR_RANGE, type Range } from '@troyline/domain/ranges';
-import upperFirst from 'lodash/upperFirst';
 import { formatDay, formatRecentDay } from '../dates';
 import { formatChangeLabel } from '../describeChange';
-import { getReading, type ChartModel, type ChartSeries } from './chartModel';
+import { describeRange } from '../describePeriod';
+import { getChangeAt, getValueAt, type ChartModel, type ChartSeries } from './chartModel';
 
-function describeRange(range: Range): string {
-  return range === YEAR_RANGE ? 'a year' : `${range} days`;
+/** Today's UTC date may still be in the viewer's future, so today's point has no date. */
+export function formatPointDay(
+  { today, isCurrent }: ChartModel,
+  day: Day,
+  format: 'recent' | 'short' | 'full',
+): string {
+  if (isCurrent && day === today) return 'Now';
+  return format === 'recent' ? formatRecentDay(day, today) : formatDay(day, format);
 }
 
-/** The day that the headline's change is measured from. A value older than the chart is dated. */
-export function describePeriod(model: ChartModel, series: ChartSeries): string {
+/** The day that the headline's change is measured from. A value that has no change is dated. */
+export function describeHeadline(
+  model: ChartModel,
+  series: ChartSeries,
+  dayIndex: number | null,
+): string {
   const { start, current, values, kind } = series;
-  const parts = kind === 'metal' ? ['per troy oz'] : [];
-  if (start) parts.push(`change since ${formatRecentDay(start.day, model.today)}`);
-  if (current?.quotedAt && values.at(-1) === null) {
-    parts.push(`last quoted ${formatRecentDay(toDay(current.quotedAt), model.today)}`);
+  const parts = [];
+  if (start && getChangeAt(series, dayIndex)) {
+    parts.push(`since ${formatRecentDay(start.day, model.today)}`);
+  } else if (dayIndex === null && current?.quotedAt && values.at(-1) === null) {
+    parts.push(`Stale: last fully quoted ${formatRecentDay(toDay(current.quotedAt), model.today)}`);
   }
-  return upperFirst(parts.join(' · '));
+  if (kind === 'metal') parts.push('per troy oz');
+  return parts.join(' · ');
 }
 
 function formatReadingLabel(
@@ -27,8 +38,9 @@ function formatReadingLabel(
   series: ChartSeries,
   dayIndex: number | null,
 ): string {
-  const { value, change } = getReading(series, dayIndex);
+  const value = getValueAt(series, dayIndex);
   if (value === null) return `${series.label}: no price`;
+  const change = getChangeAt(series, dayIndex);
   const amount = formatMoney(value, model.currency);
   return `${series.label}: ${amount}${change ? `, ${formatChangeLabel(change)}` : ''}`;
 }
@@ -39,24 +51,37 @@ export function formatChartLabel(model: ChartModel): string {
     const reading = formatReadingLabel(model, series, null);
     if (!series.summary) return `${reading}.`;
     const [high, low] = [series.summary.high, series.summary.low].map(
-      ({ value, day }) => `${formatMoney(value, model.currency)} on ${formatDay(day, 'long')}`,
+      ({ value, day }) =>
+        `${formatMoney(value, model.currency)}, ${formatPointDay(model, day, 'recent')}`,
     );
-    return `${reading}. High ${high}, low ${low}.`;
+    return `${reading}. High ${high}. Low ${low}.`;
   });
   return [`Price chart over ${describeRange(model.range)}.`, ...sentences].join(' ');
 }
 
 /** What a screen reader says after stepping to a day. */
 export function formatDayLabel(model: ChartModel, dayIndex: number): string {
-  const day = formatDay(model.days[dayIndex] ?? model.today, 'full');
+  const day = formatPointDay(model, model.days[dayIndex] ?? model.today, 'full');
   return [day, ...model.series.map((series) => formatReadingLabel(model, series, dayIndex))].join(
     '. ',
   );
 }
 
-/** Names the days themselves if the values do not span the whole range. */
-export function describeSpan(model: ChartModel, { first, last }: RangeSummary): string {
-  const { days, today, range } = model;
-  if (first.day === days[0] && last.day === today) return `in ${describeRange(range)}`;
-  return `from ${formatRecentDay(first.day, today)} to ${formatRecentDay(last.day, today)}`;
+export function coversWholeRange({ first, last, range }: RangeSummary): boolean {
+  return countDaysBetween(first.day, last.day) === range;
+}
+
+/** The days that a summary really covers. */
+export function describeSpan({ today }: ChartModel, summary: RangeSummary): string {
+  if (coversWholeRange(summary)) return `in ${describeRange(summary.range)}`;
+  const firstDay = formatRecentDay(summary.first.day, today);
+  if (summary.last.day === today) return `since ${firstDay}`;
+  return `from ${firstDay} to ${formatRecentDay(summary.last.day, today)}`;
+}
+
+/** Why a series of a comparison has no line. */
+export function describeOmission(model: ChartModel, { label, summary }: ChartSeries): string {
+  if (!summary) return `${label} is left out: it has no prices for these days.`;
+  const startDay = model.series.find(({ start }) => start)?.start?.day ?? summary.first.day;
+  return `${label} is left out: it had no value on ${formatRecentDay(startDay, model.today)} to measure a change from.`;
 }

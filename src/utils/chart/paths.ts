@@ -3,6 +3,8 @@ import { area, line } from 'd3-shape';
 /** One position a day; `null` is a gap. Amounts become numbers only to be placed on screen. */
 export type Positions = (number | null)[];
 
+export type Extent = [min: number, max: number];
+
 export interface Point {
   x: number;
   y: number;
@@ -19,7 +21,7 @@ export function mapPositions<Value>(
   return values.map((value) => (value === null ? null : transform(value)));
 }
 
-export function findExtent(positions: Positions): [min: number, max: number] | null {
+export function findExtent(positions: Positions): Extent | null {
   const present = positions.filter((position) => position !== null);
   return present.length === 0 ? null : [Math.min(...present), Math.max(...present)];
 }

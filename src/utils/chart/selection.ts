@@ -32,18 +32,34 @@ export const DEFAULT_SELECTION: Selection = {
   hasOfferBand: false,
 };
 
-function parseIds(list = ''): string[] {
-  return [...new Set(list.split(',').flatMap((id) => idSchema.safeParse(id).data ?? []))];
+function createParamSchema<Item extends string>(itemSchema: z.ZodType<Item, string>) {
+  return z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(itemSchema))
+    .transform((items) => [...new Set(items)])
+    .default([]);
 }
 
-/** What a link leaves out, or gets wrong, is taken from `remembered`. */
-export function parseSelection(params: SelectionParams, remembered: Selection): Selection {
+const linkedSeriesSchema = z.object({
+  metal: createParamSchema(z.enum(METALS)),
+  catalystId: createParamSchema(idSchema),
+  priceListId: createParamSchema(idSchema),
+});
+
+/**
+ * What a link leaves out is taken from `remembered`. Returns `null` if it names a series that
+ * cannot be read, so that a damaged link never opens another chart.
+ */
+export function parseSelection(params: SelectionParams, remembered: Selection): Selection | null {
+  const linked = linkedSeriesSchema.safeParse(params).data;
+  if (!linked) return null;
+
   const range = RANGES.find((days) => String(days) === params.range) ?? remembered.range;
   const hasOfferBand = params.band === undefined ? remembered.hasOfferBand : params.band === '1';
-  const metals = METALS.filter((metal) => params.metal?.split(',').includes(metal));
-  const catalystIds = parseIds(params.catalystId).slice(0, MAX_CHARTED_CATALYSTS);
-  const priceListIds = parseIds(params.priceListId).slice(0, 1);
-  const activeKeys = [...priceListIds, ...catalystIds, ...metals];
+  const catalystIds = linked.catalystId.slice(0, MAX_CHARTED_CATALYSTS);
+  const priceListIds = linked.priceListId.slice(0, 1);
+  const activeKeys = [...priceListIds, ...catalystIds, ...linked.metal];
   if (activeKeys.length === 0) return { ...remembered, range, hasOfferBand };
   return { activeKeys, catalystIds, priceListId: priceListIds[0], range, hasOfferBand };
 }
@@ -52,26 +68,31 @@ export function listActiveCatalystIds({ catalystIds, activeKeys }: Selection): s
   return catalystIds.filter((id) => activeKeys.includes(id));
 }
 
+function findActiveListId({ priceListId, activeKeys }: Selection): string | undefined {
+  return activeKeys.find((key) => key === priceListId);
+}
+
 export function toSelectionParams(selection: Selection): SelectionParams {
-  const { activeKeys, priceListId, range, hasOfferBand } = selection;
+  const { activeKeys, range, hasOfferBand } = selection;
   return {
     metal: METALS.filter((metal) => activeKeys.includes(metal)).join(',') || undefined,
     catalystId: listActiveCatalystIds(selection).join(',') || undefined,
-    priceListId: activeKeys.find((key) => key === priceListId),
+    priceListId: findActiveListId(selection),
     range: String(range),
     band: hasOfferBand ? '1' : undefined,
   };
 }
 
-/** Drops the price list, which belongs to one user, and the catalysts that are switched off. */
-export function toRememberedSelection(selection: Selection): Selection {
-  const activeKeys = selection.activeKeys.filter((key) => key !== selection.priceListId);
-  return {
-    activeKeys: activeKeys.length > 0 ? activeKeys : DEFAULT_SELECTION.activeKeys,
-    catalystIds: listActiveCatalystIds(selection),
-    range: selection.range,
-    hasOfferBand: selection.hasOfferBand,
-  };
+/** The remembered series are replaced only when the user changes the series themselves. */
+export function rememberChange(
+  remembered: Selection,
+  previous: Selection,
+  next: Selection,
+): Selection {
+  if (next.activeKeys === previous.activeKeys) {
+    return { ...remembered, range: next.range, hasOfferBand: next.hasOfferBand };
+  }
+  return { ...next, catalystIds: listActiveCatalystIds(next), priceListId: findActiveListId(next) };
 }
 
 /** The last drawn series cannot be switched off. */
@@ -90,4 +111,15 @@ export function addCatalyst(selection: Selection, id: string): Selection {
   const keptIds = isBelowLimit ? selection.catalystIds : listActiveCatalystIds(selection);
   if (keptIds.length >= MAX_CHARTED_CATALYSTS) return selection;
   return toggleSeries({ ...selection, catalystIds: [...keptIds, id] }, id);
+}
+
+/** The chart holds one list, so `priceListId` replaces any other. `undefined` only removes it. */
+export function setPriceList(selection: Selection, priceListId: string | undefined): Selection {
+  const otherKeys = selection.activeKeys.filter((key) => key !== selection.priceListId);
+  const activeKeys = priceListId ? [...otherKeys, priceListId] : otherKeys;
+  return {
+    ...selection,
+    priceListId,
+    activeKeys: activeKeys.length > 0 ? activeKeys : DEFAULT_SELECTION.activeKeys,
+  };
 }

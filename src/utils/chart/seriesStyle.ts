@@ -16,16 +16,13 @@ export const METAL_STYLES: Record<Metal, SeriesStyle> = {
   Rh: { color: 'rhodium', marker: 'M0,-5L5,0L0,5L-5,0Z' },
 };
 
-export const CATALYST_STYLES: SeriesStyle[] = [
+/** For a price list and up to three catalysts, in that order. */
+export const SUBJECT_STYLES: SeriesStyle[] = [
   {
     color: 'brand',
     marker: 'M0,-5L1.6,-1.9L5,-1.3L2.6,1.2L3.1,4.7L0,3.1L-3.1,4.7L-2.6,1.2L-5,-1.3L-1.6,-1.9Z',
   },
   { color: 'ink', marker: 'M-1.6,-5H1.6V-1.6H5V1.6H1.6V5H-1.6V1.6H-5V-1.6H-1.6Z' },
   { color: 'brass', marker: 'M-4.5,-4.5H4.5L1,0L4.5,4.5H-4.5L-1,0Z' },
+  { color: 'rose', marker: 'M-5,-4H5V-1H-5ZM-5,1H5V4H-5Z' },
 ];
-
-export const PRICE_LIST_STYLE: SeriesStyle = {
-  color: 'muted',
-  marker: 'M-5,-4H5V-1H-5ZM-5,1H5V4H-5Z',
-};

@@ -16,6 +16,7 @@ interface ListSyncState {
   outbox: Outbox;
   /** What the user sees: the snapshot with the queued edits applied. */
   lists: LocalList[];
+  isSynced: boolean;
   /** Why the last sync stopped; `null` if it finished. */
   error: Error | null;
 }
@@ -38,7 +39,7 @@ export async function openListSync({ api, clock, listStorage, getPricing }: List
   });
 
   const saved = deriveListState(await listStorage.readSnapshot(), await listStorage.readOutbox());
-  const store = createStore<ListSyncState>(() => ({ ...saved, error: null }));
+  const store = createStore<ListSyncState>(() => ({ ...saved, isSynced: false, error: null }));
 
   let runningSync: Promise<void> | null = null;
   let isSyncRequested = false;
@@ -84,7 +85,7 @@ export async function openListSync({ api, clock, listStorage, getPricing }: List
         }
       }
       failureCount = 0;
-      store.setState({ error: null });
+      store.setState({ isSynced: true, error: null });
     } catch (error) {
       store.setState({ error: error as Error });
       if (!isClosed)

@@ -30,6 +30,7 @@ export async function openDeviceState(backend: StorageBackend) {
     pendingSignOutStore: await openStore(ENTRIES.pendingSignOuts, []),
     recentSearchStore: await openStore(ENTRIES.recentSearches, []),
     watchlistStore: await openStore(ENTRIES.watchlist, []),
+    periodStore: await openStore(ENTRIES.period, 'day'),
     chartStore: await openStore(ENTRIES.chart, DEFAULT_SELECTION),
     calculatorStore: await openStore(ENTRIES.calculator, DEFAULT_CALCULATOR_SETTINGS),
     marketStore: await openStore(ENTRIES.market, null),

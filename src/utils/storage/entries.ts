@@ -3,11 +3,12 @@ import { sessionSchema } from '@troyline/domain/api/accounts';
 import { catalystRecordSchema } from '@troyline/domain/api/catalog';
 import { currencyCodeSchema, regionCodeSchema } from '@troyline/domain/api/fields';
 import { SEARCH_MODES } from '@troyline/domain/api/search';
+import { PERIODS } from '@troyline/domain/trend';
 import { z } from 'zod';
 import { calculatorSettingsSchema } from '../calculator/settings';
 import { selectionSchema } from '../chart/selection';
 import { storedMarketSchema } from '../viewerMarket';
-import { watchlistSchema } from '../watchlist';
+import { watchlistSchema } from '../watchlist/watches';
 import { CACHE_KEY_PREFIX } from './deviceStorage';
 
 const pricingSchema = z.object({ region: regionCodeSchema, currency: currencyCodeSchema });
@@ -28,6 +29,7 @@ export const ENTRIES = {
   pendingSignOuts: { key: 'pending-sign-outs', schema: z.array(z.string()) },
   recentSearches: { key: 'recent-searches', schema: z.array(recentSearchSchema) },
   watchlist: { key: 'watchlist', schema: watchlistSchema },
+  period: { key: 'period', schema: z.literal(PERIODS) },
   chart: { key: 'chart', schema: selectionSchema },
   calculator: { key: 'calculator', schema: calculatorSettingsSchema },
   market: { key: 'market', schema: storedMarketSchema.nullable() },
