@@ -34,6 +34,9 @@ export const ChartPlot = memo(function ChartPlot({ geometry }: { geometry: Chart
       {bandPath !== null && (
         <Path d={bandPath} fill={colors.brand} opacity={0.14} testID="offer-band" />
       )}
+      {geometry.referenceMarks.map((mark) => (
+        <ReferenceLine key={mark.color} mark={mark} right={plot.right} />
+      ))}
       <G
         fill="none"
         strokeWidth={lines.length > 1 ? 1.6 : 2.2}
@@ -44,9 +47,6 @@ export const ChartPlot = memo(function ChartPlot({ geometry }: { geometry: Chart
           <Path key={key} d={path} stroke={colors[style.color]} testID="chart-line" />
         ))}
       </G>
-      {geometry.referenceMarks.map((mark) => (
-        <ReferenceLine key={mark.color} mark={mark} right={plot.right} />
-      ))}
       {lines.map(
         ({ key, lastPoint, style }) =>
           lastPoint && (

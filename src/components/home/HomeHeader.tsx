@@ -4,9 +4,12 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../context/theme';
+import { useTextColumnWidth } from '../../hooks/useColumnWidth';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
+
+const MIN_WIDTH_FOR_REGION = 340;
 
 export function HomeHeader({ children }: PropsWithChildren) {
   return (
@@ -26,12 +29,13 @@ export function HomeHeader({ children }: PropsWithChildren) {
 
 export function PricingChip({ pricing, onPress }: { pricing: Pricing; onPress: () => void }) {
   const regionName = getRegionName(pricing.region);
+  const hasRoomForRegion = useTextColumnWidth() >= MIN_WIDTH_FOR_REGION;
   return (
     <Chip aria-label={`Region and currency: ${regionName} · ${pricing.currency}`} onPress={onPress}>
       <Text size="caption" numberOfLines={1} style={styles.regionName}>
-        {regionName}
+        {hasRoomForRegion ? regionName : pricing.region}
       </Text>
-      <Text size="caption">· {pricing.currency}</Text>
+      <Text size="caption">·&nbsp;{pricing.currency}</Text>
     </Chip>
   );
 }

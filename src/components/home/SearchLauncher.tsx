@@ -40,7 +40,7 @@ export function SearchLauncher({
           </Text>
           . If you can't read it, type the car, such as{' '}
           <Text size="caption" font="bold">
-            VW Golf
+            VW&nbsp;Golf
           </Text>
           .
         </Text>

@@ -54,7 +54,7 @@ export function TargetDialog({ target, asset, viewerMarket, onSave, onCancel }: 
       title="Target value"
       message={
         value &&
-        `Today it is worth ${formatMoney(value, currency)}. Pick a value above or below that, and Home tells you when it gets there.`
+        `Today it is worth ${formatMoney(value, currency)}. Pick a value above or below that, and Home shows when it gets there.`
       }
       confirm={{ label: 'Save', onPress: field.onSubmitEditing }}
       onCancel={onCancel}

@@ -29,7 +29,7 @@ function getTargetTexts(status: TargetStatus | null | undefined, today: Day) {
   const title = isReached ? 'Target reached' : 'Your target';
   if (pass) {
     const firstDay = formatRecentDay(pass.firstDay, today);
-    const caption = `Passed on ${firstDay}. ${describeFurthestClose(pass, target, today)}`;
+    const caption = `Passed on ${firstDay}.\n${describeFurthestClose(pass, target, today)}`;
     return { title, value, caption };
   }
   return {

@@ -2,7 +2,7 @@ import { MAX_DISCOUNT_PCT, MIN_DISCOUNT_PCT } from '@troyline/domain/catalogValu
 import { sliceRange } from '@troyline/domain/ranges';
 import { FONT_SIZES, estimateTextWidth } from '../theme';
 import type { ChartModel, ChartSeries } from './chartModel';
-import { buildDateTicks, type DateTick } from './dateAxis';
+import { DATE_LABEL_OVERHANG, buildDateTicks, type DateTick } from './dateAxis';
 import { formatPointDay } from './describeChart';
 import {
   buildBandPath,
@@ -52,7 +52,7 @@ export interface ChartOverlays {
 }
 
 /** Room for the cursor's date above the plot, and for the date labels below it. */
-const PLOT_INSETS = { top: 24, bottom: 26, left: 4 };
+const PLOT_INSETS = { top: 24, bottom: 26, left: DATE_LABEL_OVERHANG };
 const AXIS_GAP = 14;
 
 function toPositions(model: ChartModel, { values, start }: ChartSeries): Positions {

@@ -8,6 +8,9 @@ export interface DateTick {
   label: string;
 }
 
+/** How far the first label may reach past the left of the plot. */
+export const DATE_LABEL_OVERHANG = 8;
+
 const LABEL_GAP = 12;
 const MAX_DAYS_LABELLED_BY_DAY = 45;
 const SHORTEST_MONTH_DAYS = 28;
@@ -51,7 +54,7 @@ export function buildDateTicks(days: Day[], plotWidth: number, lastLabel: string
   const maxRight = plotWidth - getLabelWidth(lastLabel) / 2 - LABEL_GAP / 2;
   const fittingTicks = listTicks(days, dayWidth).filter(({ x, label }) => {
     const halfWidth = getLabelWidth(label) / 2;
-    return x >= halfWidth && x + halfWidth <= maxRight;
+    return x - halfWidth >= -DATE_LABEL_OVERHANG && x + halfWidth <= maxRight;
   });
   return [...fittingTicks, { x: plotWidth, label: lastLabel }];
 }
