@@ -1,5 +1,6 @@
 import type { Clock } from '@troyline/domain/clock';
 import type { Database } from '../database/connect';
+import type { RowErrors } from './rowErrors';
 
 export interface ImportServices {
   db: Database;
@@ -12,12 +13,6 @@ export interface WriteOptions {
   dryRun?: boolean;
 }
 
-export interface Fault {
-  /** Absent for a photo. */
-  line?: number;
-  message: string;
-}
-
 export interface ImportCounts {
   added: number;
   changed: number;
@@ -27,27 +22,17 @@ export interface ImportCounts {
 export interface ImportReport {
   /** What the valid rows do, whether or not they were written. */
   counts: ImportCounts;
-  faults: Fault[];
-  notes: string[];
+  errors: RowErrors;
+  /** What was ignored. */
+  notes: Iterable<string>;
+  /** What was understood, for the operator to check, and what users will not see. */
+  summary: string[];
 }
 
-const MAX_QUOTED_LENGTH = 60;
-
-export function createCellFault(
-  line: number,
-  header: string,
-  value: string,
-  reason: string,
-): Fault {
-  const excerpt =
-    value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value;
-  return { line, message: `line ${line}, column "${header}": "${excerpt}" ${reason}` };
+export function isRejected(errors: RowErrors, options: WriteOptions): boolean {
+  return errors.count > 0 && !options.skipInvalid;
 }
 
-export function isRejected(faults: Fault[], options: WriteOptions): boolean {
-  return faults.length > 0 && !options.skipInvalid;
-}
-
-export function shouldWrite(faults: Fault[], options: WriteOptions): boolean {
-  return !options.dryRun && !isRejected(faults, options);
+export function shouldWrite(errors: RowErrors, options: WriteOptions): boolean {
+  return !options.dryRun && !isRejected(errors, options);
 }

@@ -6,6 +6,7 @@ import type { Database } from '../database/connect';
 import {
   CATALOG_COLUMNS,
   CATALOG_FIELDS,
+  CONTENT_COLUMNS,
   type CatalogColumn,
 } from '../imports/catalog/catalogFields';
 import { printLines, runWithDatabase, type OperatorContext } from './context';
@@ -13,7 +14,6 @@ import { parseDay, parseExportPath } from './parseArguments';
 import { writeTable } from './writeTable';
 
 const BATCH_SIZE = 2000;
-const CONTENT_COLUMNS: CatalogColumn[] = ['ptGpt', 'pdGpt', 'rhGpt'];
 
 /** Both days are inclusive, and an absent one leaves that end open. */
 interface DayRange {

@@ -1,7 +1,6 @@
 import { formatCount } from '@troyline/domain/text';
 import { Option, type Command } from 'commander';
 import sortBy from 'lodash/sortBy.js';
-import uniqBy from 'lodash/uniqBy.js';
 import path from 'node:path';
 import { importCatalog } from '../imports/catalog/importCatalog';
 import {
@@ -14,12 +13,11 @@ import { importDeductions } from '../imports/market/importDeductions';
 import { importQuotes } from '../imports/market/importQuotes';
 import { importRates } from '../imports/market/importRates';
 import { importPhotos } from '../imports/photos/importPhotos';
+import { MAX_LISTED_ERRORS } from '../imports/rowErrors';
 import { DATE_ORDERS } from '../imports/table/dates';
 import { DECIMAL_MARKS } from '../imports/table/numbers';
 import { printLines, runWithDatabase, type OperatorContext } from './context';
-import { parseCurrency, parseMetal } from './parseArguments';
-
-const MAX_PRINTED_FAULTS = 1000;
+import { appendDirection, parseCurrency, parseMetal } from './parseArguments';
 
 const CATALOG_HELP = `
 Columns: code, weight_kg, pt_gpt, pd_gpt, rh_gpt
@@ -36,7 +34,8 @@ Columns, in USD per troy ounce, in one of three layouts:
 const FX_HELP = `
 Columns, in one of two layouts:
   currency, perUsd, asOf
-  Date and a column per currency (USD, ZAR, ...), with --base`;
+  Date and a column per currency (USD, ZAR, ...), with --base
+With --base USD, a EUR rate is per-base as 1 USD = 0.9 EUR, and in-base as 1 EUR = 1.11 USD.`;
 
 const DEDUCTIONS_HELP = `
 Columns: region, recycling_per_kg, moisture_pct, recovery_pt, recovery_pd, recovery_rh,
@@ -58,29 +57,29 @@ function printReport(
   report: ImportReport,
   options: WriteOptions,
 ): void {
-  const { counts, faults, notes } = report;
-  const faultCount = formatCount(faults.length, 'fault');
-  printLines(stdout, notes);
+  const { counts, errors, notes, summary } = report;
+  const isTruncated = errors.count > MAX_LISTED_ERRORS;
+  const errorCount = isTruncated
+    ? `more than ${MAX_LISTED_ERRORS} faults`
+    : formatCount(errors.count, 'fault');
+  printLines(stdout, [...notes]);
   printLines(
     stderr,
-    sortBy(faults, 'line')
-      .slice(0, MAX_PRINTED_FAULTS)
-      .map(({ message }) => message),
+    sortBy(errors.listed, 'line').map(({ message }) => message),
   );
-  if (faults.length > MAX_PRINTED_FAULTS)
-    printLines(stderr, [`... and ${faults.length - MAX_PRINTED_FAULTS} more`]);
+  if (isTruncated) printLines(stderr, ['... and more']);
 
-  if (isRejected(faults, options)) {
+  if (isRejected(errors, options)) {
     throw new Error(
-      `Nothing was imported: ${faultCount}. Correct the input, or add --skip-invalid to take the rest.`,
+      `Nothing was imported: ${errorCount}. Correct the input, or add --skip-invalid to take the rest.`,
     );
   }
-  if (faults.length > 0 && counts.added + counts.changed + counts.unchanged === 0) {
-    throw new Error(`Nothing was imported: ${faultCount}, and nothing valid is left.`);
+  if (errors.count > 0 && counts.added + counts.changed + counts.unchanged === 0) {
+    throw new Error(`Nothing was imported: ${errorCount}, and nothing valid is left.`);
   }
 
-  const skippedCount = uniqBy(faults, (fault) => fault.line ?? fault).length;
-  const skipped = skippedCount > 0 ? `, ${skippedCount} skipped` : '';
+  const skipped = errors.rowCount > 0 ? `, ${errors.rowCount} skipped` : '';
+  printLines(stdout, summary);
   printLines(stdout, [
     `${subject}: ${counts.added} added, ${counts.changed} changed, ${counts.unchanged} unchanged${skipped}.`,
   ]);
@@ -99,7 +98,7 @@ function addTableCommand(parent: Command, name: string): Command {
     .argument('<file>', 'a CSV (UTF-8) or XLSX file')
     .option(
       '--column <name=header>',
-      'read a column from another header; repeatable',
+      'read a column from another header, or ignore=HEADER; repeatable',
       appendMapping,
     )
     .option('--sheet <name>', 'the sheet of a workbook to read')
@@ -117,7 +116,11 @@ function addPriceCommand(parent: Command, name: string): Command {
         DATE_ORDERS,
       ),
     )
-    .option('--accept-jumps', 'accept a price that is more than double or under half the last');
+    .option('--accept-jumps', 'accept a price that is far from those around it')
+    .option(
+      '--replace-days',
+      "replace all that is stored for the file's days, the feed's prices too",
+    );
 }
 
 export function addImportCommands(program: Command, context: OperatorContext): void {
@@ -152,7 +155,12 @@ export function addImportCommands(program: Command, context: OperatorContext): v
 
   addPriceCommand(parent, 'fx')
     .description('import exchange rates')
-    .option('--base <currency>', 'what the rates are per, such as EUR or USD', parseCurrency)
+    .option('--base <currency>', 'what the rates are against, such as EUR or USD', parseCurrency)
+    .option(
+      '--direction <[currency=]direction>',
+      'per-base or in-base; repeatable',
+      appendDirection,
+    )
     .addHelpText('after', FX_HELP)
     .action(createAction('Rates', importRates));
 

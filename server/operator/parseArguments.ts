@@ -5,6 +5,7 @@ import { normalizePhone } from '@troyline/domain/phone';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { findMetal } from '../imports/market/metalNames';
+import { DIRECTIONS, type DirectionOption } from '../imports/market/rateDirection';
 import { DATE_ORDERS, parseDate } from '../imports/table/dates';
 import { Notation } from '../imports/table/notation';
 
@@ -29,6 +30,14 @@ export function parseCurrency(text: string): string {
     currencyCodeSchema.safeParse(text.toUpperCase()).data ??
     rejectArgument('a currency code, such as EUR')
   );
+}
+
+/** Parses a repeatable option such as `in-base` or `EUR=in-base`. */
+export function appendDirection(text: string, options: DirectionOption[] = []): DirectionOption[] {
+  const [, currency, name] = /^(?:(.+)=)?(.*)$/.exec(text) ?? [];
+  const direction =
+    z.enum(DIRECTIONS).safeParse(name).data ?? rejectArgument(DIRECTIONS.join(' or '));
+  return [...options, { currency: currency && parseCurrency(currency), direction }];
 }
 
 export function parseDay(text: string): Day {

@@ -65,12 +65,12 @@ test('the example files of the docs import', async () => {
         .stdout,
     );
   }
-  expect(outputs).toEqual([
-    'Catalysts: 4 added, 0 changed, 0 unchanged.\n',
-    'Photos: 1 added, 0 changed, 0 unchanged.\n',
-    'Quotes: 162 added, 0 changed, 0 unchanged.\n',
-    'Rates: 162 added, 0 changed, 0 unchanged.\n',
-    'Regions: 2 added, 0 changed, 1 unchanged.\n',
+  expect(outputs.map((output) => output.trim().split('\n').at(-1))).toEqual([
+    'Catalysts: 4 added, 0 changed, 0 unchanged.',
+    'Photos: 1 added, 0 changed, 0 unchanged.',
+    'Quotes: 162 added, 0 changed, 0 unchanged.',
+    'Rates: 162 added, 0 changed, 0 unchanged.',
+    'Regions: 2 added, 0 changed, 1 unchanged.',
   ]);
 });
 

@@ -63,6 +63,7 @@ export const CATALOG_FIELDS = {
 export type CatalogColumn = keyof typeof CATALOG_FIELDS;
 
 export const CATALOG_COLUMNS = Object.keys(CATALOG_FIELDS) as CatalogColumn[];
+export const CONTENT_COLUMNS: CatalogColumn[] = ['ptGpt', 'pdGpt', 'rhGpt'];
 
 /** For files that give the unit of the weight, or of the contents, in each row. */
 export const UNIT_FIELD: Field = {

@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator();
+const { db, importCase, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator();
 
 const ASSAY_HEADER = 'weight_kg,pt_gpt,pd_gpt,rh_gpt';
 const ASSAY = '1.2,850,3120,310';
@@ -43,6 +43,20 @@ describe('writing', () => {
         contentRevisedAt: null,
       },
     ]);
+  });
+
+  test('splits aliases at a spaced slash, a comma and a line break', async () => {
+    await importCase('catalog-alias-separators.csv');
+    expect((await listCatalysts()).map(({ serialAliases }) => serialAliases)).toEqual([
+      ['EX1 100 AB', 'EX1 100 AC'],
+      ['EX2-K21', 'EX2-K22'],
+      ['EX3-78', 'EX3-79'],
+    ]);
+  });
+
+  test('keeps a slash inside an alias', async () => {
+    await importNames('code,aliases', ['K685,931/1; 931/2']);
+    expect(await listCatalysts()).toMatchObject([{ serialAliases: ['931/1', '931/2'] }]);
   });
 
   test('importing a file twice changes nothing', async () => {
@@ -149,6 +163,79 @@ describe('faults', () => {
 
   test('a catalyst without any metal is valid', async () => {
     expect((await importAssays(['K685,1.2,0,0,0'])).stdout).toContain('1 added');
+  });
+});
+
+describe('units', () => {
+  test('one rich row does not hide that the contents are in g/kg', async () => {
+    const { stderr } = await importCase('catalog-grams-per-kg.csv', '--skip-invalid');
+    expect(stderr).toContain('Name the unit in the header, as one of: "Pt %", "Pt g/kg"');
+    expect(await listCatalysts()).toEqual([]);
+  });
+
+  test.each([
+    [
+      'one content in %',
+      ['code,weight,Pt %,Pd %,Rh', 'K1,1,0.08,0.31,0.03'],
+      '"Rh" read as under 10 g/t',
+    ],
+    [
+      'weights in grams',
+      ['code,weight,pt,pd,rh', 'K1,1200,900,0,0', 'K2,90,900,0,0'],
+      'over 10 kg',
+    ],
+  ])(
+    'a file with %s under a header without a unit is refused',
+    async (_, lines, expectedMessage) => {
+      expect((await importCsv('catalog', lines, '--skip-invalid')).stderr).toContain(
+        expectedMessage,
+      );
+    },
+  );
+
+  test('traces of one metal are accepted under a header that names the unit', async () => {
+    expect((await importAssays(['K685,1.2,2400,0,4'])).stdout).toContain('1 added');
+  });
+
+  test('one poor row among ordinary ones is accepted', async () => {
+    const lines = ['code,weight,pt,pd,rh', 'K1,1,2,3,1', `K2,${ASSAY}`, `K3,${ASSAY}`];
+    expect((await importCsv('catalog', lines)).stdout).toContain('3 added');
+  });
+});
+
+describe('a row without a brand, for a branded catalyst', () => {
+  const VOLVO = { brand: 'Volvo', ptGpt: '2600' };
+
+  beforeEach(async () => {
+    await importCase('catalog-volvo.csv');
+  });
+
+  test('is refused while a column of words is ignored', async () => {
+    expect((await importCase('catalog-unread-brand.csv')).stderr).toContain(
+      'Add --column "brand=Marke" if it is, or --column "ignore=Marke" if not',
+    );
+    expect(await listCatalysts()).toMatchObject([VOLVO]);
+  });
+
+  test('is refused even with a new ref', async () => {
+    await importNames('ref,code,Marke', ['7,EX 500,Fiat']);
+    expect(await listCatalysts()).toMatchObject([VOLVO]);
+  });
+
+  test('updates it once --column ignores that column', async () => {
+    await importCase('catalog-unread-brand.csv', '--column', 'ignore=Marke');
+    expect(await listCatalysts()).toMatchObject([{ brand: 'Volvo', ptGpt: '0' }]);
+  });
+
+  test('updates it if the ignored columns hold only numbers and dates', async () => {
+    await importNames('code,Lot,Assayed', ['EX 500,17,2024-09-27']);
+    expect(await listCatalysts()).toMatchObject([{ brand: 'Volvo', ptGpt: '850' }]);
+  });
+
+  test('updates it by id', async () => {
+    const [{ id }] = await listCatalysts();
+    await importNames('id,code,Note', [`${id},EX 500,rusty`]);
+    expect(await listCatalysts()).toMatchObject([{ brand: 'Volvo', ptGpt: '850' }]);
   });
 });
 

@@ -26,6 +26,8 @@ const CODE_AS_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d+\.0)$/i;
 /** A number cell drops trailing decimal zeros, and digits past the fifteenth. */
 const LOSSLESS_NUMBER = /^\d{1,15}$/;
 const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
+/** A slash without a space beside it is part of a code, as in `931/1`. */
+const ALIAS_SEPARATOR = /[|;,]| \/|\/ /;
 
 function parseText(cell: Cell, maxLength = MAX_TEXT_LENGTH): string {
   if (isDateCell(cell)) {
@@ -37,8 +39,10 @@ function parseText(cell: Cell, maxLength = MAX_TEXT_LENGTH): string {
   return text;
 }
 
-function parseList(cell: Cell): string[] {
-  const items = parseText(cell, MAX_LIST_LENGTH).split('|');
+/** Splits at `separator` and at line breaks. */
+function parseList(cell: Cell, separator: string | RegExp = '|'): string[] {
+  const singleLine = typeof cell === 'string' ? cell.replace(/[\r\n]+/g, '|') : cell;
+  const items = parseText(singleLine, MAX_LIST_LENGTH).split(separator);
   return [...new Set(items.map((item) => item.trim()).filter(Boolean))];
 }
 
@@ -67,7 +71,7 @@ function parseCode(cell: Cell): string {
 
 function parseAliases(cell: Cell): string[] {
   assertNotConvertedToNumber(cell);
-  const aliases = parseList(cell);
+  const aliases = parseList(cell, ALIAS_SEPARATOR);
   aliases.forEach(assertSearchable);
   return aliases;
 }
@@ -118,7 +122,7 @@ function readAssay(row: TableRow, columns: Columns) {
   };
 }
 
-/** Returns `null` for a row with a fault. Optional values are empty where the file has none. */
+/** Returns `null` for an invalid row. Optional values are empty where the file has none. */
 export function parseCatalogRow(row: TableRow, columns: Columns) {
   const fields = CATALOG_FIELDS;
   const catalyst = {

@@ -1,7 +1,9 @@
 import { sql, type RawBuilder } from 'kysely';
+import mapValues from 'lodash/mapValues.js';
 import type { Database } from '../../database/connect';
-import { createCellFault, type Fault } from '../importRun';
-import type { Columns } from '../table/fields';
+import { rejectRows } from '../rejectRows';
+import { IGNORED_FIELD_NAME, quoteTexts } from '../table/matchColumns';
+import type { Table } from '../table/openTable';
 import { CATALOG_COLUMNS, CATALOG_FIELDS, type CatalogColumn } from './catalogFields';
 
 interface Conflict {
@@ -57,23 +59,35 @@ const CONTRADICTING_ROWS = sql<Conflict>`
   ) difference
   where repeats.line > first_line`;
 
-/** Removes from `matches` the rows whose catalyst is in doubt, and returns them as faults. */
-export async function rejectConflicts(transaction: Database, columns: Columns): Promise<Fault[]> {
-  const faults: Fault[] = [];
-  for (const query of [
-    AMBIGUOUS_ROWS,
-    REFS_OF_ANOTHER_KEY,
-    REFS_OF_ANOTHER_ID,
-    CONTRADICTING_ROWS,
-  ]) {
-    const { rows } = await sql<Conflict>`
-      delete from matches using (${query}) conflict where matches.line = conflict.line
-      returning conflict.line, column_name, coalesce(value, '') as value, reason
-    `.execute(transaction);
-    for (const { line, columnName, value, reason } of rows) {
-      const field = CATALOG_FIELDS[columnName];
-      faults.push(createCellFault(line, columns.get(field)?.header ?? field.name, value, reason));
-    }
+/** Rows that match a branded catalyst by code alone, although `ignoredColumns` may name another. */
+function selectUnconfirmedBrands(ignoredColumns: string[]) {
+  const reason =
+    `but the file's brand may be in ${quoteTexts(ignoredColumns)}. Add --column ` +
+    `"brand=${ignoredColumns[0]}" if it is, or --column "${IGNORED_FIELD_NAME}=${ignoredColumns[0]}" if not`;
+  return sql<Conflict>`
+    select line, 'code' column_name, staged.code as value,
+      format('would update the %s catalyst, %s', stored.brand, ${reason}::text) reason
+    from matches join staged_catalysts staged using (line)
+    join catalysts stored on stored.id = catalyst_id
+    where stored.brand <> '' and staged.id is null and (staged.ref = stored.ref) is not true`;
+}
+
+/** Moves the rows whose catalyst is in doubt from `matches` to `table.errors`. */
+export async function rejectConflicts(transaction: Database, table: Table): Promise<void> {
+  const { columns, ignoredTextColumns, errors } = table;
+  const queries = [AMBIGUOUS_ROWS, REFS_OF_ANOTHER_KEY, REFS_OF_ANOTHER_ID, CONTRADICTING_ROWS];
+  if (!columns.has(CATALOG_FIELDS.brand) && ignoredTextColumns.length > 0) {
+    queries.unshift(selectUnconfirmedBrands(ignoredTextColumns));
   }
-  return faults;
+  const headers = mapValues(CATALOG_FIELDS, (field) => columns.get(field)?.header ?? field.name);
+  for (const query of queries) {
+    await rejectRows(
+      transaction,
+      errors,
+      sql`
+        delete from matches using (${query}) conflict where matches.line = conflict.line
+        returning conflict.line, ${JSON.stringify(headers)}::jsonb ->> column_name as header,
+          coalesce(value, '') as text, reason`,
+    );
+  }
 }

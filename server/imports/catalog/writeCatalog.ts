@@ -3,9 +3,9 @@ import { advanceUpdatedAt } from '../../catalog/advanceUpdatedAt';
 import type { Database } from '../../database/connect';
 import { recomputeSearchColumns, updateSearchIndex } from '../../search/searchIndex';
 import type { ImportCounts } from '../importRun';
-import { CATALOG_COLUMNS, type CatalogColumn } from './catalogFields';
+import { CATALOG_COLUMNS, CONTENT_COLUMNS, type CatalogColumn } from './catalogFields';
 
-const ASSAY_COLUMNS: CatalogColumn[] = ['monolithWeightKg', 'ptGpt', 'pdGpt', 'rhGpt'];
+const ASSAY_COLUMNS: CatalogColumn[] = ['monolithWeightKg', ...CONTENT_COLUMNS];
 const SEARCHED_COLUMNS = ['code', 'serialAliases', 'brand', 'carModels'] as const;
 
 /** The id and ref to store come from `matches`, not from the row. */

@@ -1,17 +1,12 @@
 import { DEDUCTION_RANGES } from '@troyline/domain/acceptedRanges';
 import { Decimal } from '@troyline/domain/decimal';
-import { METAL_NAMES, type Metal } from '@troyline/domain/metals';
+import { METAL_NAMES, METALS, type Metal } from '@troyline/domain/metals';
 import { DEFAULT_REGION, isRegionCode } from '@troyline/domain/regions';
 import type { Deductions } from '@troyline/domain/value';
 import mapValues from 'lodash/mapValues.js';
 import { runExclusively } from '../../database/locks';
 import { CellError } from '../errors';
-import {
-  shouldWrite,
-  type ImportReport,
-  type ImportServices,
-  type WriteOptions,
-} from '../importRun';
+import { shouldWrite, type ImportReport, type ImportServices } from '../importRun';
 import type { Field, QuantityField } from '../table/fields';
 import { splitNumber } from '../table/numbers';
 import { openTable, type Table, type TableOptions } from '../table/openTable';
@@ -112,6 +107,16 @@ function findDifferentKey(first: Deductions, second: Deductions): keyof Deductio
   return DEDUCTION_KEYS.find((key) => !new Decimal(first[key]).equals(second[key]));
 }
 
+function describeRegion(regionCode: string, deductions: Deductions): string {
+  const recoveries = METALS.map(
+    (metal) => `${metal} ${Decimal.mul(deductions[`recovery${metal}`], 100).toFixed()}%`,
+  );
+  return (
+    `${regionCode}: recovery ${recoveries.join(', ')}; moisture ${deductions.moisturePct}%; ` +
+    `${deductions.recyclingCostPerKg} USD per kg and ${deductions.logisticsPerUnit} USD per unit`
+  );
+}
+
 async function readRegions(table: Table) {
   const regions = new Map<string, { line: number; deductions: Deductions }>();
   let repeatCount = 0;
@@ -141,7 +146,7 @@ async function readRegions(table: Table) {
 export async function importDeductions(
   { db, reportProgress }: ImportServices,
   filePath: string,
-  options: TableOptions & WriteOptions,
+  options: TableOptions,
 ): Promise<ImportReport> {
   const fields = [REGION_FIELD, ...Object.values(DEDUCTION_FIELDS)];
   const table = await openTable(filePath, fields, options, reportProgress);
@@ -157,13 +162,14 @@ export async function importDeductions(
         continue;
       }
       counts[stored ? 'changed' : 'added']++;
-      if (!shouldWrite(table.faults, options)) continue;
+      if (!shouldWrite(table.errors, options)) continue;
       await transaction
         .insertInto('deductionSettings')
         .values({ regionCode, ...deductions })
         .onConflict((conflict) => conflict.column('regionCode').doUpdateSet(deductions))
         .execute();
     }
-    return { counts, faults: table.faults, notes: table.notes };
+    const summary = [...regions].map(([code, { deductions }]) => describeRegion(code, deductions));
+    return { counts, errors: table.errors, notes: table.notes, summary };
   });
 }

@@ -2,28 +2,24 @@ import type { DecimalString } from '@troyline/domain/decimal';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connect';
 import { runExclusively } from '../../database/locks';
-import {
-  shouldWrite,
-  type ImportReport,
-  type ImportServices,
-  type WriteOptions,
-} from '../importRun';
+import { shouldWrite, type ImportReport, type ImportServices } from '../importRun';
 import { stageRows } from '../stageRows';
 import type { Field } from '../table/fields';
 import type { Table, TableOptions } from '../table/openTable';
 import type { TableRow } from '../table/tableRow';
 import type { PriceSeries } from './priceSeries';
 import { readPriceTime } from './priceTime';
-import { reviewPrices, type FilePrice } from './reviewPrices';
+import { reviewPrices, type FilePrice, type ReviewOptions } from './reviewPrices';
+import { summarizePrices } from './summarizePrices';
 
-export interface PriceOptions extends TableOptions, WriteOptions {
-  acceptJumps?: boolean;
-}
+export type PriceOptions = TableOptions & ReviewOptions;
 
 export interface RowPrice {
   symbol: string;
   value: DecimalString;
-  /** The column that a fault in this price points to. */
+  /** For an exchange rate, the US dollar's rate against the same base. */
+  usdValue?: DecimalString;
+  /** The column that an error in this price points to. */
   field: Field;
 }
 
@@ -34,11 +30,14 @@ interface PriceFile {
   series: PriceSeries;
   dateField: Field;
   readRowPrices: RowPriceReader;
+  /** Updates `staged_prices`, if its values are not yet in the stored unit. */
+  convertPrices?: (transaction: Database) => Promise<void>;
 }
 
 const STAGED_COLUMN_TYPES = {
   symbol: 'text',
   value: 'numeric',
+  usdValue: 'numeric',
   pricedAt: 'timestamptz',
   periodStart: 'timestamptz',
   periodEnd: 'timestamptz',
@@ -50,32 +49,31 @@ const STAGED_COLUMN_TYPES = {
 async function* readFilePrices(
   { table, dateField, readRowPrices }: PriceFile,
   now: Date,
-): AsyncGenerator<FilePrice> {
+): AsyncGenerator<FilePrice & Pick<RowPrice, 'usdValue'>> {
   for await (const row of table.readRows()) {
     const prices = readRowPrices(row);
     if (prices.length === 0 && !row.hasValue(dateField)) continue;
     const time = readPriceTime(row, dateField, now.toISOString());
     if (!time) continue;
-    for (const { symbol, value, field } of prices) {
-      yield {
-        symbol,
-        value,
-        ...time,
-        line: row.line,
-        header: row.getHeader(field),
-        text: row.getText(field),
-      };
+    for (const { symbol, value, usdValue, field } of prices) {
+      yield { symbol, value, usdValue, ...time, ...row.getSource(field) };
     }
   }
 }
 
-async function writePrices(transaction: Database, { table, symbol, time, value }: PriceSeries) {
-  // The equality on the day lets PostgreSQL hash the join.
+async function writePrices(
+  transaction: Database,
+  { table, symbol, time, value }: PriceSeries,
+  { replaceDays }: ReviewOptions,
+) {
+  const isReplaced = replaceDays
+    ? sql`true`
+    : sql`not is_from_feed and ${time} between period_start and period_end`;
   await sql`
     delete from ${table} using staged_prices staged
-    where ${symbol} = staged.symbol and not is_from_feed
+    where ${symbol} = staged.symbol and ${isReplaced}
       and date_trunc('day', ${time}, 'UTC') = date_trunc('day', period_start, 'UTC')
-      and ${time} between period_start and period_end`.execute(transaction);
+  `.execute(transaction);
   await sql`
     insert into ${table} (${symbol}, ${time}, is_from_feed, ${value})
     select symbol, priced_at, false, value from staged_prices order by symbol, priced_at`.execute(
@@ -100,17 +98,15 @@ export function importPrices(
     );
 
     table.reportStep('Comparing with the stored prices');
-    const { counts, faults: priceFaults } = await reviewPrices(
-      transaction,
-      series,
-      options.acceptJumps ?? false,
-    );
-    const faults = table.faults.concat(priceFaults);
+    await file.convertPrices?.(transaction);
+    const { errors, notes } = table;
+    const review = await reviewPrices(transaction, series, errors, options);
+    const { counts } = review;
 
-    if (shouldWrite(faults, options) && counts.added + counts.changed > 0) {
+    if (shouldWrite(errors, options) && counts.added + counts.changed > 0) {
       table.reportStep('Writing prices');
-      await writePrices(transaction, series);
+      await writePrices(transaction, series, options);
     }
-    return { counts, faults, notes: table.notes };
+    return { counts, errors, notes, summary: summarizePrices(review, series, clock.now()) };
   });
 }

@@ -1,7 +1,7 @@
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCsv, importWorkbook, setTime } = await setUpOperator();
+const { db, importCase, importCsv, importWorkbook, setTime } = await setUpOperator();
 
 const importPlatinum = (rows, ...options) =>
   importCsv('quotes', ['Date,Platinum', ...rows], ...options);
@@ -53,6 +53,33 @@ describe('layouts', () => {
   ])('a file with %s is read', async (_, lines, options) => {
     await importCsv('quotes', lines, ...options);
     expect(await listQuotes()).toEqual(['Pt 1014.5 2024-09-27T12:00']);
+  });
+
+  test('a column of dates needs no header', async () => {
+    expect((await importCase('quotes-unnamed-date.csv')).stdout).toContain('8 added');
+  });
+
+  test('of two unnamed columns of dates, --column chooses one by position', async () => {
+    const lines = [',,Pt', '2024-09-26,2024-09-27,990'];
+    expect((await importCsv('quotes', lines)).stderr).toContain('The header has: "#1", "#2", "Pt"');
+    await importCsv('quotes', lines, '--column', 'quotedAt=#2');
+    expect(await listQuotes()).toEqual(['Pt 990 2024-09-27T12:00']);
+  });
+
+  test('a header may have three rows', async () => {
+    await importCase('quotes-three-row-header.csv', '--metal', 'Pt');
+    expect((await listQuotes())[0]).toBe('Pt 988.5 2024-09-25T12:00');
+  });
+
+  test('unknown headers are listed one by one', async () => {
+    expect((await importCase('quotes-unknown-headers.csv', '--metal', 'Pt')).stderr).toContain(
+      'The header has: "Datum", "Schluss". Say which to read, with --column "Pt=HEADER"',
+    );
+  });
+
+  test('midnight among other times is an instant', async () => {
+    await importPlatinum(['2024-09-27 00:00,990', '2024-09-27 01:00,991']);
+    expect(await listQuotes()).toEqual(['Pt 990 2024-09-27T00:00', 'Pt 991 2024-09-27T01:00']);
   });
 
   test('a price per gram is converted', async () => {
@@ -153,6 +180,12 @@ describe('layouts', () => {
     ['a "Currency Code" of EUR', ['Date,Pt,Currency Code', '2024-09-27,910,EUR'], 'is in EUR'],
     ['euros in an ignored column', ['Date,Pt,Basis', '2024-09-27,910,EUR/oz'], '"EUR/oz"'],
     ['grams in an ignored column', ['Date,Pt,Per', '2024-09-27,32,gram'], '"Per" holds'],
+    [
+      'a currency under the header',
+      ['Date,Pt', ',Canadian dollars', '2024-09-27,1350'],
+      'currency Canadian dollars',
+    ],
+    ['a spreadsheet error', ['Date,Pt', '2024-09-27,#REF!'], '"#REF!" is not a number'],
     ['no metal', ['Date,Close', '2024-09-27,1014'], '--metal'],
     [
       'an unknown metal',
@@ -201,6 +234,44 @@ describe('replacing', () => {
   });
 });
 
+describe('a day on which a later quote is stored', () => {
+  const NOTICE =
+    'Users will not see 1 quote of this file, because a later one of the same day is stored: ' +
+    "1 troy ounce of Pt = 1,900 USD on 2024-09-27. To show the file's instead, repeat this command with --replace-days.";
+
+  beforeEach(async () => {
+    await insertFeedQuote('2024-09-27T13:00:00Z', '1890');
+    await insertFeedQuote('2024-09-27T23:45:00Z', '1900');
+  });
+
+  test('is reported with the quote that users see', async () => {
+    expect((await importPlatinum(['2024-09-27,990'])).stdout).toContain(NOTICE);
+  });
+
+  test('is reported again by a repeated import', async () => {
+    await importPlatinum(['2024-09-27,990']);
+    expect((await importPlatinum(['2024-09-27,990'])).stdout).toContain(NOTICE);
+  });
+
+  test.each([
+    ['the same price', ['2024-09-27,1900']],
+    ['a still later quote', ['2024-09-27T09:00Z,1880', '2024-09-27T23:50Z,1910']],
+    ['only the day before', ['2024-09-26,1880']],
+  ])('is not reported if the file has %s', async (_, rows) => {
+    expect(await importPlatinum(rows)).toMatchObject({
+      exitCode: 0,
+      stdout: expect.not.stringContaining('Users will not see'),
+    });
+  });
+
+  test('is replaced with --replace-days, and other days are kept', async () => {
+    await insertFeedQuote('2024-09-28T00:00:00Z', '1000');
+    await importPlatinum(['2024-09-27,990']);
+    await importPlatinum(['2024-09-27,990'], '--replace-days');
+    expect(await listQuotes()).toEqual(['Pt 990 2024-09-27T12:00', 'Pt 1000 2024-09-28T00:00']);
+  });
+});
+
 describe('jumps', () => {
   test('only the spike is a fault, also in a file that is newest first', async () => {
     const { stderr } = await importPlatinum([
@@ -220,11 +291,21 @@ describe('jumps', () => {
 
   test("a jump from the feed's quote of 7 days before is a fault", async () => {
     await insertFeedQuote('2024-09-20T00:00:00Z', '1000');
-    expect((await importPlatinum(['2024-09-27,2001'])).stderr).toContain('the 1000 before it');
+    expect((await importPlatinum(['2024-09-27,3800'])).stderr).toContain('the 1000 before it');
   });
 
-  test('a quote of 8 days before is not compared', async () => {
-    expect((await importPlatinum(['2024-09-19,1000', '2024-09-27,2001'])).exitCode).toBe(0);
+  test('the allowed step grows with the days between two quotes', async () => {
+    expect((await importPlatinum(['2024-09-18,1000', '2024-09-27,4000'])).exitCode).toBe(0);
+  });
+
+  test.each([
+    ['quotes-earlier-week-per-gram.csv', 'from the 960 after it (2024-09-23)'],
+    ['quotes-later-per-gram.csv', 'from the 1005 before it (2024-09-26)'],
+  ])('%s is refused beside quotes per ounce', async (fileName, expectedMessage) => {
+    setTime('2024-10-08T09:00:00.000Z');
+    await importCase('quotes-week.csv');
+    expect((await importCase(fileName, '--skip-invalid')).stderr).toContain(expectedMessage);
+    expect(await listQuotes()).toHaveLength(4);
   });
 
   test('a stored quote that the file replaces is not compared with the next day', async () => {
@@ -232,12 +313,21 @@ describe('jumps', () => {
     expect((await importPlatinum(['2024-09-26,1100', '2024-09-27,1300'])).exitCode).toBe(0);
   });
 
-  test('--skip-invalid skips a whole run in the wrong unit', async () => {
+  test('--skip-invalid skips a lone spike', async () => {
     await importPlatinum(
-      ['2024-09-02,1000', '2024-09-06,32', '2024-09-12,32', '2024-09-18,32'],
+      ['2024-09-25,1000', '2024-09-26,10100', '2024-09-27,1010'],
       '--skip-invalid',
     );
-    expect(await listQuotes()).toEqual(['Pt 1000 2024-09-02T12:00']);
+    expect(await listQuotes()).toEqual(['Pt 1000 2024-09-25T12:00', 'Pt 1010 2024-09-27T12:00']);
+  });
+
+  test('--skip-invalid stores neither side of a lasting step', async () => {
+    const { stderr } = await importPlatinum(
+      ['2024-09-02,32', '2024-09-06,1000', '2024-09-12,1010'],
+      '--skip-invalid',
+    );
+    expect(stderr).toContain('line 3, column "Platinum": "1000" makes Pt jump to 1000 from the 32');
+    expect(await listQuotes()).toEqual([]);
   });
 
   test('--accept-jumps stores a jump', async () => {

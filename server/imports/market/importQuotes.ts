@@ -3,6 +3,7 @@ import { mapMetals, METALS, type Metal } from '@troyline/domain/metals';
 import { ImportError } from '../errors';
 import type { ImportReport, ImportServices } from '../importRun';
 import type { Field, Quantity, QuantityField } from '../table/fields';
+import { suggestMappings } from '../table/matchColumns';
 import { resolveUnitFactor } from '../table/numbers';
 import { openTable, type Table } from '../table/openTable';
 import type { TableRow } from '../table/tableRow';
@@ -58,7 +59,7 @@ const FIELDS = [
 ];
 
 function readQuote(table: Table, row: TableRow, metal: Metal, field: QuantityField): RowPrice[] {
-  if (!row.hasValue(field)) return [];
+  if (!row.hasNumber(field)) return [];
   let factor = table.columns.get(field)?.factor;
   for (const unitField of UNIT_FIELDS.filter((candidate) => row.hasValue(candidate))) {
     const unit = row.readCell(unitField, () => ({
@@ -78,12 +79,8 @@ function readNamedQuote(table: Table, row: TableRow, chosenMetal?: Metal): RowPr
   if (metal && (!chosenMetal || metal === chosenMetal))
     return readQuote(table, row, metal, PRICE_FIELD);
 
-  if (isOtherMetal(name)) {
-    const note = `Ignored rows: "${name}"`;
-    if (!table.notes.includes(note)) table.notes.push(note);
-  } else {
-    row.rejectCell(METAL_FIELD, `must be ${chosenMetal ?? 'Pt, Pd or Rh'}`);
-  }
+  if (isOtherMetal(name)) row.noteIgnored('rows', METAL_FIELD);
+  else row.rejectCell(METAL_FIELD, `must be ${chosenMetal ?? 'Pt, Pd or Rh'}`);
   return [];
 }
 
@@ -95,9 +92,10 @@ function chooseLayout(table: Table, chosenMetal?: Metal): RowPriceReader {
   if (priceHeader === undefined) {
     const chosenMetals = metals.filter((metal) => !chosenMetal || metal === chosenMetal);
     if (chosenMetals.length === 0) {
+      const fieldName = columns.has(METAL_FIELD) ? PRICE_FIELD.name : (chosenMetal ?? 'Pt');
       throw new ImportError(
-        `The file has no column of ${chosenMetal ?? 'Pt, Pd or Rh'} prices, and none named usdPerOz, ` +
-          `Price or Close. Map one with --column NAME=HEADER. ${table.notes.join('. ')}`,
+        `The file has no column of ${chosenMetal ?? 'Pt, Pd or Rh'} prices. ` +
+          suggestMappings(table.headers, [`${fieldName}=HEADER`]),
       );
     }
     return (row) =>

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCsv } = await setUpOperator();
+const { db, importCase, importCsv, setTime } = await setUpOperator();
 
 const RATES_PER_EURO = [
   'Date, USD, ZAR, CYP, RUB, ',
@@ -11,6 +11,16 @@ const RATES_PER_EURO = [
 async function getRates() {
   const rows = await db.selectFrom('fxRates').selectAll().execute();
   return Object.fromEntries(rows.map(({ currency, perUsd }) => [currency, perUsd]));
+}
+
+async function listDailyRates(currency) {
+  const rows = await db
+    .selectFrom('fxRates')
+    .selectAll()
+    .where('currency', '=', currency)
+    .orderBy('asOf')
+    .execute();
+  return rows.map(({ asOf, perUsd }) => `${asOf.slice(0, 10)} ${perUsd}`);
 }
 
 test('a file with a rate a row is read', async () => {
@@ -27,6 +37,37 @@ test('retired currencies are listed as ignored columns', async () => {
   expect((await importCsv('fx', RATES_PER_EURO, '--base', 'EUR')).stdout).toContain(
     'Ignored columns: "CYP"',
   );
+});
+
+test('rows of a retired currency are skipped and listed', async () => {
+  setTime('2026-01-05T09:00:00.000Z');
+  const { stdout } = await importCase('fx-retired-currency.csv');
+  expect(stdout).toContain('Ignored rows: "BGN"');
+  expect(stdout).toContain('3 added');
+});
+
+test('a cell without a digit is a day without a rate, and is listed', async () => {
+  expect((await importCase('fx-nd.csv', '--base', 'USD')).stdout).toContain('Ignored cells: "ND"');
+  expect(await listDailyRates('ZAR')).toEqual([
+    '2024-08-28 17.8',
+    '2024-08-29 17.7',
+    '2024-08-30 17.82',
+    '2024-09-03 17.95',
+  ]);
+});
+
+test('currency names may stand under the header', async () => {
+  await importCase('fx-names-under-header.csv', '--base', 'EUR');
+  expect(await listDailyRates('GBP')).toContain('2024-09-25 0.747275326068');
+});
+
+test('a file whose times are all midnight, at any offset, holds calendar days', async () => {
+  setTime('2024-10-30T09:00:00.000Z');
+  await importCase(
+    'fx-london-midnight.csv',
+    ...'--base USD --column ZAR=Close --direction per-base'.split(' '),
+  );
+  expect(await listDailyRates('ZAR')).toContain('2024-10-23 17.51');
 });
 
 test('importing a file twice changes nothing', async () => {

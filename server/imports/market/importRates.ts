@@ -1,15 +1,18 @@
 import { PER_USD_RANGE } from '@troyline/domain/acceptedRanges';
 import { Decimal } from '@troyline/domain/decimal';
-import { RATE_DECIMALS } from '@troyline/domain/exact';
 import { BASE_CURRENCY } from '@troyline/domain/market';
-import { isCurrencyCode } from '@troyline/domain/regions';
+import { CURRENCY_CODES, isCurrencyCode } from '@troyline/domain/regions';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connect';
 import { ImportError } from '../errors';
 import type { ImportReport, ImportServices } from '../importRun';
-import { findForeignCurrency, FOREIGN_CURRENCY_CODES, mentionsUsd } from '../table/currencies';
+import { CURRENCY_NAMES, findForeignCurrency, mentionsUsd } from '../table/currencies';
 import type { Field, Quantity, QuantityField } from '../table/fields';
+import { suggestMappings } from '../table/matchColumns';
 import { openTable, type Table } from '../table/openTable';
 import type { TableRow } from '../table/tableRow';
 import { RATE_UNITS } from '../table/units';
+import { convertRates } from './convertRates';
 import {
   importPrices,
   type PriceOptions,
@@ -18,16 +21,20 @@ import {
 } from './importPrices';
 import { RATE_SERIES } from './priceSeries';
 import { createDateField } from './priceTime';
+import type { DirectionOption } from './rateDirection';
 
 interface RateOptions extends PriceOptions {
-  /** The currency of which one unit buys the amounts in a file with a column per currency. */
+  /** The currency against which a file with a column per currency quotes its rates. */
   base?: string;
+  direction?: DirectionOption[];
 }
 
+/** A rate as the file gives it, in either direction. */
 const RATE: Quantity = {
   ...PER_USD_RANGE,
+  min: Decimal.div(1, PER_USD_RANGE.max).toFixed(),
   units: RATE_UNITS,
-  storedUnit: 'per unit of the base currency',
+  storedUnit: 'against the base currency',
   neutralWords: ['rate'],
   hasFineDecimals: true,
 };
@@ -58,23 +65,15 @@ const PER_USD_FIELD: QuantityField = {
   synonyms: ['units per usd', 'exchange rate', 'rate'],
   quantity: RATE,
 };
-const USD_FIELD: QuantityField = {
-  name: BASE_CURRENCY,
-  quantity: { ...RATE, units: { ...RATE_UNITS, isUsd: true } },
-};
-const FOREIGN_CURRENCY_FIELDS: QuantityField[] = FOREIGN_CURRENCY_CODES.map((name) => ({
-  name,
-  quantity: RATE,
-}));
 
-const FIELDS = [
-  DATE_FIELD,
-  CURRENCY_FIELD,
-  BASE_FIELD,
-  PER_USD_FIELD,
-  USD_FIELD,
-  ...FOREIGN_CURRENCY_FIELDS,
-];
+function createCurrencyField(currency: string, base: string): QuantityField {
+  return {
+    name: currency,
+    synonyms: [`${currency} per ${base}`, `${base} per ${currency}`],
+    quantity:
+      currency === BASE_CURRENCY ? { ...RATE, units: { ...RATE_UNITS, isUsd: true } } : RATE,
+  };
+}
 
 /** Rejects a row whose base column names another currency than `base`. */
 function checkBaseColumn(row: TableRow, base: string): boolean {
@@ -85,7 +84,7 @@ function checkBaseColumn(row: TableRow, base: string): boolean {
 
 /** Rejects a row in which the base currency's own rate, in `field`, is not 1. */
 function checkBaseRate(row: TableRow, field: QuantityField, base: string): boolean {
-  if (!row.hasValue(field)) return true;
+  if (!row.hasNumber(field)) return true;
   const rate = row.readQuantity(field);
   if (rate !== undefined && rate !== '1')
     row.rejectCell(field, `must be 1, since the rates are per ${base}; check --base`);
@@ -95,39 +94,41 @@ function checkBaseRate(row: TableRow, field: QuantityField, base: string): boole
 function readSingleRate(row: TableRow): RowPrice[] {
   const currency = row.getText(CURRENCY_FIELD).toUpperCase();
   if (!isCurrencyCode(currency)) {
-    row.rejectCell(CURRENCY_FIELD, 'is not the ISO 4217 code of a currency in use, such as ZAR');
+    const isIsoCode = /^[A-Z]{3}$/.test(currency) && CURRENCY_NAMES.of(currency) !== undefined;
+    if (isIsoCode) row.noteIgnored('rows', CURRENCY_FIELD);
+    else row.rejectCell(CURRENCY_FIELD, 'is not the ISO 4217 code of a currency, such as ZAR');
     return [];
   }
-  if (!checkBaseColumn(row, BASE_CURRENCY) || !row.hasValue(PER_USD_FIELD)) return [];
+  if (!checkBaseColumn(row, BASE_CURRENCY) || !row.hasNumber(PER_USD_FIELD)) return [];
   if (currency === BASE_CURRENCY) {
     checkBaseRate(row, PER_USD_FIELD, BASE_CURRENCY);
     return [];
   }
   const value = row.readQuantity(PER_USD_FIELD);
-  return value === undefined ? [] : [{ symbol: currency, value, field: PER_USD_FIELD }];
+  return value === undefined
+    ? []
+    : [{ symbol: currency, value, usdValue: '1', field: PER_USD_FIELD }];
 }
 
-/** Reads a row with a column per currency, and converts its rates from per `base` to per USD. */
+/** Reads a row with a column per currency. The USD column gives the rate of `base` itself. */
 function readRateColumns(row: TableRow, fields: QuantityField[], base: string): RowPrice[] {
-  const baseField = [USD_FIELD, ...fields].find(({ name }) => name === base);
+  const baseField = fields.find(({ name }) => name === base);
   if (!checkBaseColumn(row, base) || (baseField && !checkBaseRate(row, baseField, base))) return [];
 
   const rates = fields
-    .filter((field) => field !== baseField && row.hasValue(field))
+    .filter((field) => field !== baseField && row.hasNumber(field))
     .flatMap((field) => {
       const value = row.readQuantity(field);
-      return value === undefined ? [] : [{ symbol: field.name, value, field }];
+      return value === undefined ? [] : [{ value, field }];
     });
-  if (base === BASE_CURRENCY) return rates;
-
-  const usdPerBase = row.hasValue(USD_FIELD) ? row.readQuantity(USD_FIELD) : undefined;
-  if (usdPerBase === undefined) return [];
-  return [...rates, { symbol: base, value: '1', field: USD_FIELD }].map((rate) => ({
-    ...rate,
-    value: Decimal.div(rate.value, usdPerBase)
-      .toDecimalPlaces(RATE_DECIMALS, Decimal.ROUND_HALF_UP)
-      .toFixed(),
-  }));
+  const usdRate = rates.find(({ field }) => field.name === BASE_CURRENCY);
+  const usdValue = base === BASE_CURRENCY ? '1' : usdRate?.value;
+  if (usdValue === undefined) return [];
+  return rates.map(({ value, field }) =>
+    field === usdRate?.field
+      ? { symbol: base, value: '1', usdValue, field }
+      : { symbol: field.name, value, usdValue, field },
+  );
 }
 
 /** Throws if `titleText` names a foreign currency, for rates that are about to be read as per USD. */
@@ -140,7 +141,11 @@ function assertUsdTitle(titleText: string): void {
   );
 }
 
-function chooseLayout({ columns, notes, title }: Table, base?: string): RowPriceReader {
+function chooseLayout(
+  { columns, headers, title }: Table,
+  currencyFields: QuantityField[],
+  base?: string,
+): RowPriceReader {
   const titleBase = TITLE_BASE.exec(title)?.[0] ?? '';
   const rateHeader = columns.get(PER_USD_FIELD)?.header;
   if (columns.has(CURRENCY_FIELD) && rateHeader !== undefined) {
@@ -153,11 +158,12 @@ function chooseLayout({ columns, notes, title }: Table, base?: string): RowPrice
     );
   }
 
-  const fields = FOREIGN_CURRENCY_FIELDS.filter((field) => columns.has(field));
-  if (fields.length === 0 && !columns.has(USD_FIELD)) {
+  const fields = currencyFields.filter((field) => columns.has(field));
+  if (fields.length === 0) {
+    const fieldName = columns.has(CURRENCY_FIELD) ? PER_USD_FIELD.name : 'CURRENCY';
     throw new ImportError(
       'The file needs the columns currency and perUsd, or a column per currency, such as ZAR. ' +
-        `Map one with --column NAME=HEADER. ${notes.join('. ')}`,
+        suggestMappings(headers, [`${fieldName}=HEADER`]),
     );
   }
   if (base === undefined) {
@@ -165,7 +171,7 @@ function chooseLayout({ columns, notes, title }: Table, base?: string): RowPrice
       'The file does not say which currency its rates are per. Add --base EUR or --base USD.',
     );
   }
-  if (base !== BASE_CURRENCY && !columns.has(USD_FIELD)) {
+  if (base !== BASE_CURRENCY && !fields.some(({ name }) => name === BASE_CURRENCY)) {
     throw new ImportError(`--base ${base} needs a USD column, to convert the rates to per USD.`);
   }
   if (base === BASE_CURRENCY) assertUsdTitle(titleBase);
@@ -173,16 +179,11 @@ function chooseLayout({ columns, notes, title }: Table, base?: string): RowPrice
 }
 
 /** One day at parity is possible, but a USD column that is 1 throughout means rates per USD. */
-async function assertNotPerUsd(table: Table, base: string): Promise<void> {
-  let hasUsdRate = false;
-  // The import's own pass reports the faults.
-  for await (const row of table.readRows([])) {
-    const rate = row.readQuantity(USD_FIELD);
-    if (rate === undefined) continue;
-    if (rate !== '1') return;
-    hasUsdRate = true;
-  }
-  if (!hasUsdRate) return;
+async function assertNotPerUsd(transaction: Database, base: string): Promise<void> {
+  const { rows } = await sql`select from staged_prices having bool_and(usd_value = 1)`.execute(
+    transaction,
+  );
+  if (rows.length === 0) return;
   throw new ImportError(
     `The USD column is 1 in every row, so the rates are per USD, not per ${base}. Use --base USD.`,
   );
@@ -193,12 +194,20 @@ export async function importRates(
   filePath: string,
   options: RateOptions,
 ): Promise<ImportReport> {
-  const table = await openTable(filePath, FIELDS, options, services.reportProgress);
-  const readRowPrices = chooseLayout(table, options.base);
-  if (options.base && options.base !== BASE_CURRENCY) await assertNotPerUsd(table, options.base);
+  const { base = BASE_CURRENCY, direction = [] } = options;
+  const currencyFields = CURRENCY_CODES.map((currency) => createCurrencyField(currency, base));
+  const fields = [DATE_FIELD, CURRENCY_FIELD, BASE_FIELD, PER_USD_FIELD, ...currencyFields];
+  const table = await openTable(filePath, fields, options, services.reportProgress);
+  const readRowPrices = chooseLayout(table, currencyFields, options.base);
+
+  async function convertPrices(transaction: Database) {
+    if (base !== BASE_CURRENCY) await assertNotPerUsd(transaction, base);
+    await convertRates(transaction, table, base, direction);
+  }
+
   return importPrices(
     services,
-    { table, series: RATE_SERIES, dateField: DATE_FIELD, readRowPrices },
+    { table, series: RATE_SERIES, dateField: DATE_FIELD, readRowPrices, convertPrices },
     options,
   );
 }

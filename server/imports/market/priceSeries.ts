@@ -1,3 +1,5 @@
+import { Decimal, type DecimalString } from '@troyline/domain/decimal';
+import { formatNumber } from '@troyline/domain/format';
 import { sql, type RawBuilder } from 'kysely';
 
 /** Metal quotes and exchange rates follow the same rules, in tables with different names. */
@@ -7,7 +9,13 @@ export interface PriceSeries {
   symbol: RawBuilder<unknown>;
   time: RawBuilder<unknown>;
   value: RawBuilder<unknown>;
+  describePrice(symbol: string, value: DecimalString): string;
 }
+
+const DISPLAYED_DIGITS = 7;
+
+const formatValue = (value: DecimalString) =>
+  formatNumber(new Decimal(value).toSignificantDigits(DISPLAYED_DIGITS).toFixed());
 
 export const QUOTE_SERIES: PriceSeries = {
   noun: 'quote',
@@ -15,6 +23,7 @@ export const QUOTE_SERIES: PriceSeries = {
   symbol: sql.ref('metal'),
   time: sql.ref('quotedAt'),
   value: sql.ref('usdPerOz'),
+  describePrice: (metal, value) => `1 troy ounce of ${metal} = ${formatValue(value)} USD`,
 };
 
 export const RATE_SERIES: PriceSeries = {
@@ -23,4 +32,5 @@ export const RATE_SERIES: PriceSeries = {
   symbol: sql.ref('currency'),
   time: sql.ref('asOf'),
   value: sql.ref('perUsd'),
+  describePrice: (currency, value) => `1 USD = ${formatValue(value)} ${currency}`,
 };

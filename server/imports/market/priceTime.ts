@@ -35,7 +35,7 @@ export function getDayPeriod(day: Day): Omit<PriceTime, 'pricedAt'> {
   return { periodStart: `${day}T00:00:00.000Z`, periodEnd: `${day}T23:59:59.999Z` };
 }
 
-/** A plain date is stamped 12:00 UTC, or `now` if that is earlier. A future date is a fault. */
+/** A plain date is stamped 12:00 UTC, or `now` if that is earlier. A future date is invalid. */
 export function readPriceTime(row: TableRow, field: Field, now: Timestamp): PriceTime | undefined {
   const date = row.readDate(field);
   if (!date) return undefined;

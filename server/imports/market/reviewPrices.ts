@@ -1,43 +1,67 @@
-import { countDaysBetween, toDay, type Timestamp } from '@troyline/domain/days';
+import { toDay, type Timestamp } from '@troyline/domain/days';
 import type { DecimalString } from '@troyline/domain/decimal';
-import { MAX_CARRY_DAYS } from '@troyline/domain/market';
-import { isPriceJump } from '@troyline/domain/priceJump';
+import { isPriceJump, type TimedPrice } from '@troyline/domain/priceJump';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connect';
-import { createCellFault, type Fault, type ImportCounts } from '../importRun';
+import { ImportError } from '../errors';
+import type { ImportCounts } from '../importRun';
 import { readBatches } from '../readBatches';
+import { createRowError, type CellSource, type RowError, type RowErrors } from '../rowErrors';
 import type { PriceSeries } from './priceSeries';
 import type { PriceTime } from './priceTime';
 
+export interface ReviewOptions {
+  acceptJumps?: boolean;
+  /** Replaces everything that is stored for the file's days, the feed's prices included. */
+  replaceDays?: boolean;
+}
+
 /** A metal's USD price per ounce or a currency's units per USD, with the cell that it came from. */
-export interface FilePrice extends PriceTime {
+export interface FilePrice extends PriceTime, CellSource {
   symbol: string;
   value: DecimalString;
-  line: number;
-  header: string;
-  text: string;
 }
 
-interface ComparedPrice extends FilePrice {
+export interface ComparedPrice extends FilePrice {
   rowId: string;
   replacedValue: DecimalString | null;
-  /** The latest stored price before this one that this one does not replace. */
-  storedValue: DecimalString | null;
-  storedAt: Timestamp | null;
-  isStoredFromFeed: boolean | null;
+  /** The nearest stored prices on each side, other than those that this price replaces. */
+  previousValue: DecimalString | null;
+  previousAt: Timestamp | null;
+  isPreviousFromFeed: boolean | null;
+  nextValue: DecimalString | null;
+  nextAt: Timestamp | null;
+  /** For the file's last price of a day: a different stored price that users see instead. */
+  overridingValue: DecimalString | null;
 }
 
-/** The price with which the next one in time is compared. */
-type Baseline = Pick<FilePrice, 'symbol' | 'value' | 'pricedAt' | 'periodEnd'>;
+export interface PriceReview {
+  counts: ImportCounts;
+  /** The last valid price of each symbol. */
+  latestPrices: Map<string, ComparedPrice>;
+  overriddenCount: number;
+  lastOverridden?: ComparedPrice;
+}
 
-/**
- * `trim_scale` makes equal values equal as strings. The interval only bounds the index scan;
- * `findBaseline` applies the exact limit.
- */
+/** `trim_scale` makes equal values equal as strings. At equal times the feed's price is later. */
 function selectComparedPrices({ table, symbol, time, value }: PriceSeries) {
+  const isLater = sql`
+    ${symbol} = staged.symbol and ${time} >= priced_at and (is_from_feed or ${time} > period_end)`;
+  const dayEnd = sql`date_trunc('day', priced_at, 'UTC') + interval '24 hours'`;
   return sql<ComparedPrice>`
-    select staged.ctid::text row_id, staged.*, replaced.*, stored.*
-    from staged_prices staged
+    select staged.*, replaced.*, previous.*, next.*,
+      case when next_at < ${dayEnd} and next_in_file_at >= ${dayEnd} then (
+        select nullif(trim_scale(${value}), staged.value) from ${table}
+        where ${isLater} and ${time} < ${dayEnd}
+        order by ${time} desc, is_from_feed desc limit 1
+      ) end overriding_value
+    from (
+      select ctid::text row_id, *,
+        lead(priced_at, 1, priced_at + interval '24 hours') over (
+          partition by symbol order by period_start, period_end desc, line
+        ) next_in_file_at
+      from staged_prices
+    ) staged
     left join lateral (
       select trim_scale(${value}) replaced_value from ${table}
       where ${symbol} = staged.symbol and not is_from_feed
@@ -45,75 +69,74 @@ function selectComparedPrices({ table, symbol, time, value }: PriceSeries) {
       order by ${time} desc limit 1
     ) replaced on true
     left join lateral (
-      select trim_scale(${value}) stored_value, ${time} stored_at, is_from_feed is_stored_from_feed
+      select trim_scale(${value}) previous_value, ${time} previous_at,
+        is_from_feed is_previous_from_feed
       from ${table}
-      where ${symbol} = staged.symbol
-        and ${time} between priced_at - make_interval(days => ${MAX_CARRY_DAYS + 2}) and priced_at
+      where ${symbol} = staged.symbol and ${time} < priced_at
         and (is_from_feed or ${time} < period_start)
       order by ${time} desc, is_from_feed desc limit 1
-    ) stored on true
+    ) previous on true
+    left join lateral (
+      select trim_scale(${value}) next_value, ${time} next_at from ${table}
+      where ${isLater} order by ${time}, is_from_feed limit 1
+    ) next on true
     order by symbol, period_start, period_end desc, line`;
 }
 
-/** The later of the stored price and the file's own price before `price`, if it is recent. */
-function findBaseline(price: ComparedPrice, fileBaseline?: Baseline): Baseline | undefined {
-  const { symbol, storedValue, storedAt, isStoredFromFeed } = price;
-  let baseline = fileBaseline?.symbol === symbol ? fileBaseline : undefined;
-  if (storedValue !== null && storedAt !== null) {
-    const supersededUntil = isStoredFromFeed ? baseline?.pricedAt : baseline?.periodEnd;
-    if (supersededUntil === undefined || storedAt > supersededUntil) {
-      baseline = { symbol, value: storedValue, pricedAt: storedAt, periodEnd: storedAt };
-    }
-  }
-  if (!baseline) return undefined;
-  const ageDays = countDaysBetween(toDay(baseline.pricedAt), toDay(price.pricedAt));
-  return ageDays <= MAX_CARRY_DAYS ? baseline : undefined;
+const toTimedPrice = (value: DecimalString | null, pricedAt: Timestamp | null) =>
+  value === null || pricedAt === null ? undefined : { value, pricedAt };
+
+/** The later of the stored price and the file's own price before `price`. */
+function findPreviousPrice(price: ComparedPrice, fileBefore?: FilePrice): TimedPrice | undefined {
+  const stored = toTimedPrice(price.previousValue, price.previousAt);
+  if (!stored || !fileBefore) return stored ?? fileBefore;
+  const supersededUntil = price.isPreviousFromFeed ? fileBefore.pricedAt : fileBefore.periodEnd;
+  return stored.pricedAt > supersededUntil ? stored : fileBefore;
 }
 
-function describeJump(price: ComparedPrice, baseline?: Baseline): string | undefined {
-  const { symbol, value, replacedValue } = price;
-  const formatReason = (previous: string) =>
-    `makes ${symbol} jump to ${value} from ${previous}; if that is right, add --accept-jumps`;
-  if (replacedValue !== null && isPriceJump({ ...price, value: replacedValue }, price)) {
-    return formatReason(`the ${replacedValue} that it replaces`);
-  }
-  if (baseline && isPriceJump({ ...price, value: baseline.value }, price)) {
-    return formatReason(`the ${baseline.value} before it`);
-  }
-  return undefined;
+function describeJump(price: ComparedPrice, fileBefore?: FilePrice): string | undefined {
+  const neighbors = Object.entries({
+    'that it replaces': toTimedPrice(price.replacedValue, price.pricedAt),
+    'before it': findPreviousPrice(price, fileBefore),
+    'after it': toTimedPrice(price.nextValue, price.nextAt),
+  });
+  const [relation, neighbor] =
+    neighbors.find(([, other]) => other && isPriceJump(other, price)) ?? [];
+  if (!neighbor) return undefined;
+  return `makes ${price.symbol} jump to ${price.value} from the ${neighbor.value} ${relation} (${toDay(neighbor.pricedAt)})`;
 }
 
 /** Returns a function that classifies prices in the order of `selectComparedPrices`. */
-function createPriceClassifier(acceptJumps: boolean) {
+function createPriceClassifier({ acceptJumps, replaceDays }: ReviewOptions) {
   let lastAccepted: FilePrice | undefined;
-  let fileBaseline: Baseline | undefined;
+  let lastJump: { symbol: string; error: RowError } | undefined;
 
-  return (price: ComparedPrice): keyof ImportCounts | Fault => {
-    const createFault = (reason: string) =>
-      createCellFault(price.line, price.header, price.text, reason);
-
-    if (lastAccepted?.symbol === price.symbol && price.periodStart <= lastAccepted.periodEnd) {
-      if (price.value === lastAccepted.value) return 'unchanged';
-      return createFault(
-        `differs from line ${lastAccepted.line}, which gives ${price.symbol} for the same date`,
-      );
+  return (price: ComparedPrice): keyof ImportCounts | 'repeated' | RowError => {
+    const fileBefore = lastAccepted?.symbol === price.symbol ? lastAccepted : undefined;
+    if (fileBefore && price.periodStart <= fileBefore.periodEnd) {
+      if (price.value === fileBefore.value) return 'repeated';
+      const reason = `differs from line ${fileBefore.line}, which gives ${price.symbol} for the same date`;
+      return createRowError(price, reason);
     }
 
     const isUnchanged = price.value === price.replacedValue;
-    if (!isUnchanged && !acceptJumps) {
-      const baseline = findBaseline(price, fileBaseline);
-      const jump = describeJump(price, baseline);
-      if (jump) {
-        // Keeps the baseline recent, or a run in the wrong unit would pass after its first week.
-        fileBaseline = baseline && { ...baseline, pricedAt: price.pricedAt };
-        return createFault(jump);
+    const jump = isUnchanged || acceptJumps ? undefined : describeJump(price, fileBefore);
+    if (jump) {
+      // Either side of a lasting step can be the wrong one, so only a lone spike can be skipped.
+      if (lastJump?.symbol === price.symbol) {
+        throw new ImportError(
+          `${lastJump.error.message}\nNothing was imported, because line ${price.line} jumps too. Check the unit.`,
+        );
       }
+      const error = createRowError(price, `${jump}; if that is right, add --accept-jumps`);
+      lastJump = { symbol: price.symbol, error };
+      return error;
     }
 
+    lastJump = undefined;
     lastAccepted = price;
-    fileBaseline = price;
-    if (isUnchanged) return 'unchanged';
-    return price.replacedValue === null ? 'added' : 'changed';
+    if (price.replacedValue === null) return 'added';
+    return isUnchanged && !(replaceDays && price.overridingValue) ? 'unchanged' : 'changed';
   };
 }
 
@@ -121,23 +144,41 @@ function createPriceClassifier(acceptJumps: boolean) {
 export async function reviewPrices(
   transaction: Database,
   series: PriceSeries,
-  acceptJumps: boolean,
-): Promise<{ counts: ImportCounts; faults: Fault[] }> {
-  const classifyPrice = createPriceClassifier(acceptJumps);
-  const counts = { added: 0, changed: 0, unchanged: 0 };
-  const faults: Fault[] = [];
+  errors: RowErrors,
+  options: ReviewOptions,
+): Promise<PriceReview> {
+  const classifyPrice = createPriceClassifier(options);
+  const review: PriceReview = {
+    counts: { added: 0, changed: 0, unchanged: 0 },
+    latestPrices: new Map(),
+    overriddenCount: 0,
+  };
+
+  /** Returns whether `price` is to be written. */
+  function recordPrice(price: ComparedPrice): boolean {
+    const outcome = classifyPrice(price);
+    if (typeof outcome !== 'string') {
+      errors.add(outcome);
+      return false;
+    }
+    review.counts[outcome === 'repeated' ? 'unchanged' : outcome]++;
+    review.latestPrices.set(price.symbol, price);
+    if (options.replaceDays) return outcome !== 'repeated';
+    if (price.overridingValue !== null) {
+      review.overriddenCount++;
+      review.lastOverridden = price;
+    }
+    return outcome === 'added' || outcome === 'changed';
+  }
 
   for await (const prices of readBatches(transaction, selectComparedPrices(series))) {
     const discardedRowIds: string[] = [];
     for (const price of prices) {
-      const outcome = classifyPrice(price);
-      if (typeof outcome === 'string') counts[outcome]++;
-      else faults.push(outcome);
-      if (outcome !== 'added' && outcome !== 'changed') discardedRowIds.push(price.rowId);
+      if (!recordPrice(price)) discardedRowIds.push(price.rowId);
     }
     await sql`
       delete from staged_prices where ctid = any(array(select unnest(${discardedRowIds}::tid[])))
     `.execute(transaction);
   }
-  return { counts, faults };
+  return review;
 }

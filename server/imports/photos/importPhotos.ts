@@ -9,12 +9,12 @@ import { runExclusively } from '../../database/locks';
 import { encodeImage, InvalidImageError, type EncodedImage } from '../../media/encodeImage';
 import {
   shouldWrite,
-  type Fault,
   type ImportReport,
   type ImportServices,
   type WriteOptions,
 } from '../importRun';
 import { MAX_FILE_BYTES, MAX_FILE_MB } from '../limits';
+import { RowErrors, type RowError } from '../rowErrors';
 import { matchPhotos, type MatchedPhoto } from './matchPhotos';
 
 const MAX_MEGAPIXELS = 120;
@@ -24,7 +24,7 @@ const PROGRESS_INTERVAL_PHOTOS = 20;
 type PreparedPhoto =
   | { type: 'new'; id: string; catalystId: string; encoded: EncodedImage }
   | { type: 'stored' }
-  | { type: 'invalid'; fault: Fault };
+  | { type: 'invalid'; error: RowError };
 
 /** A version 8 UUID from the content, so that the same file for the same catalyst is one photo. */
 function derivePhotoId(catalystId: string, source: Buffer): string {
@@ -54,7 +54,7 @@ async function preparePhoto(
     return { type: 'new', id, catalystId, encoded: await encodeImage(source, MAX_MEGAPIXELS) };
   } catch (error) {
     if (!(error instanceof InvalidImageError)) throw error;
-    return { type: 'invalid', fault: { message: `"${fileName}" ${error.message}` } };
+    return { type: 'invalid', error: { message: `"${fileName}" ${error.message}` } };
   }
 }
 
@@ -79,6 +79,18 @@ async function storePhoto(
   return true;
 }
 
+async function describePhoto(
+  db: Database,
+  { fileName, catalystId }: MatchedPhoto,
+): Promise<string> {
+  const { brand, code } = await db
+    .selectFrom('catalysts')
+    .select(['brand', 'code'])
+    .where('id', '=', catalystId)
+    .executeTakeFirstOrThrow();
+  return `"${fileName}" is named after ${`${brand} ${code}`.trim()}`;
+}
+
 export function importPhotos(
   { db, clock, reportProgress }: ImportServices,
   directory: string,
@@ -87,7 +99,7 @@ export function importPhotos(
   return runExclusively(db, 'catalog', async (transaction) => {
     const { photos, notes } = await matchPhotos(transaction, directory);
     const counts = { added: 0, changed: 0, unchanged: 0 };
-    const faults: Fault[] = [];
+    const errors = new RowErrors();
     let readCount = 0;
 
     // Only encoding shows that a file is undamaged, so photos are stored as they are checked.
@@ -97,7 +109,7 @@ export function importPhotos(
         batch.map((photo) => preparePhoto(db, directory, photo)),
       );
       for (const photo of preparedPhotos) {
-        if (photo.type === 'invalid') faults.push(photo.fault);
+        if (photo.type === 'invalid') errors.add(photo.error);
         else if (photo.type === 'new' && (await storePhoto(transaction, photo, clock.now())))
           counts.added++;
         else counts.unchanged++;
@@ -105,7 +117,8 @@ export function importPhotos(
           reportProgress(`Read ${readCount} of ${photos.length} photos`);
       }
     }
-    if (!shouldWrite(faults, options)) await sql`rollback to savepoint photos`.execute(transaction);
-    return { counts, faults, notes };
+    if (!shouldWrite(errors, options)) await sql`rollback to savepoint photos`.execute(transaction);
+    const summary = photos[0] ? [await describePhoto(transaction, photos[0])] : [];
+    return { counts, errors, notes, summary };
   });
 }

@@ -8,8 +8,11 @@ import type { Sheet, SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINE_BREAKS = ['\r\n', '\n', '\r'];
-const LINE_BREAK_PATTERN = new RegExp(LINE_BREAKS.join('|'), 'g');
+const LINE_BREAK_PATTERN = new RegExp(LINE_BREAKS.join('|'));
 const MAX_RECORD_BYTES = 1_000_000;
+
+/** The width of a spreadsheet. Further delimiters are text, and so count toward the record's size. */
+const MAX_COLUMN_COUNT = 16_384;
 
 async function* decodeUtf8(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -20,8 +23,12 @@ async function* decodeUtf8(chunks: AsyncIterable<Buffer>): AsyncGenerator<string
 function explainReadError(error: unknown): unknown {
   if (error instanceof CsvError) {
     const recordNumber = Number(error.records) + 1;
+    const problem =
+      error.code === 'CSV_MAX_RECORD_SIZE'
+        ? 'is longer than the limit of 1 MB'
+        : 'is not valid CSV';
     return new ImportError(
-      `Row ${recordNumber} is not valid CSV; check its quotation marks. ${error.message}`,
+      `Row ${recordNumber} ${problem}; check its quotation marks. ${error.message}`,
     );
   }
   if ((error as NodeJS.ErrnoException).code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
@@ -45,6 +52,7 @@ async function* readCsvRows(
     relax_quotes: true,
     rtrim: true,
     max_record_size: MAX_RECORD_BYTES,
+    ignore_last_delimiters: MAX_COLUMN_COUNT,
     to: previewCount,
     skip_records_with_error: previewCount !== undefined,
   });
@@ -54,8 +62,10 @@ async function* readCsvRows(
   let line = 1;
   try {
     for await (const cells of parser as AsyncIterable<string[]>) {
-      yield { line, cells };
-      line += 1 + (cells.join().match(LINE_BREAK_PATTERN)?.length ?? 0);
+      const lines = cells.join(delimiter).split(LINE_BREAK_PATTERN);
+      const isWholeRow = (text: string) => text.split(delimiter).length >= cells.length;
+      yield { line, cells, hasJoinedRows: lines.length > 1 && lines.filter(isWholeRow).length > 1 };
+      line += lines.length;
     }
   } catch (error) {
     throw explainReadError(error);

@@ -4,7 +4,9 @@ import { CURRENCY_CODES } from '@troyline/domain/regions';
 export const FOREIGN_CURRENCY_CODES = CURRENCY_CODES.filter((code) => code !== BASE_CURRENCY);
 
 const CODES_THAT_ARE_WORDS = ['ALL', 'TOP', 'TRY', 'CUP', 'PEN', 'MAD', 'BOB', 'RON'];
-const ENGLISH_NAMES = new Intl.DisplayNames('en', { type: 'currency' });
+
+/** Has a name for every ISO 4217 code, past or present, and `undefined` for any other. */
+export const CURRENCY_NAMES = new Intl.DisplayNames('en', { type: 'currency', fallback: 'none' });
 
 function createWordPattern(alternatives: string[], flags = ''): RegExp {
   return new RegExp(`(?<!\\p{L})(${alternatives.join('|')})(?!\\p{L})`, `u${flags}`);
@@ -19,7 +21,7 @@ const FOREIGN_CURRENCY_PATTERNS = [
   createWordPattern(CODES_THAT_ARE_WORDS.map((code) => `${code}(?! (?!per|PER)\\p{L})`)),
   // "Canadian dollars".
   createWordPattern(
-    FOREIGN_CURRENCY_CODES.map((code) => `${ENGLISH_NAMES.of(code)}s?`),
+    FOREIGN_CURRENCY_CODES.map((code) => `${CURRENCY_NAMES.of(code) ?? code}s?`),
     'i',
   ),
   /\b(euro|rand|yen|yuan|rmb|sterling|franc|rupee|ro?uble|zloty|peso|kron[aeo]r?|lira|reais|dirham|baht)s?\b/i,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DATE_ORDERS, parseDate } from './dates';
+import { DATE_ORDERS, hasTimeOfDay, parseDate } from './dates';
 import { Notation } from './notation';
 
 const parseWithOrder = (text, order) =>
@@ -17,7 +17,6 @@ test.each([
   'Sept 30th, 2024',
   'Monday, 30 Sep 2024',
   '45565',
-  '2024-09-30 00:00:00',
 ])('%s is the day 2024-09-30', (text) => {
   expect(parseWithOrder(text)).toEqual({ type: 'day', day: '2024-09-30' });
 });
@@ -50,4 +49,17 @@ test('an ambiguous date names the option that resolves it', () => {
 
 test('a date that contradicts --dates is refused', () => {
   expect(() => parseWithOrder('9/30/2024', 'dmy')).toThrow('does not fit --dates dmy');
+});
+
+test.each([
+  ['2024-09-30', false],
+  ['2024-09-30 00:00:00', false],
+  ['2024-09-30T00:00:00.000Z', false],
+  ['2024-09-30 00:00+05:30', false],
+  ['9/30/2024 12:00:00 AM', false],
+  ['9/30/2024 12:00:00 PM', true],
+  ['2024-09-30 00:00:01', true],
+  ['2024-09-30 10:00', true],
+])('hasTimeOfDay("%s") is %s', (text, expected) => {
+  expect(hasTimeOfDay(text)).toBe(expected);
 });

@@ -16,7 +16,7 @@ const FIRST_TWO_DIGIT_YEAR = 1970;
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+/;
 const TIME =
-  /(?:t|,? )(\d{1,2}):(\d\d)(:\d\d(?:\.\d+)?)? ?([ap]m)? ?(z|utc|gmt)? ?(?:([+-]\d\d):?(\d\d)?)?$/;
+  /(?:t|,? )(\d{1,2}):(\d\d)(:\d\d(?:\.\d+)?)? ?([ap]m)? ?(?:z|utc|gmt)? ?(?:([+-]\d\d):?(\d\d)?)?$/;
 
 function toMonthNumber(month: string): number {
   if (/^\d{1,2}$/.test(month)) return Number(month);
@@ -35,6 +35,10 @@ function buildDay(year: string, month: string, dayOfMonth: string): Day | null {
   const date = new Date(Date.UTC(toFullYear(year), monthIndex, Number(dayOfMonth)));
   // `Date.UTC` rolls 30 February over into March.
   return date.getUTCMonth() === monthIndex ? date.toISOString().slice(0, 10) : null;
+}
+
+function toHourOfDay(hour?: string, meridiem?: string): number {
+  return meridiem ? (Number(hour) % 12) + (meridiem === 'pm' ? 12 : 0) : Number(hour);
 }
 
 const normalizeDate = (text: string) => text.normalize('NFKC').toLowerCase();
@@ -60,22 +64,30 @@ export function listDayReadings(text: string): Readings<DateOrder> {
   return hasMonthName ? toSingleReading(readings.dmy ?? readings.mdy) : readings;
 }
 
-/** A time without a zone is UTC. Midnight without a zone is how spreadsheets write a plain date. */
-export function parseDate(text: string, dateOrder: Notation<DateOrder>): ParsedDate {
+/** False for a plain date, and for midnight at any offset, which is how many programs write one. */
+export function hasTimeOfDay(text: string): boolean {
+  const [time, hour, minute, seconds = '', meridiem] = TIME.exec(normalizeDate(text)) ?? [];
+  return time !== undefined && /[1-9]/.test(`${toHourOfDay(hour, meridiem)}${minute}${seconds}`);
+}
+
+/** A time without a zone is UTC. With `ignoresTime`, the result is the calendar day as written. */
+export function parseDate(
+  text: string,
+  dateOrder: Notation<DateOrder>,
+  ignoresTime = false,
+): ParsedDate {
   const day = dateOrder.chooseReading(listDayReadings(text));
   if (day === null) throw new CellError('is not a date such as 2024-09-30 or 2024-09-30T14:00Z');
 
   const time = TIME.exec(normalizeDate(text));
-  if (!time) return { type: 'day', day };
+  if (!time || ignoresTime) return { type: 'day', day };
 
-  const [, hour, minute, seconds = '', meridiem, utcName, offsetHours, offsetMinutes = '00'] = time;
-  const hourOfDay = meridiem ? (Number(hour) % 12) + (meridiem === 'pm' ? 12 : 0) : Number(hour);
+  const [, hour, minute, seconds = '', meridiem, offsetHours, offsetMinutes = '00'] = time;
+  const hourOfDay = toHourOfDay(hour, meridiem);
   const zone = offsetHours ? `${offsetHours}:${offsetMinutes}` : 'Z';
   const instant = new Date(
     `${day}T${String(hourOfDay).padStart(2, '0')}:${minute}${seconds}${zone}`,
   );
   if (Number.isNaN(instant.getTime())) throw new CellError('has an impossible time of day');
-
-  const isPlainDate = !utcName && !offsetHours && instant.getTime() === Date.parse(day);
-  return isPlainDate ? { type: 'day', day } : { type: 'instant', timestamp: instant.toISOString() };
+  return { type: 'instant', timestamp: instant.toISOString() };
 }

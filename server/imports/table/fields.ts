@@ -1,13 +1,11 @@
+import type { AcceptedRange } from '@troyline/domain/acceptedRanges';
 import type { DecimalString } from '@troyline/domain/decimal';
 import type { Units } from './units';
 
 /** A numeric field. Limits are in the stored unit. */
-export interface Quantity {
+export interface Quantity extends AcceptedRange {
   units: Units;
   storedUnit: string;
-  min: DecimalString;
-  max: DecimalString;
-  decimals: number;
   /** Header words that do not change the meaning, as in "Pt content". */
   neutralWords?: string[];
   /** Whether `17.175` is an ordinary value, so that a comma-separated file needs no option. */
@@ -32,6 +30,8 @@ export interface QuantityField extends Field {
 export interface Column {
   index: number;
   header: string;
+  /** Whether `--column` named the header. */
+  isMapped: boolean;
   /** Converts the unit in the header to the stored unit. Absent if the header names none. */
   factor?: DecimalString;
 }

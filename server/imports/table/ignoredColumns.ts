@@ -3,6 +3,7 @@ import sum from 'lodash/sum.js';
 import { ImportError } from '../errors';
 import { findForeignCurrency } from './currencies';
 import type { Columns } from './fields';
+import { getColumnName } from './matchColumns';
 import { getCellText, type Cell } from './sheet';
 import { isOtherUnit, isUnitWord, RATE_UNITS, splitWords } from './units';
 
@@ -14,17 +15,21 @@ function isUnitText(text: string): boolean {
   return words.every((word) => word === 'per' || isUnitWord(word));
 }
 
-/** Finds a unit or currency column that no field reads, and that would change a value if one did. */
+/** Samples the columns that no field reads, to find those that would change the result if one did. */
 export class IgnoredColumns {
   private readonly textCountsByIndex = new Map<number, Map<string, number>>();
+  private readonly usedIndexes: Set<number>;
 
   constructor(
     private readonly headers: string[],
     private readonly columns: Columns,
-  ) {}
+  ) {
+    this.usedIndexes = new Set([...columns.values()].map(({ index }) => index));
+  }
 
   observeRow(cells: Cell[]): void {
     for (const [index, cell] of cells.entries()) {
+      if (cell === '' || this.usedIndexes.has(index)) continue;
       const textCounts = this.textCountsByIndex.get(index) ?? new Map<string, number>();
       if (textCounts.size > MAX_DISTINCT_TEXTS) continue;
       const text = getCellText(cell);
@@ -33,10 +38,21 @@ export class IgnoredColumns {
     }
   }
 
+  listHeaders(): string[] {
+    return this.headers.filter((header, index) => header && !this.usedIndexes.has(index));
+  }
+
+  /** The names of the columns that hold words, as opposed to numbers, dates or units. */
+  listTextColumns(): string[] {
+    return [...this.textCountsByIndex]
+      .filter(([, textCounts]) =>
+        [...textCounts.keys()].some((text) => /\p{L}{2}/u.test(text) && !isUnitText(text)),
+      )
+      .map(([index]) => getColumnName(this.headers, index));
+  }
+
   assertNoConflictingUnit(): void {
-    const usedIndexes = new Set([...this.columns.values()].map(({ index }) => index));
     for (const [index, textCounts] of this.textCountsByIndex) {
-      if (usedIndexes.has(index)) continue;
       const [unitTexts, otherTexts] = partition([...textCounts.keys()], isUnitText);
       const countCells = (texts: string[]) => sum(texts.map((text) => textCounts.get(text)));
       // A grade "G" among other grades is not grams.

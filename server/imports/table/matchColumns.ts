@@ -1,5 +1,7 @@
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { ImportError } from '../errors';
+import { listDayReadings } from './dates';
 import type { Column, Columns, Field } from './fields';
 import {
   hasOtherSubject,
@@ -16,7 +18,16 @@ export interface Candidate extends HeaderMatch {
   field: Field;
   index: number;
   header: string;
+  isMapped: boolean;
 }
+
+interface HeaderTexts {
+  headers: string[];
+  firstRowTexts: string[];
+}
+
+/** `--column ignore=Notes` assigns a column to a field that nothing reads. */
+export const IGNORED_FIELD_NAME = 'ignore';
 
 const MAX_HEADER_LENGTH = 200;
 
@@ -24,11 +35,28 @@ export function quoteTexts(texts: string[]): string {
   return texts.map((text) => `"${text}"`).join(', ');
 }
 
+/** A column without a header is named by its position, as in `#3`. */
+export function getColumnName(headers: string[], index: number): string {
+  return headers[index] || `#${index + 1}`;
+}
+
+/** Lists the file's headers, and a `--column` option for each of `mappings`. */
+export function suggestMappings(headers: string[], mappings: string[]): string {
+  const names = headers
+    .slice(0, headers.findLastIndex(Boolean) + 1)
+    .map((_, index) => getColumnName(headers, index));
+  return (
+    `The header has: ${quoteTexts(names).slice(0, 1000)}. ` +
+    `Say which to read, with ${mappings.map((mapping) => `--column "${mapping}"`).join(' ')}`
+  );
+}
+
 /** Parses `--column` values such as `code=Description`. */
 export function parseColumnMappings(mappings: string[], fields: Field[]): MappedHeaders {
   return new Map(
     mappings.map((mapping) => {
       const [, name = '', header = ''] = /^([^=]+)=(.+)$/.exec(mapping) ?? [];
+      if (name === IGNORED_FIELD_NAME) return [{ name }, header];
       const field = fields.find((candidate) => {
         const match = matchHeader(name, candidate);
         return (
@@ -49,8 +77,9 @@ export function listCandidates(
   fields: Field[],
   mappedHeaders: MappedHeaders,
 ): Candidate[] {
-  return headers.flatMap((header, index) => {
-    if (header === '' || header.length > MAX_HEADER_LENGTH) return [];
+  return headers.flatMap((_, index): Candidate[] => {
+    const header = getColumnName(headers, index);
+    if (header.length > MAX_HEADER_LENGTH) return [];
     const mappings = [...mappedHeaders].filter(
       ([, mappedHeader]) => toHeaderKey(mappedHeader) === toHeaderKey(header),
     );
@@ -59,12 +88,14 @@ export function listCandidates(
         field,
         index,
         header,
+        isMapped: true,
         ...matchMappedHeader(header, field),
       }));
     }
+    if (!/\p{L}/u.test(header)) return [];
     return fields.flatMap((field) => {
       const match = mappedHeaders.has(field) ? null : matchHeader(header, field);
-      return match ? [{ field, index, header, ...match }] : [];
+      return match ? [{ field, index, header, isMapped: false, ...match }] : [];
     });
   });
 }
@@ -72,7 +103,7 @@ export function listCandidates(
 function chooseColumn(field: Field, candidates: Candidate[]): Column | undefined {
   const [best, second] = sortBy(candidates, ({ unit }) => unit.type === 'unknown', 'rank');
   if (!best) return undefined;
-  const { index, header, unit, rank } = best;
+  const { index, header, isMapped, unit, rank } = best;
   if (unit.type === 'unknown') throw new ImportError(`Column "${header}" ${unit.reason}.`);
 
   // Between two columns of numbers, only the documented name is a safe choice.
@@ -83,25 +114,54 @@ function chooseColumn(field: Field, candidates: Candidate[]): Column | undefined
         `Rename one, or choose with --column "${field.name}=HEADER".`,
     );
   }
-  return { index, header, factor: unit.type === 'known' ? unit.factor : undefined };
+  return { index, header, isMapped, factor: unit.type === 'known' ? unit.factor : undefined };
+}
+
+/** The index of the only date in `texts`. A bare number can be a serial date, but is no evidence. */
+function findDateIndex(texts: string[]): number | undefined {
+  const indexes = texts.flatMap((text, index) =>
+    /\D/.test(text) && Object.values(listDayReadings(text)).some(Boolean) ? index : [],
+  );
+  return indexes.length === 1 ? indexes[0] : undefined;
+}
+
+/** If no header names the date `field`, gives it the only column that starts with a date. */
+function addDateCandidate(
+  candidates: Candidate[],
+  { headers, firstRowTexts }: HeaderTexts,
+  field?: Field,
+): Candidate[] {
+  if (!field || candidates.some((candidate) => candidate.field === field)) return candidates;
+  const index = findDateIndex(firstRowTexts);
+  if (index === undefined) return candidates;
+  const header = getColumnName(headers, index);
+  return [
+    ...candidates.filter((candidate) => candidate.index !== index),
+    { field, index, header, isMapped: false, rank: 0, unit: { type: 'absent' } },
+  ];
 }
 
 /** Throws if a required or mapped column is missing, ambiguous or in an unknown unit. */
 export function matchColumns(
-  headers: string[],
+  headerTexts: HeaderTexts,
   fields: Field[],
   mappedHeaders: MappedHeaders,
 ): Columns {
-  const allCandidates = listCandidates(headers, fields, mappedHeaders);
+  const { headers } = headerTexts;
+  const namedCandidates = listCandidates(headers, fields, mappedHeaders);
+  const dateField = fields.find((field) => field.isDate && !mappedHeaders.has(field));
+  const allCandidates = addDateCandidate(namedCandidates, headerTexts, dateField);
   // "Price date" is a date, not a price in the unit "date".
   const recognizedIndexes = new Set(
     allCandidates.filter(({ unit }) => unit.type !== 'unknown').map(({ index }) => index),
   );
-  const isExpected = (field: Field) => field.isRequired === true || mappedHeaders.has(field);
-  const candidates = allCandidates.filter(({ field, header, index, unit }) => {
-    if (unit.type !== 'unknown') return true;
-    return !recognizedIndexes.has(index) && (isExpected(field) || !hasOtherSubject(header, field));
-  });
+  const [candidates, looseCandidates] = partition(
+    allCandidates.filter(
+      ({ index, unit }) => unit.type !== 'unknown' || !recognizedIndexes.has(index),
+    ),
+    ({ field, header, isMapped, unit }) =>
+      unit.type !== 'unknown' || isMapped || !hasOtherSubject(header, field),
+  );
 
   const columns: Columns = new Map();
   for (const field of fields) {
@@ -112,15 +172,16 @@ export function matchColumns(
     if (column) columns.set(field, column);
   }
 
-  const missingNames = fields
-    .filter((field) => isExpected(field) && !columns.has(field))
-    .map((field) => mappedHeaders.get(field) ?? field.name);
-  if (missingNames.length > 0) {
-    throw new ImportError(
-      `Missing columns: ${quoteTexts(missingNames)}. ` +
-        `The header has: ${quoteTexts(headers.filter(Boolean)).slice(0, 1000)}. ` +
-        'Map a column with --column NAME=HEADER.',
-    );
-  }
-  return columns;
+  const missingFields = fields.filter(
+    (field) => (field.isRequired || mappedHeaders.has(field)) && !columns.has(field),
+  );
+  if (missingFields.length === 0) return columns;
+  const names = missingFields.map((field) => mappedHeaders.get(field) ?? field.name);
+  const mappings = missingFields.map((field) => {
+    const likelyHeader = looseCandidates.find((candidate) => candidate.field === field)?.header;
+    return `${field.name}=${likelyHeader ?? 'HEADER'}`;
+  });
+  throw new ImportError(
+    `Missing columns: ${quoteTexts(names)}. ${suggestMappings(headers, mappings)}`,
+  );
 }

@@ -1,3 +1,4 @@
+import type { AcceptedRange } from '@troyline/domain/acceptedRanges';
 import { Decimal, type DecimalString } from '@troyline/domain/decimal';
 import { formatNumber } from '@troyline/domain/format';
 import { CellError } from '../errors';
@@ -85,6 +86,10 @@ function findDefaultMark(
   return exceedsMax(comma) ? 'point' : undefined;
 }
 
+export function describeOutOfRange({ min, max }: AcceptedRange): string {
+  return `outside the range ${formatNumber(min)} to ${formatNumber(max)}; check the unit`;
+}
+
 /** Returns the cell's value in the stored unit. */
 export function parseQuantity(
   cell: Cell,
@@ -105,8 +110,7 @@ export function parseQuantity(
   const value = Decimal.mul(reading, factor).toDecimalPlaces(decimals, Decimal.ROUND_HALF_UP);
   if (value.lessThan(min) || value.greaterThan(max)) {
     throw new CellError(
-      `reads as ${value.toString()} ${storedUnit}, ` +
-        `outside the range ${formatNumber(min)} to ${formatNumber(max)}; check the unit`,
+      `reads as ${value.toString()} ${storedUnit}, ${describeOutOfRange(quantity)}`,
     );
   }
   return value.toFixed();

@@ -5,7 +5,8 @@ import { describe, expect, test } from 'vitest';
 import { setUpOperator } from '../../../test/support/setUpOperator';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../limits';
 
-const { directory, importCsv, importWorkbook, listCatalysts, runCommand } = await setUpOperator();
+const { directory, importCase, importCsv, importWorkbook, listCatalysts, runCommand } =
+  await setUpOperator();
 
 const HEADER = 'code,weight_kg,pt_gpt,pd_gpt,rh_gpt';
 const ROW = 'K685,1.2,850,3120,310';
@@ -156,6 +157,18 @@ describe('a CSV file', () => {
     expect(stdout).toContain('Ignored columns: "Pt price", "Note"');
   });
 
+  test('is refused if stray quotation marks join rows', async () => {
+    expect((await importCase('catalog-stray-quotes.csv')).stderr).toContain(
+      'line 3: a quotation mark joins this row with the next ones',
+    );
+    expect(await listCatalysts()).toEqual([]);
+  });
+
+  test('may have a note of several lines with separators in it', async () => {
+    await importCsv('catalog', [`${HEADER},Note`, `${ROW},"rusty, dented`, 'front, left"']);
+    expect(await listCatalysts()).toMatchObject([EXPECTED]);
+  });
+
   test('counts line breaks inside cells in the line of a fault', async () => {
     const { stderr } = await importCsv('catalog', [
       HEADER,
@@ -182,6 +195,27 @@ describe('a workbook', () => {
     });
     expect(await listCatalysts()).toMatchObject([EXPECTED]);
     expect(stdout).toContain('Ignored sheets: "Notes"');
+  });
+
+  test('with unknown headers is refused with the options to use', async () => {
+    expect((await importCase('catalog-trade-headers.xlsx')).stderr).toContain(
+      '--column "code=HEADER" --column "weight_kg=WeightOfCarrier"',
+    );
+  });
+
+  test('with unknown headers is read with those options', async () => {
+    await importCase(
+      'catalog-trade-headers.xlsx',
+      '--column',
+      'code=ConverterRefNo',
+      '--column',
+      'weight_kg=WeightOfCarrier',
+    );
+    expect((await listCatalysts())[0]).toMatchObject({
+      code: 'EX-100',
+      monolithWeightKg: '1.12',
+      ptGpt: '1200',
+    });
   });
 
   test('gives formula results, without binary rounding error', async () => {
@@ -256,6 +290,27 @@ describe('limits', () => {
     await writeFile(path.join(directory, 'large.xlsx'), archive);
     expect((await runCommand(['import', 'catalog', 'large.xlsx'])).stderr).toContain(
       'unpacks to more',
+    );
+  });
+
+  test('a row of 20 MB of separators is refused', async () => {
+    const { stderr } = await importCsv('catalog', [HEADER, ROW, ','.repeat(20_000_000)]);
+    expect(stderr).toContain('Row 3 is longer than the limit of 1 MB');
+  });
+
+  test('reading stops after 1,000 faults', async () => {
+    const { stderr } = await importCsv('catalog', [HEADER, 'K1,x,0,0,0\n'.repeat(5000)]);
+    expect(stderr.match(/^line /gm)).toHaveLength(1000);
+    expect(stderr).not.toContain('Read 5,000');
+  });
+
+  test.each([
+    ['invalid', 'K1,x,0,0,0\n'],
+    ['conflicting', 'K685,1,900,0,0\n'],
+  ])('--skip-invalid counts more %s rows than it lists', async (_, row) => {
+    const lines = [HEADER, ROW, row.repeat(1500), 'K2,1,900,0,0'];
+    expect((await importCsv('catalog', lines, '--skip-invalid')).stdout).toContain(
+      '2 added, 0 changed, 0 unchanged, 1500 skipped',
     );
   });
 

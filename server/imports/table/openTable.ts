@@ -1,11 +1,13 @@
 import { formatNumber } from '@troyline/domain/format';
+import union from 'lodash/union.js';
 import { stat } from 'node:fs/promises';
 import { ImportError } from '../errors';
-import type { Fault } from '../importRun';
+import type { WriteOptions } from '../importRun';
 import { MAX_FILE_BYTES, MAX_FILE_MB, MAX_ROW_COUNT } from '../limits';
+import { MAX_LISTED_ERRORS, RowErrors } from '../rowErrors';
 import { checkTitle } from './checkTitle';
 import { estimateCsvRowCount, listCsvSheets } from './csvSheets';
-import { DATE_ORDERS, listDayReadings, type DateOrder } from './dates';
+import { DATE_ORDERS, hasTimeOfDay, listDayReadings, type DateOrder } from './dates';
 import type { Columns, Field } from './fields';
 import { findHeader, type Header } from './findHeader';
 import { IgnoredColumns } from './ignoredColumns';
@@ -21,11 +23,11 @@ import {
   type Sheet,
   type SheetRow,
 } from './sheet';
-import { TableRow, type TableFormat } from './tableRow';
+import { TableRow, type TableFormat, type TableLog } from './tableRow';
 
 const PROGRESS_INTERVAL_ROWS = 5000;
 
-export interface TableOptions {
+export interface TableOptions extends WriteOptions {
   /** Mappings of the form `code=Description`. */
   column?: string[];
   sheet?: string;
@@ -33,16 +35,12 @@ export interface TableOptions {
   dates?: DateOrder;
 }
 
-export interface Table {
+export interface Table extends TableLog, Pick<Header, 'headers' | 'title'> {
   columns: Columns;
-  /** The text above the header. */
-  title: string;
-  /** Ignored columns, sheets and rows. */
-  notes: string[];
-  /** Grows while rows are read. */
-  faults: Fault[];
-  /** Appends to `rowFaults`, which defaults to `faults`. */
-  readRows(rowFaults?: Fault[]): AsyncGenerator<TableRow>;
+  /** The names of the ignored columns that hold words. */
+  ignoredTextColumns: string[];
+  /** Without `skipInvalid`, stops once there are more errors than can be listed. */
+  readRows(): AsyncGenerator<TableRow>;
   /** Reports a step of the import, if the file has at least `PROGRESS_INTERVAL_ROWS` rows. */
   reportStep(message: string): void;
 }
@@ -100,6 +98,7 @@ async function scanRows(header: Header, format: TableFormat) {
       if (!field.isDate) continue;
       const readings = listDayReadings(getCellText(cell));
       format.dateOrder.observeReadings(readings);
+      format.hasTimesOfDay ||= hasTimeOfDay(getCellText(cell));
       hasDateCell ||= isDateCell(cell);
       if (readings.dmy !== readings.mdy)
         orderDependentDate ??= `"${getCellText(cell)}" on line ${row.line}`;
@@ -113,7 +112,7 @@ async function scanRows(header: Header, format: TableFormat) {
     );
   }
   ignoredColumns.assertNoConflictingUnit();
-  return { rowCount, cellCounts };
+  return { rowCount, cellCounts, ignoredColumns };
 }
 
 /**
@@ -133,10 +132,7 @@ function createAlignmentCheck({ sheet, headers }: Header, cellCounts: Set<number
   };
 }
 
-function listIgnoredParts(header: Header, columns: Columns, sheets: Sheet[]): string[] {
-  const usedIndexes = new Set([...columns.values()].map(({ index }) => index));
-  const headers = header.headers.filter((text, index) => text && !usedIndexes.has(index));
-  const sheetNames = listSheetNames(sheets.filter((sheet) => sheet !== header.sheet));
+function describeIgnoredParts(headers: string[], sheetNames: string[]): string[] {
   return [
     ...(headers.length > 0 ? [`Ignored columns: ${quoteTexts(headers)}`] : []),
     ...(sheetNames.length > 0
@@ -157,7 +153,7 @@ export async function openTable(
   const mappedHeaders = parseColumnMappings(options.column ?? [], fields);
   const sheets = await listSheets(filePath);
   const header = await findHeader(filterSheets(sheets, options.sheet), fields, mappedHeaders);
-  const columns = matchColumns(header.headers, fields, mappedHeaders);
+  const columns = matchColumns(header, union(fields, [...mappedHeaders.keys()]), mappedHeaders);
   checkTitle(header.title, columns);
   if (!isWorkbookPath(filePath)) {
     assertWithinRowLimit(await estimateCsvRowCount(filePath, header.lastLine));
@@ -167,24 +163,31 @@ export async function openTable(
     columns,
     decimalMark: new Notation('--decimal', DECIMAL_MARKS, options.decimal),
     dateOrder: new Notation('--dates', DATE_ORDERS, options.dates),
+    hasTimesOfDay: false,
     isCommaSeparated: header.sheet.delimiter === ',',
   };
-  const { rowCount, cellCounts } = await scanRows(header, format);
+  const { rowCount, cellCounts, ignoredColumns } = await scanRows(header, format);
   const isAligned = createAlignmentCheck(header, cellCounts);
-  const faults: Fault[] = [];
+  const errors = new RowErrors();
+  const otherSheetNames = listSheetNames(sheets.filter((sheet) => sheet !== header.sheet));
+  const notes = new Set(describeIgnoredParts(ignoredColumns.listHeaders(), otherSheetNames));
 
-  async function* readRows(rowFaults = faults): AsyncGenerator<TableRow> {
+  async function* readRows(): AsyncGenerator<TableRow> {
     let readCount = 0;
     for await (const row of header.sheet.readRows()) {
+      if (errors.count > MAX_LISTED_ERRORS && !options.skipInvalid) return;
       if (!isDataRow(row, header)) continue;
       const { line, cells } = row;
-      if (isAligned(cells)) {
-        yield new TableRow(line, cells, format, rowFaults);
+      if (row.hasJoinedRows) {
+        const message = `line ${line}: a quotation mark joins this row with the next ones; remove it, or close it on this line`;
+        errors.add({ line, message });
+      } else if (isAligned(cells)) {
+        yield new TableRow(line, cells, format, { errors, notes });
       } else {
         const message =
           `line ${line}: the header has ${header.headers.length} columns, but this row has ` +
           `${cells.length}; look for a missing separator, or one inside a value without quotation marks`;
-        rowFaults.push({ line, message });
+        errors.add({ line, message });
       }
       if (++readCount % PROGRESS_INTERVAL_ROWS === 0) {
         reportProgress(`Read ${formatInteger(readCount)} of ${formatInteger(rowCount)} rows`);
@@ -195,8 +198,10 @@ export async function openTable(
   return {
     columns,
     title: header.title,
-    notes: listIgnoredParts(header, columns, sheets),
-    faults,
+    headers: header.headers,
+    ignoredTextColumns: ignoredColumns.listTextColumns(),
+    errors,
+    notes,
     readRows,
     reportStep(message) {
       if (rowCount >= PROGRESS_INTERVAL_ROWS) reportProgress(message);

@@ -10,6 +10,8 @@ export type Cell =
 export interface SheetRow {
   line: number;
   cells: Cell[];
+  /** A quoted CSV cell spans lines of which several have the delimiters of a whole row. */
+  hasJoinedRows?: boolean;
 }
 
 /** A worksheet, or a CSV file as split by one delimiter. */

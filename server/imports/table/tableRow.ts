@@ -1,6 +1,6 @@
 import type { DecimalString } from '@troyline/domain/decimal';
 import { CellError, ImportError } from '../errors';
-import { createCellFault, type Fault } from '../importRun';
+import { createRowError, type CellSource, type RowErrors } from '../rowErrors';
 import { parseDate, type DateOrder, type ParsedDate } from './dates';
 import type { Columns, Field, QuantityField } from './fields';
 import { AmbiguousValueError, type Notation } from './notation';
@@ -10,13 +10,24 @@ import { getCellText, type Cell } from './sheet';
 export interface TableFormat extends NumberFormat {
   columns: Columns;
   dateOrder: Notation<DateOrder>;
+  /** False if every time in the file is midnight, so that it holds calendar days. */
+  hasTimesOfDay: boolean;
 }
+
+/** Grows while rows are read. */
+export interface TableLog {
+  errors: RowErrors;
+  /** Ignored columns, sheets, rows and cells. */
+  notes: Set<string>;
+}
+
+const MAX_NOTE_COUNT = 100;
 
 const MISSING_VALUE = /^(|#?n\/?a|n\.a\.|null|nan|[-–—.]+)$/i;
 
 /**
  * One data row. A `read` method returns `undefined` if the file lacks the column or the cell is
- * invalid; an invalid cell also adds to `faults` and clears `isValid`.
+ * invalid; an invalid cell also adds to `log.errors` and clears `isValid`.
  */
 export class TableRow {
   isValid = true;
@@ -25,11 +36,12 @@ export class TableRow {
     readonly line: number,
     private readonly cells: Cell[],
     private readonly format: TableFormat,
-    private readonly faults: Fault[],
+    private readonly log: TableLog,
   ) {}
 
-  getHeader(field: Field): string {
-    return this.format.columns.get(field)?.header ?? field.name;
+  getSource(field: Field): CellSource {
+    const header = this.format.columns.get(field)?.header ?? field.name;
+    return { line: this.line, header, text: this.getText(field) };
   }
 
   getText(field: Field): string {
@@ -42,9 +54,22 @@ export class TableRow {
     return !MISSING_VALUE.test(this.getText(field));
   }
 
+  /** Also false, with a note, for any other text without a digit, except a spreadsheet error. */
+  hasNumber(field: Field): boolean {
+    if (!this.hasValue(field)) return false;
+    if (/\p{N}|^#/u.test(this.getText(field))) return true;
+    this.noteIgnored('cells', field);
+    return false;
+  }
+
+  noteIgnored(part: 'rows' | 'cells', field: Field): void {
+    const { notes } = this.log;
+    if (notes.size < MAX_NOTE_COUNT) notes.add(`Ignored ${part}: "${this.getText(field)}"`);
+  }
+
   rejectCell(field: Field, reason: string): void {
     this.isValid = false;
-    this.faults.push(this.createFault(field, reason));
+    this.log.errors.add(createRowError(this.getSource(field), reason));
   }
 
   readCell<Value>(field: Field, parseCell: (cell: Cell) => Value): Value | undefined {
@@ -54,7 +79,7 @@ export class TableRow {
       return parseCell(this.cells[column.index] ?? '');
     } catch (error) {
       if (error instanceof AmbiguousValueError) {
-        throw new ImportError(this.createFault(field, error.message).message);
+        throw new ImportError(createRowError(this.getSource(field), error.message).message);
       }
       if (!(error instanceof CellError)) throw error;
       this.rejectCell(field, error.message);
@@ -70,10 +95,7 @@ export class TableRow {
   }
 
   readDate(field: Field): ParsedDate | undefined {
-    return this.readCell(field, (cell) => parseDate(getCellText(cell), this.format.dateOrder));
-  }
-
-  private createFault(field: Field, reason: string): Fault {
-    return createCellFault(this.line, this.getHeader(field), this.getText(field), reason);
+    const { dateOrder, hasTimesOfDay } = this.format;
+    return this.readCell(field, (cell) => parseDate(getCellText(cell), dateOrder, !hasTimesOfDay));
   }
 }

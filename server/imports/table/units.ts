@@ -75,7 +75,10 @@ export const FRACTION_UNITS: Units = {
 
 export const PERCENT_UNITS: Units = { description: '%', factors: [[PERCENT, '1']] };
 
-export const RATE_UNITS: Units = { description: 'perUsd, or a currency code alone', factors: [] };
+export const RATE_UNITS: Units = {
+  description: 'perUsd, or a currency code, alone or per the --base currency',
+  factors: [],
+};
 
 /** Lower-case words and signs: `ptUsd/oz (%)` gives `pt`, `usd`, `per`, `oz` and `%`. */
 export function splitWords(text: string): string[] {
