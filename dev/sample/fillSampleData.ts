@@ -4,7 +4,7 @@ import { generateCatalysts, type SampleCatalyst } from './generateCatalysts';
 import { insertBuyers } from './insertBuyers';
 import { insertCatalysts } from './insertCatalysts';
 import { insertMarketHistory } from './insertMarketHistory';
-import { insertPhotos } from './insertPhotos';
+import { choosePhotoIds, insertPhotos } from './insertPhotos';
 import { createRandom } from './random';
 
 const SEED = 178;
@@ -47,12 +47,11 @@ const REJECT_IMPORTS = sql`
     for each row when (not new.is_from_feed) execute function reject_import_into_sample_data()`;
 
 async function insertCatalog(db: Database, now: Date): Promise<void> {
-  const random = createRandom(SEED + 1);
-  const photoIds = await insertPhotos(db, random, now);
+  const bodyPhotoIds = await insertPhotos(db, createRandom(SEED + 1), now);
   const catalysts = [...generateCatalysts(CATALYST_COUNT, SEED)].map((catalyst, index) => ({
     ...catalyst,
     ...FIXED_CATALYSTS[index],
-    photoIds: [...new Set([random.pickItem(photoIds), random.pickItem(photoIds)])],
+    photoIds: choosePhotoIds(catalyst.id, bodyPhotoIds),
   }));
   await insertCatalysts(db, catalysts, now);
 }

@@ -1,9 +1,11 @@
+import { idParamsSchema } from '@troyline/domain/api/fields';
 import { sql, type RawBuilder } from 'kysely';
 import { requireUser } from '../../server/auth/authentication';
 import { buildServer, type ServerDependencies } from '../../server/buildServer';
 import { recordSubscriptionEvent } from '../../server/buyers/recordSubscriptionEvent';
 import type { Database } from '../../server/database/connect';
 import { getLastSmsEndpoint, runSandboxActionEndpoint } from '../devApi';
+import { insertStampPhoto } from '../sample/insertPhotos';
 
 /** Moves one subscription's dates back, so that the clock, and with it the prices, stays put. */
 async function ageSubscription(
@@ -39,6 +41,11 @@ export async function buildDevServer(dependencies: Omit<ServerDependencies, 'sms
         return Promise.resolve();
       },
     },
+  });
+
+  server.addHook('preHandler', async ({ routeOptions, params }) => {
+    if (routeOptions.url !== '/media/:id') return;
+    await insertStampPhoto(db, idParamsSchema.parse(params).id, clock.now());
   });
 
   server.route({
