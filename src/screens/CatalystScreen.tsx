@@ -79,13 +79,13 @@ export function CatalystScreen({ route, navigation }: ScreenProps<'Catalyst'>) {
                 />
               </Row>
               <WatchCard subject={toCatalystSubject(catalyst)} />
-              <SpecificationTable catalyst={catalyst} />
               <RegionBuyers
                 resource={buyers}
                 catalyst={catalyst}
                 onOpenBuyer={(id) => navigation.navigate('Buyer', { id, catalystId })}
                 onSeeAll={() => navigation.navigate('Buyers', { catalystId })}
               />
+              <SpecificationTable catalyst={catalyst} />
             </>
           )}
         </ResourceView>

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { RADIUS } from '../../utils/theme';
-import { Picture } from '../ui/Picture';
-import { Sheet } from '../ui/Sheet';
+import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
-import { ConverterDrawing } from './ConverterDrawing';
-import { ZoomablePhoto } from './ZoomablePhoto';
+import { CatalystPhoto } from './CatalystPhoto';
+import { PhotoViewer, describePhoto } from './PhotoViewer';
 
 export const GALLERY_HEIGHT = 140;
 
@@ -14,38 +13,36 @@ export const GALLERY_HEIGHT = 140;
 const PHOTO_WIDTH_FRACTION = 0.8;
 
 export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
-  const [openId, setOpenId] = useState<string | null>(null);
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
   const width = useColumnWidth() * (photoIds.length > 1 ? PHOTO_WIDTH_FRACTION : 1);
-  const describePhoto = (id: string) => `Photo ${photoIds.indexOf(id) + 1} of ${photoIds.length}`;
-  const renderPhoto = (id?: string) => (
-    <Picture mediaId={id} size="full" placeholder={<ConverterDrawing />} style={styles.photo} />
-  );
 
-  if (photoIds.length === 0) return renderPhoto();
+  if (photoIds.length === 0)
+    return <Notice icon="camera-off" message="No photo of this catalyst yet." />;
   return (
     <>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-
         style={styles.gallery}
         contentContainerStyle={styles.photos}
       >
-        {photoIds.map((id) => (
+        {photoIds.map((id, index) => (
           <Touchable
             key={id}
-            aria-label={describePhoto(id)}
-            onPress={() => setOpenId(id)}
+            aria-label={describePhoto(index, photoIds.length)}
+            onPress={() => setOpenIndex(index)}
             style={{ width }}
           >
-            {renderPhoto(id)}
+            <CatalystPhoto mediaId={id} size="full" style={styles.photo} />
           </Touchable>
         ))}
       </ScrollView>
-      {openId !== null && (
-        <Sheet title={describePhoto(openId)} onClose={() => setOpenId(null)}>
-          <ZoomablePhoto photoId={openId} />
-        </Sheet>
+      {openIndex !== null && (
+        <PhotoViewer
+          photoIds={photoIds}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
     </>
   );
