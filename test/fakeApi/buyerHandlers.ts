@@ -11,7 +11,7 @@ import filter from 'lodash/filter.js';
 import sortBy from 'lodash/sortBy.js';
 import { requireRecord } from './records';
 
-export function createBuyerHandlers({ clock, buyers, requests, catalysts }) {
+export function createBuyerHandlers({ clock, buyers, requests, catalysts, mediaIds }) {
   const withStatus = (buyer) => ({
     ...buyer,
     subscriptionStatus: getSubscriptionStatus(buyer, clock.now()),
@@ -48,6 +48,12 @@ export function createBuyerHandlers({ clock, buyers, requests, catalysts }) {
 
     'PATCH /me/buyer-profile': ({ user, body }) =>
       withStatus(Object.assign(requireProfile(user), body)),
+
+    'POST /media'() {
+      const id = randomUUID();
+      mediaIds.push(id);
+      return { id, url: `http://troyline.test/media/${id}` };
+    },
 
     'POST /dev/subscription'({ user, body }) {
       const profile = requireProfile(user);

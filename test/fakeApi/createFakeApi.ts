@@ -29,6 +29,7 @@ export function createFakeApi({ clock, catalysts, getPrices }) {
     lists: [],
     buyers: [],
     requests: [],
+    mediaIds: [],
     codesByPhone: new Map(),
   };
   const handlers = {
