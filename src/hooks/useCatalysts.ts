@@ -1,4 +1,9 @@
-import { getCatalystRecordsEndpoint, type CatalystRecord } from '@troyline/domain/api/catalog';
+import {
+  MAX_WATCHED_CATALYSTS,
+  getCatalystRecordsEndpoint,
+  type CatalystRecord,
+} from '@troyline/domain/api/catalog';
+import chunk from 'lodash/chunk';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useDeviceState } from '../context/deviceState';
@@ -17,8 +22,8 @@ export function useStoredCatalysts(ids: string[]): CatalystRecord[] {
 }
 
 /**
- * The stored catalysts of at most 50 `ids`, which are fetched again when the screen is opened or
- * refreshed. The value of `request` lists the ids that the catalog has never had.
+ * The stored catalysts of `ids`, which are fetched again when the screen is opened or refreshed.
+ * The value of `request` lists the ids that the catalog has never had.
  */
 export function useCatalysts(ids: string[]): {
   catalysts: CatalystRecord[];
@@ -28,9 +33,14 @@ export function useCatalysts(ids: string[]): {
   const { catalystStore } = useDeviceState();
 
   async function fetchCatalysts(): Promise<string[]> {
-    const { items } = await api.request(getCatalystRecordsEndpoint, {
-      querystring: { ids: ids.join(), values: 'false' },
-    });
+    const responses = await Promise.all(
+      chunk(ids, MAX_WATCHED_CATALYSTS).map((batch) =>
+        api.request(getCatalystRecordsEndpoint, {
+          querystring: { ids: batch.join(), values: 'false' },
+        }),
+      ),
+    );
+    const items = responses.flatMap((response) => response.items);
     const unknownIds = ids.filter((id) => !items.some((item) => item.id === id));
     const unknownCatalysts = pickCatalysts(catalystStore.getState(), unknownIds);
     catalystStore.saveCatalysts([

@@ -23,9 +23,10 @@ export function BuyerScreen({ route, navigation }: ScreenProps<'Buyer'>) {
     }
     return (
       <OfferForm
+        key={buyer.id}
         account={account}
-        buyerId={buyer.id}
-        initialCatalystId={route.params.catalystId}
+        buyer={buyer}
+        initialCatalystId={route.params.catalystId ?? null}
         onOpenSent={() => navigation.replace('Inbox', { box: 'sent' })}
       />
     );

@@ -1,16 +1,20 @@
 import { MAILBOXES } from '@troyline/domain/api/contactRequests';
+import min from 'lodash/min';
 import { SignInPrompt } from '../components/account/SignInPrompt';
+import { OfferedCatalystRow } from '../components/buyers/OfferedCatalystRow';
 import { RequestRow } from '../components/buyers/RequestRow';
 import { Body, ListBody } from '../components/ui/Body';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ErrorNotice } from '../components/ui/Notice';
+import { PriceNotices } from '../components/ui/PriceNotices';
 import { PendingView } from '../components/ui/ResourceView';
 import { Screen } from '../components/ui/Screen';
 import { Segmented } from '../components/ui/Segmented';
 import { useAccount, type Account } from '../context/session';
 import { useBuyerProfile } from '../hooks/useBuyerProfile';
-import { useMailbox, useSetRequestStatus } from '../hooks/useContactRequests';
+import { useMailbox, useStatusChanges } from '../hooks/useContactRequests';
 import { useNow } from '../hooks/useNow';
+import { useOfferedCatalysts } from '../hooks/useOfferedCatalysts';
 import type { ScreenProps } from '../navigation/routes';
 
 const MAILBOX_LABELS = { received: 'Received', sent: 'Sent' };
@@ -43,27 +47,31 @@ function Mailboxes({ route, navigation, account }: ScreenProps<'Inbox'> & { acco
   const box =
     MAILBOXES.find((name) => name === route.params?.box) ?? (isOnlySeller ? 'sent' : 'received');
   const mailbox = useMailbox(account, box);
-  const statusChange = useSetRequestStatus(account);
+  const statusChanges = useStatusChanges(account);
   const now = useNow();
-  const pendingChange = statusChange.isPending ? statusChange.variables : null;
-  const requests = mailbox.value?.map((request) =>
-    request.id === pendingChange?.id ? { ...request, ...pendingChange } : request,
-  );
+  const requests = mailbox.value;
+  const catalysts = useOfferedCatalysts(requests ?? []);
 
   return (
     <ListBody
       sections={[{ key: box, data: requests ?? [] }]}
       renderItem={(request) => (
         <RequestRow
-          request={request}
+          request={statusChanges.applyPendingChange(request)}
           now={now}
-          error={statusChange.variables?.id === request.id ? statusChange.error : null}
+          error={statusChanges.getError(request)}
           onStatusChange={
             box === 'received'
-              ? (status) => statusChange.mutate({ id: request.id, status })
+              ? (status) => statusChanges.changeStatus({ id: request.id, status })
               : undefined
           }
-        />
+        >
+          <OfferedCatalystRow
+            request={request}
+            catalyst={catalysts.find(({ id }) => id === request.catalystId)}
+            onOpen={(id) => navigation.navigate('Catalyst', { id })}
+          />
+        </RequestRow>
       )}
       onEndReached={mailbox.loadMore}
       onRefresh={mailbox.refresh}
@@ -79,6 +87,9 @@ function Mailboxes({ route, navigation, account }: ScreenProps<'Inbox'> & { acco
         <ErrorNotice error={mailbox.error} />
       ) : (
         <PendingView resource={mailbox} skeletonHeights={[160, 160]} />
+      )}
+      {catalysts.length > 0 && (
+        <PriceNotices quotedAt={min(catalysts.map(({ value }) => value?.quotedAt))} />
       )}
       {requests?.length === 0 && <EmptyState icon="inbox" {...EMPTY_TEXTS[box]} />}
     </ListBody>

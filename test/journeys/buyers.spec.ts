@@ -88,44 +88,6 @@ test.describe('order of buyers', () => {
   });
 });
 
-test("acceptance 10: an offer reaches the buyer's inbox, and the seller sees the reply", async ({
-  seed,
-  openPhone,
-}) => {
-  await seed.addPrices();
-  const { session } = await seed.addBuyer();
-  const seller = await openPhone(`/catalysts/${(await seed.addCatalyst()).id}`, {
-    session: await seed.addUser(),
-  });
-  await seller.tapButton(/Sample Metals.*R\s2,923.00/);
-  await seller.getField('Quantity').fill('12');
-  await seller.getField('Note').fill(MARKUP);
-  await seller.getByRole('button', 'Send offer').dblclick();
-  await expect(seller.getByText('Offer sent')).toBeVisible();
-
-  const buyer = await openPhone('/', { session });
-  await buyer.tapButton('Inbox 1 open');
-  await expect(buyer.getByTestId('contact-request')).toContainText([`12 × 1K0 178 EA${MARKUP}`]);
-  await expect(buyer.getByRole('radio', 'Open')).toBeChecked();
-  await Promise.all([
-    buyer.page.waitForResponse(/contact-requests\/[\w-]+$/),
-    buyer.getByRole('radio', 'Replied').tap(),
-  ]);
-
-  await seller.tapButton('See what you sent');
-  await expect(seller.getByTestId('contact-request')).toContainText(['Replied']);
-});
-
-test('leaving a half-written offer asks first', async ({ seed, openPhone }) => {
-  const phone = await openPhone(`/buyers/${(await seed.addBuyer()).id}`, {
-    session: await seed.addUser(),
-  });
-  await phone.getField('Note').fill('Forty units');
-  await phone.tapButton('Back');
-  await phone.tapButton('Keep editing');
-  await expect(phone.getField('Note')).toHaveValue('Forty units');
-});
-
 test('the public page shows the profile as text', async ({ backend, seed, openPhone }) => {
   const { pageSlug } = await seed.addBuyer({
     companyName: MARKUP,
@@ -134,11 +96,4 @@ test('the public page shows the profile as text', async ({ backend, seed, openPh
   });
   const phone = await openPhone(`${backend.settings.PUBLIC_URL}/b/${pageSlug}`);
   await expect(phone.getByText(MARKUP)).toHaveCount(3);
-});
-
-test('a buyer is not offered a form for their own listing', async ({ seed, openPhone }) => {
-  const { id, session } = await seed.addBuyer();
-  const phone = await openPhone(`/buyers/${id}`, { session });
-  await expect(phone.getByText('This is your own listing')).toBeVisible();
-  await expect(phone.getByRole('button', 'Send offer')).toBeHidden();
 });

@@ -1,50 +1,51 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Buyer } from '@troyline/domain/api/buyers';
 import { noteSchema } from '@troyline/domain/api/contactRequests';
 import { formatPhone } from '@troyline/domain/phone';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { Account } from '../../context/session';
-import { useCatalyst } from '../../hooks/useCatalyst';
-import { useSendOffer } from '../../hooks/useContactRequests';
+import { useSendOffer } from '../../hooks/useSendOffer';
 import { quantityTextSchema } from '../../utils/formSchemas';
-import { CatalystPicker } from '../catalog/CatalystPicker';
 import { Button } from '../ui/Button';
-import { CardList } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { Field } from '../ui/Field';
 import { FormField } from '../ui/FormField';
 import { LeaveGuard } from '../ui/LeaveGuard';
-import { ListRow } from '../ui/ListRow';
-import { ErrorNotice } from '../ui/Notice';
+import { ErrorNotice, Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
+import { OfferCatalystField } from './OfferCatalystField';
 
 const formSchema = z.object({ quantity: quantityTextSchema, note: noteSchema });
 
+const NEW_OFFER_VALUES = { quantity: '1', note: '' };
+
 interface OfferFormProps {
   account: Account;
-  buyerId: string;
-  initialCatalystId: string | undefined;
+  buyer: Buyer;
+  initialCatalystId: string | null;
   onOpenSent: () => void;
 }
 
-export function OfferForm({ account, buyerId, initialCatalystId, onOpenSent }: OfferFormProps) {
-  const [catalystId, setCatalystId] = useState(initialCatalystId);
-  const [isPicking, setIsPicking] = useState(false);
-  const catalystCode = useCatalyst(catalystId).value?.code ?? '…';
-  const sending = useSendOffer(account);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { quantity: '1', note: '' },
-  });
-  const submitForm = handleSubmit((fields) =>
-    sending.mutate({ ...fields, buyerId, catalystId: catalystId ?? null }),
+export function OfferForm({ account, buyer, initialCatalystId, onOpenSent }: OfferFormProps) {
+  const sending = useSendOffer(account, buyer.id);
+  const [restoredOffer] = useState(sending.unconfirmedOffer);
+  const [catalystId, setCatalystId] = useState(
+    restoredOffer ? restoredOffer.catalystId : initialCatalystId,
   );
+  const { control, handleSubmit, formState, reset } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: restoredOffer
+      ? { quantity: String(restoredOffer.quantity), note: restoredOffer.note }
+      : NEW_OFFER_VALUES,
+  });
+  const submitForm = handleSubmit((fields) => sending.sendOffer({ ...fields, catalystId }));
 
-  function chooseCatalyst(id: string | undefined): void {
-    setCatalystId(id);
-    setIsPicking(false);
+  function startNewOffer(): void {
+    sending.forgetOffer();
+    setCatalystId(initialCatalystId);
+    reset(NEW_OFFER_VALUES);
   }
 
   if (sending.isSuccess) {
@@ -62,15 +63,16 @@ export function OfferForm({ account, buyerId, initialCatalystId, onOpenSent }: O
   return (
     <>
       <SectionHeader title="Make an offer" />
-      <Field label="Catalyst (optional)">
-        <CardList>
-          <ListRow
-            title={catalystId ? catalystCode : 'Choose a catalyst'}
-            titleProps={{ font: catalystId ? 'monoBold' : 'regular' }}
-            onPress={() => setIsPicking(true)}
-          />
-        </CardList>
-      </Field>
+      {restoredOffer && restoredOffer.id === sending.unconfirmedOffer?.id && (
+        <Notice message="This is your last offer, which may not have arrived. Send it again, changed or not, and the buyer gets it only once.">
+          <Button variant="link" label="Start a different offer" onPress={startNewOffer} />
+        </Notice>
+      )}
+      <OfferCatalystField
+        catalystId={catalystId}
+        discountPct={buyer.discountPct}
+        onChange={setCatalystId}
+      />
       <FormField
         control={control}
         name="quantity"
@@ -90,18 +92,6 @@ export function OfferForm({ account, buyerId, initialCatalystId, onOpenSent }: O
         onPress={submitForm}
       />
       <LeaveGuard hasUnsavedText={formState.isDirty} />
-      {isPicking && (
-        <CatalystPicker
-          title="Choose a catalyst"
-          header={
-            catalystId !== undefined && (
-              <Button label="Leave the catalyst out" onPress={() => chooseCatalyst(undefined)} />
-            )
-          }
-          onPick={({ id }) => chooseCatalyst(id)}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
     </>
   );
 }

@@ -4,21 +4,22 @@ import {
   type ContactRequestStatus,
 } from '@troyline/domain/api/contactRequests';
 import { formatPhone } from '@troyline/domain/phone';
-import { formatCount } from '@troyline/domain/text';
 import { openURL } from 'expo-linking';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInstant } from '../../utils/dates';
+import { getErrorMessage } from '../../utils/errors';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/layout';
-import { ErrorNotice } from '../ui/Notice';
+import { Notice } from '../ui/Notice';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
 
 const STATUS_LABELS = { open: 'Open', replied: 'Replied', closed: 'Closed' };
 const STATUS_COLORS = { open: 'brand', replied: 'up', closed: 'muted' } as const;
 
-interface RequestRowProps {
+interface RequestRowProps extends PropsWithChildren {
   request: ContactRequest;
   now: Date;
   /** Why the last change of status was not saved. */
@@ -27,8 +28,9 @@ interface RequestRowProps {
   onStatusChange?: (status: ContactRequestStatus) => void;
 }
 
-export function RequestRow({ request, now, error, onStatusChange }: RequestRowProps) {
-  const { catalystCode, quantity, note, status, sellerPhone } = request;
+/** `children` say what is offered. */
+export function RequestRow({ request, now, error, onStatusChange, children }: RequestRowProps) {
+  const { note, status, sellerPhone } = request;
   return (
     <Column gap={8} style={styles.row} testID="contact-request">
       <Row>
@@ -44,9 +46,7 @@ export function RequestRow({ request, now, error, onStatusChange }: RequestRowPr
           <Badge label={STATUS_LABELS[status]} color={STATUS_COLORS[status]} />
         )}
       </Row>
-      <Text font={catalystCode ? 'monoBold' : 'bold'}>
-        {catalystCode ? `${quantity} × ${catalystCode}` : formatCount(quantity, 'catalyst')}
-      </Text>
+      {children}
       {note !== '' && <Text>{note}</Text>}
       {onStatusChange && (
         <Segmented
@@ -57,7 +57,7 @@ export function RequestRow({ request, now, error, onStatusChange }: RequestRowPr
           onChange={onStatusChange}
         />
       )}
-      <ErrorNotice error={error} />
+      {error && <Notice isWarning message={`The status wasn't saved. ${getErrorMessage(error)}`} />}
     </Column>
   );
 }

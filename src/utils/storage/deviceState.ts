@@ -28,6 +28,7 @@ export async function openDeviceState(backend: StorageBackend) {
     pricingStore: await openStore(ENTRIES.pricing, null),
     sessionStore: await openStore(ENTRIES.session, null),
     pendingSignOutStore: await openStore(ENTRIES.pendingSignOuts, []),
+    unconfirmedOfferStore: await openStore(ENTRIES.unconfirmedOffers, []),
     recentSearchStore: await openStore(ENTRIES.recentSearches, []),
     watchlistStore: await openStore(ENTRIES.watchlist, []),
     periodStore: await openStore(ENTRIES.period, 'day'),
@@ -36,6 +37,12 @@ export async function openDeviceState(backend: StorageBackend) {
     marketStore: await openStore(ENTRIES.market, null),
     catalystStore: await openCatalystStore(storage),
   };
+
+  // Unconfirmed offers belong to the signed-in user.
+  state.sessionStore.subscribe((session, previous) => {
+    if (previous && previous.user.id !== session?.user.id)
+      state.unconfirmedOfferStore.setState([], true);
+  });
 
   const { catalystStore, watchlistStore, chartStore, recentSearchStore } = state;
   await catalystStore.persistCatalysts(

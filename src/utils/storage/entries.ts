@@ -1,6 +1,7 @@
 /** What the phone stores apart from price lists, which `listStorage.ts` keeps for each user. */
 import { sessionSchema } from '@troyline/domain/api/accounts';
 import { catalystRecordSchema } from '@troyline/domain/api/catalog';
+import { offerSchema } from '@troyline/domain/api/contactRequests';
 import { currencyCodeSchema, regionCodeSchema } from '@troyline/domain/api/fields';
 import { SEARCH_MODES } from '@troyline/domain/api/search';
 import { PERIODS } from '@troyline/domain/trend';
@@ -27,6 +28,7 @@ export const ENTRIES = {
   session: { key: 'session', schema: sessionSchema.nullable() },
   /** The refresh tokens of sessions that ended on the phone, but not yet on the server. */
   pendingSignOuts: { key: 'pending-sign-outs', schema: z.array(z.string()) },
+  unconfirmedOffers: { key: 'unconfirmed-offers', schema: z.array(offerSchema) },
   recentSearches: { key: 'recent-searches', schema: z.array(recentSearchSchema) },
   watchlist: { key: 'watchlist', schema: watchlistSchema },
   period: { key: 'period', schema: z.literal(PERIODS) },
