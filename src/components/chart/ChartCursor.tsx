@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { createThemedStyles, useColors } from '../../context/theme';
 import type { Scrub } from '../../hooks/useScrub';
@@ -10,7 +10,6 @@ import { Text } from '../ui/Text';
 import { ScrubbedString } from './ScrubbedText';
 
 const DOT_SIZE = 12;
-const LABEL_WIDTH = 120;
 
 interface ChartCursorProps {
   scrub: Scrub;
@@ -42,7 +41,7 @@ function MovingCursor({ scrub, geometry, model }: ChartCursorProps) {
           <CursorDot key={line.key} line={line} sharedIndex={sharedIndex} />
         ))}
       </Animated.View>
-      <CursorDate scrub={scrub} geometry={geometry} model={model} />
+      <CursorDate scrub={scrub} model={model} />
     </>
   );
 }
@@ -63,38 +62,30 @@ function CursorDot({
   return <Animated.View style={[useStyles().dot, { backgroundColor }, positionStyle]} />;
 }
 
-function CursorDate({ scrub, geometry, model }: ChartCursorProps) {
-  const { sharedIndex } = scrub;
-  const { plot, dayWidth, width } = geometry;
-  const positionStyle = useAnimatedStyle(() => {
-    const x = plot.left + (sharedIndex.get() ?? 0) * dayWidth;
-    return { transform: [{ translateX: clamp(x - LABEL_WIDTH / 2, 0, width - LABEL_WIDTH) }] };
-  });
-
+function CursorDate({ scrub, model }: Omit<ChartCursorProps, 'geometry'>) {
   function formatDayAt(dayIndex: number | null): string {
     const day = model.days[dayIndex ?? -1];
     return day ? formatPointDay(model, day, 'full') : '';
   }
 
   return (
-    <Animated.View style={[useStyles().label, positionStyle]}>
-      <Text
-        size="caption"
-        font="bold"
-        align="center"
-        allowFontScaling={false}
-        testID="chart-cursor"
-      >
-        <ScrubbedString scrub={scrub} format={formatDayAt} />
-      </Text>
-    </Animated.View>
+    <Text
+      size="caption"
+      font="bold"
+      align="center"
+      allowFontScaling={false}
+      style={useStyles().label}
+      testID="chart-cursor"
+    >
+      <ScrubbedString scrub={scrub} format={formatDayAt} />
+    </Text>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   cursor: { width: 1, pointerEvents: 'none' },
   rule: { position: 'absolute', left: -0.5, width: 1, backgroundColor: colors.muted },
-  label: { position: 'absolute', width: LABEL_WIDTH },
+  label: { position: 'absolute', left: 0, right: 0 },
   dot: {
     position: 'absolute',
     left: -DOT_SIZE / 2,
