@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { generateCatalysts } from '../../dev/sample/generateCatalysts';
 import { createRandom } from '../../dev/sample/random';
-import { DAMAGE_KINDS, generateDamagedQueries } from '../../test/support/damageCode';
+import { generateDamagedQueries } from '../../test/support/damageCode';
 import { searchAllPages, shareCatalog } from '../../test/support/searchCatalog';
 
 const describeMatches = (items) =>
@@ -67,10 +67,10 @@ describe('on a generated catalog, the server and the phone agree', () => {
   });
 
   test('on the order of the matches of a damaged code', () => {
-    const random = createRandom(8);
-    const queries = Object.keys(DAMAGE_KINDS).flatMap((kind) =>
-      generateDamagedQueries(catalog.catalysts, { kind, count: 100, random }),
-    );
+    const queries = generateDamagedQueries(catalog.catalysts, {
+      count: 300,
+      random: createRandom(8),
+    });
     return assertSameOrder(catalog, fc.constantFrom(...queries.map(({ q }) => q)));
   });
 });

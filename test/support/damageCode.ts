@@ -1,4 +1,4 @@
-import { LOOK_ALIKES, toCodeGroups } from '@troyline/domain/search/keys';
+import { LOOK_ALIKES, isSearchable, toCodeGroups } from '@troyline/domain/search/keys';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789';
 const CONFUSED_FROM = LOOK_ALIKES.from + LOOK_ALIKES.to;
@@ -45,14 +45,17 @@ export const DAMAGE_KINDS = {
   'a dropped group': dropGroup,
 };
 
-/** Damaged queries for codes of 6 or more characters, each with the id that it should find. */
+/**
+ * Damaged queries, each with the id that it should find. Without a `kind`, each is of any kind
+ * that its code can suffer.
+ */
 export function generateDamagedQueries(catalysts, { kind, count, random }) {
+  const damageFunctions = kind ? [DAMAGE_KINDS[kind]] : Object.values(DAMAGE_KINDS);
   const queries = [];
   while (queries.length < count) {
     const { id, code } = random.pickItem(catalysts);
-    const groups = toCodeGroups(code);
-    const q = groups.join('').length >= 6 && DAMAGE_KINDS[kind](groups, random);
-    if (q) queries.push({ id, code, q });
+    const q = random.pickItem(damageFunctions)(toCodeGroups(code), random);
+    if (q && isSearchable(q)) queries.push({ id, code, q });
   }
   return queries;
 }
