@@ -23,7 +23,7 @@ export const getPriceGuideEndpoint = {
       200: z.object({
         /** `null` if there are too many matches to rank. */
         matchCount: z.number().nullable(),
-        /** The lower, then the upper; `null` if too many match, or too few have a value. */
+        /** The lower, then the upper; `null` if too many or too few match, or one has no value. */
         quartiles: z.array(assaySchema).nullable(),
       }),
     },

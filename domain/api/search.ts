@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_KEY_LENGTH, MIN_KEY_LENGTH, isSearchable, toQueryGroups } from '../search/keys';
+import { MAX_KEY_LENGTH, MIN_KEY_LENGTH, isSearchable, toQueryKey } from '../search/keys';
 import { MATCH_KINDS } from '../search/matchCode';
 import { catalystRecordSchema, catalystSummarySchema } from './catalog';
 import { narrowResponse, type Endpoint } from './endpoint';
@@ -14,7 +14,7 @@ export const searchTextSchema = z
   .string()
   .max(4 * MAX_KEY_LENGTH, { error: TOO_LONG_MESSAGE, abort: true })
   .refine(isSearchable, `must have at least ${MIN_KEY_LENGTH} letters or digits`)
-  .refine((text) => toQueryGroups(text).join('').length <= MAX_KEY_LENGTH, TOO_LONG_MESSAGE);
+  .refine((text) => toQueryKey(text).length <= MAX_KEY_LENGTH, TOO_LONG_MESSAGE);
 
 const searchModeSchema = z.enum(SEARCH_MODES, 'must be code or model');
 

@@ -50,6 +50,11 @@ export function toSearchKey(code: string): string {
   return toCodeGroups(code).join('');
 }
 
+/** Like `toSearchKey`, but keeps wildcards. */
+export function toQueryKey(query: string): string {
+  return toQueryGroups(query).join('');
+}
+
 export function foldLookAlikes(key: string): string {
   return translateCharacters(key, LOOK_ALIKES);
 }

@@ -1,5 +1,5 @@
 import { parseCodeQuery, type CodeQuery } from './codeQuery';
-import { foldLookAlikes, toQueryGroups, toSearchKey } from './keys';
+import { foldLookAlikes, toQueryKey, toSearchKey } from './keys';
 import { findQueryIndex } from './matchCode';
 
 export interface CodeSegment {
@@ -74,5 +74,5 @@ export function markExtraCharacters(code: string, query: string): CodeSegment[] 
     offset === -1
       ? findCommonIndexes(foldedQueryKey, foldedKey)
       : [...foldedKey].map((_, index) => offset + index);
-  return splitIntoSegments(query, (text) => toQueryGroups(text).join(''), matchingIndexes);
+  return splitIntoSegments(query, toQueryKey, matchingIndexes);
 }

@@ -53,10 +53,9 @@ export function buildPriceGuide(matches: Assay[], prices: RankingPrices): PriceG
   const quartiles = QUARTILE_FRACTIONS.flatMap(
     (fraction) => rankedMatches[Math.ceil(fraction * rankedMatches.length) - 1]?.assay ?? [],
   );
-  return {
-    matchCount: matches.length,
-    quartiles: rankedMatches.length >= MIN_GUIDE_MATCHES ? quartiles : null,
-  };
+  // The quartiles of only the matches that have a value would be biased.
+  const isComplete = rankedMatches.length === matches.length && matches.length >= MIN_GUIDE_MATCHES;
+  return { matchCount: matches.length, quartiles: isComplete ? quartiles : null };
 }
 
 /** In ascending order, also when prices have moved since the quartiles were ranked. */

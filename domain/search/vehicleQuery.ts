@@ -23,7 +23,10 @@ const TRAILING_DETAIL = new RegExp(
   'i',
 );
 
-export interface TermTest {
+/** A code seldom starts with a word of four letters; a brand does, unless it is one of these. */
+const CAR_NAME_WORD = /^(\p{L}{4,}|BMW|BYD|DS|GMC|GWM|KIA|MG|RAM|VW)$/u;
+
+interface TermTest {
   text: string;
   /** Whether a term may merely start with `text`. */
   isPrefix: boolean;
@@ -91,4 +94,9 @@ export function meetsCondition(terms: string[], condition: TermCondition): boole
   const passesTest = ({ text, isPrefix }: TermTest) =>
     isPrefix ? terms.some((term) => term.startsWith(text)) : terms.includes(text);
   return condition.every((tests) => tests.some(passesTest));
+}
+
+/** A guess, which only chooses the advice for a query that matches nothing. */
+export function looksLikeCarName(text: string): boolean {
+  return CAR_NAME_WORD.test(toCodeGroups(text)[0] ?? '');
 }

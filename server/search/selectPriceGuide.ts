@@ -42,15 +42,14 @@ const SELECT_PRICE_GUIDE = {
         ${multiplyContent('pt_gpt', '$4')} + ${multiplyContent('pd_gpt', '$5')} +
         ${multiplyContent('rh_gpt', '$6')} - (select $7::numeric * ${OUNCE_PER_KG_GPT})
       ) as score
-      from matches where (select match_count from total) is not null
-    ),
-    valued as (select count(score) as valued_count from scored)
+      from matches where (select match_count from total) >= ${MIN_GUIDE_MATCHES}
+    )
     select match_count::integer as "matchCount", (
       select json_agg(${toJsonExpression(ASSAY_COLUMNS)} order by rank)
-      from valued, (select *, row_number() over (order by score) as rank from scored) ranked
-      where valued_count >= ${MIN_GUIDE_MATCHES} and rank = any(array(
-        select ceil(fraction * valued_count)::bigint
-        from valued, unnest(array[${QUARTILE_FRACTIONS.join()}]) fraction
+      from (select *, row_number() over (order by score) as rank from scored) ranked
+      where (select count(score) from scored) = match_count and rank = any(array(
+        select ceil(fraction * match_count)::bigint
+        from unnest(array[${QUARTILE_FRACTIONS.join()}]) fraction
       ))
     ) as quartiles
     from total`,

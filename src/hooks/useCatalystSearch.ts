@@ -1,16 +1,15 @@
 import type { SearchMode, SearchRequest } from '@troyline/domain/api/search';
-import { toSearchKey } from '@troyline/domain/search/keys';
-import { useState } from 'react';
+import { isSearchable, toSearchKey } from '@troyline/domain/search/keys';
+import { useMemo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { useDeviceState } from '../context/deviceState';
+import { findResultIds } from '../utils/recentSearches';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useSearchResults, type SearchResults } from './useSearchResults';
+import { useSearchResults } from './useSearchResults';
 
 const TYPING_DELAY_MS = 150;
 
-export type CatalystSearch = ReturnType<typeof useCatalystSearch>;
-
-function hasDirectMatch(results: SearchResults): boolean {
-  return results.items.some((item) => item.match !== 'close');
-}
+export type CatalystSearch = ReturnType<typeof useCatalystSearch>['search'];
 
 /** Earlier results may stay on screen only while the user adds or deletes characters at the end. */
 function isSameTyping(earlier: SearchRequest, later: SearchRequest): boolean {
@@ -23,29 +22,44 @@ function isSameTyping(earlier: SearchRequest, later: SearchRequest): boolean {
 
 /** The state of a search field: its text, its mode, and the results as the user types. */
 export function useCatalystSearch(initialRequest: Partial<SearchRequest> = {}) {
+  const { recentSearchStore } = useDeviceState();
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialRequest.q ?? '');
   const [mode, setMode] = useState<SearchMode>(initialRequest.mode === 'model' ? 'model' : 'code');
-  const q = useDebouncedValue(text.trim(), TYPING_DELAY_MS);
-  const results = useSearchResults({ q, mode });
+  const typedQuery = text.trim();
+  // The query for which the mode was chosen, by a tap or by a recent search, has no fallback.
+  const [pinnedQuery, setPinnedQuery] = useState(() =>
+    findResultIds(recentSearchStore.getState(), { q: text, mode }).length > 0 ? typedQuery : '',
+  );
 
-  const latest = results.value;
-  const shown = latest && isSameTyping(latest, { q: text, mode }) ? latest : undefined;
-  const isCurrent = shown?.q === text.trim() && shown.mode === mode;
-  const foundNothing = isCurrent && !hasDirectMatch(shown);
-  const otherMode: SearchMode = mode === 'code' ? 'model' : 'code';
-  const other = useSearchResults({ q: foundNothing ? q : '', mode: otherMode }).value;
-  const isOtherModeBetter = other?.q === q && other.mode === otherMode && hasDirectMatch(other);
+  const q = useDebouncedValue(typedQuery, TYPING_DELAY_MS);
+  const fallback = q !== pinnedQuery;
+  const request = useMemo(() => ({ q, mode, fallback }), [q, mode, fallback]);
+  const results = useSearchResults(request);
 
-  return {
+  const isIdle = !isSearchable(text) || !isSearchable(q);
+  const latest = isIdle ? undefined : results.value;
+  const shown = latest && isSameTyping(latest.request, { q: text, mode }) ? latest : undefined;
+
+  const search = {
     text,
     setText,
-    /** The text once typing has paused. */
-    q,
-    mode,
-    setMode,
+    clearText: () => {
+      setText('');
+      inputRef.current?.focus();
+    },
+    /** Made once typing has paused. */
+    request,
+    /** The mode of the results on screen, which may not be the requested one. */
+    mode: shown?.mode ?? mode,
+    chooseMode: (chosenMode: SearchMode) => {
+      setMode(chosenMode);
+      setPinnedQuery(typedQuery);
+    },
+    isIdle,
     results: { ...results, value: shown },
     /** The results answer the text and mode as they are now. */
-    isCurrent,
-    suggestedMode: isOtherModeBetter ? otherMode : null,
+    isCurrent: shown?.request.q === typedQuery && shown.request.fallback === fallback,
   };
+  return { search, inputRef };
 }

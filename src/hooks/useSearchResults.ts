@@ -2,80 +2,89 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import {
   searchRecordsEndpoint,
+  type SearchOutcome,
   type SearchRequest,
   type SearchResult,
 } from '@troyline/domain/api/search';
 import { isSearchable } from '@troyline/domain/search/keys';
-import { searchInMemory } from '@troyline/domain/search/searchInMemory';
 import omit from 'lodash/omit';
 import { useMemo } from 'react';
 import { useDeviceState } from '../context/deviceState';
 import { useOutdatedReason } from '../context/outdatedReason';
 import { useServices } from '../context/services';
 import type { Resource } from '../utils/resource';
+import { useLocalSearch } from './useLocalSearch';
 
-/** Results carry the request that they answer, which may be older than the text in the field. */
-export interface SearchResults extends SearchRequest {
-  items: SearchResult[];
+export interface SearchResults extends SearchOutcome<SearchResult> {
+  /** May be older than the text in the field. */
+  request: SearchRequest;
   hasMore: boolean;
   /** Only the catalysts on this phone were searched. */
   isLocal: boolean;
+  /** Close matches on this phone, while the catalog may hold the typed code itself. */
+  unconfirmedItems: SearchResult[];
 }
 
-/** Each request has its own query key, so a superseded one is aborted and replaces nothing. */
-export function useSearchResults({
-  q,
-  mode,
-}: SearchRequest): Resource<SearchResults> & { loadMore: () => void } {
+interface SearchResource extends Resource<SearchResults> {
+  loadNextPage: () => void;
+  hasNextPageFailed: boolean;
+}
+
+/**
+ * `request` must be memoized. Each has its own query key, so a superseded one is aborted and
+ * replaces nothing.
+ */
+export function useSearchResults(request: SearchRequest): SearchResource {
   const { api } = useServices();
   const { catalystStore } = useDeviceState();
-  const isEnabled = isSearchable(q);
+  const isEnabled = isSearchable(request.q);
 
   const query = useInfiniteQuery({
-    queryKey: ['search', q, mode],
+    queryKey: ['search', request],
     enabled: isEnabled,
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
     initialPageParam: 1,
     async queryFn({ pageParam: page, signal }) {
-      const querystring = { q, mode, page, values: 'false' } as const;
+      const fallback = request.fallback ? 'true' : undefined;
+      const querystring = { ...request, fallback, page, values: 'false' } as const;
       const response = await api.request(searchRecordsEndpoint, { querystring }, { signal });
       catalystStore.saveCatalysts(
         response.items.map((item) => omit(item, 'match', 'matchedAlias')),
       );
-      return { ...response, request: { q, mode } };
+      return { ...response, request };
     },
     getNextPageParam: (lastPage) => lastPage.nextPage,
   });
 
-  const { data, error, hasNextPage, isPlaceholderData, fetchNextPage, refetch } = query;
-  const outdatedReason = useOutdatedReason(query);
+  const { data, hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData } = query;
+  // The end of the list reports on the next page; the rows above it are still current.
+  const outdatedReason = useOutdatedReason({
+    error: isFetchNextPageError ? null : query.error,
+    isFetching: isFetching && !query.isFetchingNextPage,
+  });
   const isAwaitingServer = isEnabled && (!data || isPlaceholderData);
-  const localItems = useMemo(
-    () =>
-      isAwaitingServer
-        ? searchInMemory([...catalystStore.getState().values()], { q, mode }).items.filter(
-            ({ isWithdrawn, match }) => !isWithdrawn && match !== 'close',
-          )
-        : [],
-    [isAwaitingServer, catalystStore, q, mode],
-  );
+  const localResults = useLocalSearch(isAwaitingServer ? request : null, outdatedReason !== null);
 
-  function getResults(): SearchResults | undefined {
-    if (localItems.length > 0) return { q, mode, items: localItems, hasMore: false, isLocal: true };
-    const request = data?.pages[0]?.request;
-    if (!isEnabled || !request) return undefined;
-    const items = data.pages.flatMap((page) => page.items);
-    return { ...request, items, hasMore: hasNextPage, isLocal: false };
-  }
+  const serverResults = useMemo((): SearchResults | undefined => {
+    if (!isEnabled || !data?.pages[0]) return undefined;
+    return {
+      ...data.pages[0],
+      items: data.pages.flatMap((page) => page.items),
+      hasMore: data.pages.at(-1)?.nextPage !== null,
+      isLocal: false,
+      unconfirmedItems: [],
+    };
+  }, [isEnabled, data]);
 
   return {
-    value: getResults(),
-    error,
+    value: localResults ?? serverResults,
+    error: query.error,
     outdatedReason,
-    refresh: async () => isEnabled && (await refetch()),
-    loadMore: () => {
-      if (hasNextPage && !isPlaceholderData) void fetchNextPage({ cancelRefetch: false });
+    refresh: async () => isEnabled && (await query.refetch()),
+    loadNextPage: () => {
+      if (hasNextPage && !isPlaceholderData) void query.fetchNextPage({ cancelRefetch: false });
     },
+    hasNextPageFailed: isFetchNextPageError && !isFetching,
   };
 }

@@ -1,6 +1,8 @@
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View, useWindowDimensions, type TextInput } from 'react-native';
+import { isDirectMatch } from '@troyline/domain/search/matchCode';
+import { useCallback, useEffect } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { RegionBuyers } from '../components/buyers/RegionBuyers';
+import { PriceGuideCard } from '../components/catalog/PriceGuideCard';
 import { SearchField } from '../components/catalog/SearchField';
 import { SearchResultList } from '../components/catalog/SearchResultList';
 import { Button } from '../components/ui/Button';
@@ -9,58 +11,67 @@ import { BackButton } from '../components/ui/Screen';
 import { usePreferences } from '../context/preferences';
 import { useBuyers } from '../hooks/useBuyers';
 import { useCatalystSearch } from '../hooks/useCatalystSearch';
-import { useRecentSearches } from '../hooks/useRecentSearches';
+import { usePriceGuide } from '../hooks/usePriceGuide';
+import { useSearchRecording } from '../hooks/useRecentSearches';
 import type { ScreenProps } from '../navigation/routes';
 
 /** On a shorter screen, a second buyer would push the first match under the keyboard. */
 const MIN_HEIGHT_FOR_TWO_BUYERS = 800;
 
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
-  const search = useCatalystSearch(route.params);
-  const { q, mode } = search;
-  const inputRef = useRef<TextInput>(null);
-  const { recordSearch } = useRecentSearches();
+  const { search, inputRef } = useCatalystSearch(route.params);
+  const { q, mode } = search.request;
+  const results = search.results.value;
+  const guide = usePriceGuide(search.results);
   const buyerCount = useWindowDimensions().height >= MIN_HEIGHT_FOR_TWO_BUYERS ? 2 : 1;
   const buyers = useBuyers(usePreferences().pricing.region, buyerCount);
+  useSearchRecording(results);
 
   useEffect(() => navigation.setParams({ q: q || undefined, mode }), [navigation, q, mode]);
+
+  const openCatalyst = useCallback(
+    ({ id }: { id: string }) => navigation.navigate('Catalyst', { id }),
+    [navigation],
+  );
 
   const header = (
     <>
       <BackButton />
       <View style={styles.field}>
-        <SearchField
-          search={search}
-          inputRef={inputRef}
-          autoFocus={search.text === ''}
-          onSubmit={() => recordSearch({ q: search.text, mode })}
-        />
+        <SearchField search={search} inputRef={inputRef} autoFocus={search.text === ''} />
       </View>
     </>
+  );
+  const buyersBlock = (
+    <RegionBuyers
+      resource={buyers}
+      onOpenBuyer={(id) => navigation.navigate('Buyer', { id })}
+      onSeeAll={() => navigation.navigate('Buyers')}
+    />
   );
 
   return (
     <Frame header={header}>
       <SearchResultList
         search={search}
+        totalCount={guide?.value?.matchCount}
         header={
-          <RegionBuyers
-            resource={buyers}
-            onOpenBuyer={(id) => navigation.navigate('Buyer', { id })}
-            onSeeAll={() => navigation.navigate('Buyers')}
-          />
+          <>
+            {guide && <PriceGuideCard guide={guide} isCurrent={search.isCurrent} />}
+            {results?.items.some(isDirectMatch) && buyersBlock}
+          </>
         }
-        noMatchAction={
-          <Button
-            icon="sliders"
-            label="Try your own figures"
-            onPress={() => navigation.navigate('Calculator')}
-          />
+        noMatchFooter={
+          <>
+            {buyersBlock}
+            <Button
+              variant="link"
+              label="Have an assay? Use the calculator"
+              onPress={() => navigation.navigate('Calculator')}
+            />
+          </>
         }
-        onPick={({ id }) => {
-          recordSearch({ q, mode });
-          navigation.navigate('Catalyst', { id });
-        }}
+        onPick={openCatalyst}
       />
     </Frame>
   );

@@ -55,7 +55,7 @@ export function RegionBuyers({ resource, catalyst, onOpenBuyer, onSeeAll }: Regi
   return (
     <>
       <SectionHeader title="Buyers in your region">
-        <Button variant="link" label="See all" onPress={onSeeAll} />
+        {buyers?.length !== 0 && <Button variant="link" label="See all" onPress={onSeeAll} />}
       </SectionHeader>
       {renderBuyers()}
     </>

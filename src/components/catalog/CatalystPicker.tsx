@@ -1,6 +1,6 @@
-import type { SearchResult } from '@troyline/domain/api/search';
-import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import type { CatalystRecord } from '@troyline/domain/api/catalog';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCatalystSearch } from '../../hooks/useCatalystSearch';
 import { SCREEN_PADDING } from '../../utils/theme';
 import { Sheet } from '../ui/Sheet';
@@ -11,18 +11,16 @@ interface CatalystPickerProps {
   title: string;
   header?: ReactNode;
   idleContent?: ReactNode;
-  onPick: (catalyst: SearchResult) => void;
+  onPick: (catalyst: CatalystRecord) => void;
   onClose: () => void;
 }
 
 /** Search in a sheet. After a pick the field is empty and focused, ready for the next code. */
 export function CatalystPicker({ title, onPick, onClose, ...listProps }: CatalystPickerProps) {
-  const search = useCatalystSearch();
-  const inputRef = useRef<TextInput>(null);
+  const { search, inputRef } = useCatalystSearch();
 
-  function handlePick(catalyst: SearchResult): void {
-    search.setText('');
-    inputRef.current?.focus();
+  function handlePick(catalyst: CatalystRecord): void {
+    search.clearText();
     onPick(catalyst);
   }
 

@@ -1,16 +1,15 @@
-import { markDifferences } from '@troyline/domain/search/markDifferences';
+import type { CodeSegment } from '@troyline/domain/search/markDifferences';
 import { createThemedStyles } from '../../context/theme';
 import { Text, type TextProps } from '../ui/Text';
 
 interface MarkedCodeProps extends Pick<TextProps, 'size'> {
-  code: string;
-  query: string;
+  segments: CodeSegment[];
 }
 
-/** A close match's code, with the characters that differ from the query underlined. */
-export function MarkedCode({ code, query, size }: MarkedCodeProps) {
+/** A close match's code, or the typed text, with the characters that differ underlined. */
+export function MarkedCode({ segments, size }: MarkedCodeProps) {
   const styles = useStyles();
-  return markDifferences(code, query).map(({ text, isDifferent }, index) =>
+  return segments.map(({ text, isDifferent }, index) =>
     isDifferent ? (
       <Text
         key={index}

@@ -16,17 +16,10 @@ interface SearchFieldProps {
   search: CatalystSearch;
   inputRef: RefObject<TextInput | null>;
   autoFocus: boolean;
-  onSubmit?: () => void;
 }
 
-export function SearchField({ search, inputRef, autoFocus, onSubmit }: SearchFieldProps) {
-  const { text, setText, mode } = search;
-
-  function clearText(): void {
-    setText('');
-    inputRef.current?.focus();
-  }
-
+export function SearchField({ search, inputRef, autoFocus }: SearchFieldProps) {
+  const { text, setText, clearText, mode, request } = search;
   return (
     <Input
       ref={inputRef}
@@ -35,13 +28,12 @@ export function SearchField({ search, inputRef, autoFocus, onSubmit }: SearchFie
       placeholder={PLACEHOLDERS[mode]}
       value={text}
       onChangeText={setText}
-      onSubmitEditing={onSubmit}
       maxLength={MAX_KEY_LENGTH}
       autoFocus={autoFocus}
       autoCorrect={false}
       spellCheck={false}
       autoComplete="off"
-      autoCapitalize={mode === 'code' ? 'characters' : 'words'}
+      autoCapitalize={request.mode === 'code' ? 'characters' : 'words'}
       enterKeyHint="search"
       style={mode === 'code' && text !== '' && styles.code}
       leading={<Icon name="search" color="muted" />}
@@ -63,7 +55,7 @@ export function SearchModePicker({ search }: { search: CatalystSearch }) {
       options={SEARCH_MODES}
       optionLabels={MODE_LABELS}
       value={search.mode}
-      onChange={search.setMode}
+      onChange={search.chooseMode}
     />
   );
 }

@@ -1,21 +1,25 @@
+import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import type { SearchResult } from '@troyline/domain/api/search';
-import { findOldestQuoteTime } from '@troyline/domain/prices';
+import { formatNumber } from '@troyline/domain/format';
 import { SPARKLINE_RANGE } from '@troyline/domain/ranges';
-import { isSearchable } from '@troyline/domain/search/keys';
+import { toSearchKey } from '@troyline/domain/search/keys';
+import { isDirectMatch } from '@troyline/domain/search/matchCode';
 import { formatCount } from '@troyline/domain/text';
-import type { ReactNode } from 'react';
+import countBy from 'lodash/countBy';
+import partition from 'lodash/partition';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useMarket } from '../../context/market';
 import type { CatalystSearch } from '../../hooks/useCatalystSearch';
 import { describeMarketPeriod } from '../../utils/describePeriod';
 import { ListBody } from '../ui/Body';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Notice } from '../ui/Notice';
-import { PriceNotices } from '../ui/PriceNotices';
-import { ResourceView } from '../ui/ResourceView';
+import { PendingView } from '../ui/ResourceView';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Text } from '../ui/Text';
 import { SearchModePicker } from './SearchField';
+import { NoMatchAdvice, NoMatchHeading } from './SearchNoMatch';
+import { NextPageNotice, SearchNotices } from './SearchNotices';
 import { SearchResultRow } from './SearchResultRow';
 
 const IDLE_TEXTS = {
@@ -26,107 +30,114 @@ const IDLE_TEXTS = {
   model: { title: 'Type a brand and model', advice: 'For example: VW Golf.' },
 };
 
-const SUGGESTION_LABELS = { code: 'Show matches by code', model: 'Show matches by car model' };
+const CLOSE_MATCHES_HEADER = (
+  <SectionHeader
+    title="Close matches"
+    caption="One character can change the value a lot. Check the body."
+  />
+);
 
 interface SearchResultListProps {
   search: CatalystSearch;
-  onPick: (result: SearchResult) => void;
+  /** Rows are rendered again whenever its identity changes. */
+  onPick: (catalyst: CatalystRecord) => void;
+  /** The number of direct matches on all pages, if it is known. */
+  totalCount?: number | null;
   /** Shown above the results, or above the hint while nothing is typed. */
   header?: ReactNode;
   /** Replaces the hint while nothing is typed. */
   idleContent?: ReactNode;
-  /** Offered when nothing matches. */
-  noMatchAction?: ReactNode;
+  /** Shown after the advice when the catalog has no direct match. */
+  noMatchFooter?: ReactNode;
 }
 
-export function SearchResultList({
-  search,
-  onPick,
-  header,
-  idleContent,
-  noMatchAction,
-}: SearchResultListProps) {
-  const { results, suggestedMode, isCurrent } = search;
+export function SearchResultList(props: SearchResultListProps) {
+  const { search, onPick, totalCount, header, idleContent, noMatchFooter } = props;
+  const { results: resource, isIdle, isCurrent } = search;
   const market = useMarket().value?.market;
-  const isIdle = !isSearchable(search.text);
-  const shown = isIdle ? undefined : results.value;
-  const items = shown?.items ?? [];
-  const directMatches = items.filter(({ match }) => match !== 'close');
-  const closeMatches = items.filter(({ match }) => match === 'close');
-  const hasNoMatch = shown !== undefined && directMatches.length === 0 && !results.outdatedReason;
-  const hasMoreDirectMatches = shown?.hasMore && closeMatches.length === 0;
-  const matchCount = hasMoreDirectMatches
-    ? `${directMatches.length}+ matches`
-    : formatCount(directMatches.length, 'match', 'matches');
+  const [revealedQuery, setRevealedQuery] = useState<string | null>(null);
 
-  const sections = [
-    {
-      key: 'direct',
-      data: directMatches,
-      header: (
-        <SectionHeader
-          title={shown?.isLocal ? 'On this phone' : isCurrent ? matchCount : 'Searching…'}
-          caption={describeMarketPeriod(market, SPARKLINE_RANGE)}
+  let results = resource.value;
+  if (results?.request.q === revealedQuery) {
+    const { items, unconfirmedItems } = results;
+    results = { ...results, items: [...items, ...unconfirmedItems], unconfirmedItems: [] };
+  }
+  const query = results?.request.q ?? '';
+  const items = results?.items ?? [];
+  const unconfirmedCount = results?.unconfirmedItems.length ?? 0;
+  const [directMatches, closeMatches] = partition(items, isDirectMatch);
+  const noMatch = !results?.isLocal && directMatches.length === 0 ? results : undefined;
+  const hasThumbnails = items.some(({ photoIds }) => photoIds.length > 0);
+  const rowCountsByKey = countBy(items, ({ code }) => toSearchKey(code));
+
+  function describeDirectMatches(): string {
+    if (results?.isLocal) return 'On this phone';
+    if (!isCurrent) return 'Searching…';
+    if (!results?.hasMore || closeMatches.length > 0) {
+      return formatCount(directMatches.length, 'match', 'matches');
+    }
+    return `${totalCount ? formatNumber(String(totalCount)) : `${directMatches.length}+`} matches`;
+  }
+
+  function renderRow({ id, code, match, matchedAlias }: SearchResult) {
+    const exactLabel = isCurrent ? 'Exact match' : '…';
+    return (
+      <View style={!isCurrent && styles.outdated}>
+        <SearchResultRow
+          catalystId={id}
+          matchedAlias={matchedAlias}
+          closeQuery={match === 'close' ? query : null}
+          matchLabel={match === 'exact' ? exactLabel : null}
+          hasThumbnail={hasThumbnails}
+          // Whoever searches by car has no code to tell the rows apart by.
+          hasWeight={search.mode === 'model' || rowCountsByKey[toSearchKey(code)] !== 1}
+          onPick={onPick}
         />
-      ),
-    },
-    {
-      key: 'close',
-      data: closeMatches,
-      header: (
-        <SectionHeader
-          title="Close matches"
-          caption="One character can change the value a lot. Check the body."
+      </View>
+    );
+  }
+
+  const directHeader = (
+    <SectionHeader
+      title={describeDirectMatches()}
+      caption={describeMarketPeriod(market, SPARKLINE_RANGE)}
+    />
+  );
+  const footer = (
+    <>
+      {results?.hasMore && <NextPageNotice resource={resource} />}
+      {unconfirmedCount > 0 && resource.outdatedReason && (
+        <Button
+          variant="link"
+          label={`Show ${formatCount(unconfirmedCount, 'similar code')} on this phone`}
+          onPress={() => setRevealedQuery(query)}
         />
-      ),
-    },
-  ];
+      )}
+      {noMatch && <NoMatchAdvice results={noMatch} search={search} />}
+      {noMatch && noMatchFooter}
+    </>
+  );
 
   return (
     <ListBody
-      sections={sections}
-      renderItem={(result) => (
-        <SearchResultRow
-          result={result}
-          query={shown?.q ?? ''}
-          isCurrent={isCurrent}
-          onPress={() => onPick(result)}
-        />
-      )}
-      footer={hasNoMatch && noMatchAction}
-      onEndReached={results.loadMore}
-      onRefresh={results.refresh}
+      contentKey={`${search.mode} ${query}`}
+      sections={[
+        { key: 'direct', data: directMatches, header: directHeader },
+        { key: 'close', data: closeMatches, header: CLOSE_MATCHES_HEADER },
+      ]}
+      renderItem={renderRow}
+      footer={footer}
+      onEndReached={resource.hasNextPageFailed ? undefined : resource.loadNextPage}
+      onRefresh={resource.refresh}
     >
       <SearchModePicker search={search} />
+      {results && <SearchNotices results={results} resource={resource} />}
       {header}
       {isIdle && (idleContent || <EmptyState icon="search" {...IDLE_TEXTS[search.mode]} />)}
-      {!isIdle && (
-        <ResourceView resource={results} skeletonHeights={[22, 184]}>
-          {() => (
-            <PriceNotices
-              quotedAt={market && findOldestQuoteTime(market.current)}
-              outdatedReason={results.outdatedReason}
-            />
-          )}
-        </ResourceView>
-      )}
-      {shown?.isLocal && results.outdatedReason && (
-        <Notice message="Only the catalysts on this phone were searched." />
-      )}
-      {hasNoMatch && (
-        <Text
-          role="status"
-          style={{ marginVertical: 8 }}
-          size="heading"
-        >{`No catalyst matches '${shown.q}'. Check the characters on the body`}</Text>
-      )}
-      {suggestedMode && (
-        <Button
-          icon="search"
-          label={SUGGESTION_LABELS[suggestedMode]}
-          onPress={() => search.setMode(suggestedMode)}
-        />
-      )}
+      {!isIdle && !results && <PendingView resource={resource} skeletonHeights={[22, 184]} />}
+      {noMatch && <NoMatchHeading results={noMatch} />}
     </ListBody>
   );
 }
+
+const styles = StyleSheet.create({ outdated: { opacity: 0.5 } });

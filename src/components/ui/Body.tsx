@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform, RefreshControl, ScrollView, SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../context/theme';
@@ -65,6 +65,8 @@ interface ListBodyProps<Item> extends BodyProps {
   renderItem: (item: Item) => ReactNode;
   footer?: ReactNode;
   onEndReached?: () => void;
+  /** The list returns to its top when this changes. */
+  contentKey?: string;
 }
 
 /** A `Body` for lists of any length. `children` stand above the rows; an item's `id` is its key. */
@@ -73,11 +75,18 @@ export function ListBody<Item>({
   renderItem,
   footer,
   onEndReached,
+  contentKey,
   onRefresh,
   children,
 }: ListBodyProps<Item>) {
+  const listRef = useRef<SectionList<Item, (typeof sections)[number]>>(null);
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
+
   return (
     <SectionList
+      ref={listRef}
       {...useScrollProps(onRefresh)}
       sections={sections.filter(({ data }) => data.length > 0)}
       stickySectionHeadersEnabled={false}
