@@ -29,7 +29,7 @@ export interface FeedPrices {
 const feedBodySchema = z.object({
   timestamp: z.number('timestamp must be a number of seconds').positive(),
   base: z.literal(BASE_CURRENCY, `base must be ${BASE_CURRENCY}`),
-  rates: z.record(z.string(), z.unknown(), 'rates must be an object'),
+  rates: z.record(z.string(), z.unknown()),
 });
 
 const rateSchema = z.union([z.number(), z.string().regex(/^\d+(\.\d+)?([eE][+-]?\d{1,2})?$/)]);

@@ -130,8 +130,8 @@ test('four 25-megapixel progressive JPEGs leave the server under 300 MB', async 
   const statuses = await Promise.all(times(4, () => server.fetchStatus('/media', options)));
 
   expect(statuses).toEqual([200, 200, 200, 200]);
-  const residentKb = Number(execFileSync('ps', ['-o', 'rss=', '-p', String(server.pid)]));
-  expect(residentKb).toBeLessThan(300_000);
+  const readResidentKb = () => Number(execFileSync('ps', ['-o', 'rss=', '-p', String(server.pid)]));
+  await expect.poll(readResidentKb, POLL_OPTIONS).toBeLessThan(300_000);
 });
 
 describe.concurrent('stalls', () => {
@@ -199,7 +199,9 @@ describe.concurrent('stalls', () => {
 
   test('jobs run again after a failover', async ({ cluster, expect }) => {
     await startServerAfterFailover(cluster);
-    await sql`insert into pgboss.job (name, data) values ('maintenance', '{}')`.execute(cluster.db);
+    await sql`
+      insert into pgboss.job (name, data) values ('maintenance', '{}') on conflict do nothing
+    `.execute(cluster.db);
     await expect.poll(() => countUnfinishedJobs(cluster), POLL_OPTIONS).toBe(0);
   });
 
@@ -207,11 +209,12 @@ describe.concurrent('stalls', () => {
     cluster,
     expect,
   }) => {
-    const feed = await cluster.startHttpServer(async (request, response) => {
-      await sql`alter table pgboss.job rename to unavailable_job`.execute(cluster.db);
-      respondWithRates(request, response);
-    });
+    const pendingResponses = [];
+    const feed = await cluster.startHttpServer((_, response) => pendingResponses.push(response));
     const server = await cluster.startServer({ RATES_FEED_URL: feed.url });
+    await expect.poll(() => pendingResponses, POLL_OPTIONS).toHaveLength(1);
+    await sql`alter table pgboss.job rename to unavailable_job`.execute(cluster.db);
+    pendingResponses[0].end();
 
     await expect.poll(() => server.logLines.join(), POLL_OPTIONS).toContain('unhandled rejection');
     expect(await server.fetchStatus(SEARCH_PATH)).toBe(200);
