@@ -43,13 +43,17 @@ export interface PriceReview {
   lastOverridden?: ComparedPrice;
 }
 
-/** `trim_scale` makes equal values equal as strings. At equal times the feed's price is later. */
+/**
+ * `trim_scale` makes equal values equal as strings. At equal times the feed's price is the later
+ * one. An unchanged price is not tested for a jump, so it needs no previous one.
+ */
 function selectComparedPrices({ table, symbol, time, value }: PriceSeries) {
   const isLater = sql`
     ${symbol} = staged.symbol and ${time} >= priced_at and (is_from_feed or ${time} > period_end)`;
   const dayEnd = sql`date_trunc('day', priced_at, 'UTC') + interval '24 hours'`;
   return sql<ComparedPrice>`
-    select staged.*, replaced.*, previous.*, next.*,
+    select row_id, symbol, value, priced_at, period_start, period_end, line, header, text,
+      replaced.*, previous.*, next.*,
       case when next_at < ${dayEnd} and next_in_file_at >= ${dayEnd} then (
         select nullif(trim_scale(${value}), staged.value) from ${table}
         where ${isLater} and ${time} < ${dayEnd}
@@ -72,7 +76,8 @@ function selectComparedPrices({ table, symbol, time, value }: PriceSeries) {
       select trim_scale(${value}) previous_value, ${time} previous_at,
         is_from_feed is_previous_from_feed
       from ${table}
-      where ${symbol} = staged.symbol and ${time} < priced_at
+      where replaced_value is distinct from staged.value
+        and ${symbol} = staged.symbol and ${time} < priced_at
         and (is_from_feed or ${time} < period_start)
       order by ${time} desc, is_from_feed desc limit 1
     ) previous on true

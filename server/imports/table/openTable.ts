@@ -3,26 +3,18 @@ import union from 'lodash/union.js';
 import { stat } from 'node:fs/promises';
 import { ImportError } from '../errors';
 import type { WriteOptions } from '../importRun';
-import { MAX_FILE_BYTES, MAX_FILE_MB, MAX_ROW_COUNT } from '../limits';
+import { MAX_FILE_BYTES, MAX_FILE_MB } from '../limits';
 import { MAX_LISTED_ERRORS, RowErrors } from '../rowErrors';
 import { checkTitle } from './checkTitle';
 import { estimateCsvRowCount, listCsvSheets } from './csvSheets';
-import { DATE_ORDERS, hasTimeOfDay, listDayReadings, type DateOrder } from './dates';
+import { DATE_ORDERS, type DateOrder } from './dates';
 import type { Columns, Field } from './fields';
 import { findHeader, type Header } from './findHeader';
-import { IgnoredColumns } from './ignoredColumns';
 import { matchColumns, parseColumnMappings, quoteTexts } from './matchColumns';
 import { Notation } from './notation';
-import { DECIMAL_MARKS, splitNumber, type DecimalMark } from './numbers';
-import {
-  getCellText,
-  isBlankCell,
-  isDateCell,
-  isWorkbookPath,
-  type Cell,
-  type Sheet,
-  type SheetRow,
-} from './sheet';
+import { DECIMAL_MARKS, type DecimalMark } from './numbers';
+import { assertWithinRowLimit, isDataRow, scanRows } from './scanRows';
+import { isWorkbookPath, type Sheet } from './sheet';
 import { TableRow, type TableFormat, type TableLog } from './tableRow';
 
 const PROGRESS_INTERVAL_ROWS = 5000;
@@ -69,69 +61,6 @@ function filterSheets(sheets: Sheet[], chosenName?: string): Sheet[] {
   throw new ImportError(`The file has no sheet "${chosenName}". Its sheets: ${names}.`);
 }
 
-function assertWithinRowLimit(rowCount: number): void {
-  if (rowCount <= MAX_ROW_COUNT) return;
-  throw new ImportError(
-    `The file has more than the limit of ${formatInteger(MAX_ROW_COUNT)} rows. Split it.`,
-  );
-}
-
-function isDataRow({ line, cells }: SheetRow, header: Header): boolean {
-  return line > header.lastLine && !cells.every(isBlankCell);
-}
-
-/** The first pass: counts rows and cells, collects evidence in `format`, and checks whole columns. */
-async function scanRows(header: Header, format: TableFormat) {
-  const ignoredColumns = new IgnoredColumns(header.headers, format.columns);
-  const cellCounts = new Set<number>();
-  let rowCount = 0;
-  let hasDateCell = false;
-  let orderDependentDate: string | undefined;
-  for await (const row of header.sheet.readRows()) {
-    if (!isDataRow(row, header)) continue;
-    assertWithinRowLimit(++rowCount);
-    cellCounts.add(row.cells.length);
-    ignoredColumns.observeRow(row.cells);
-    for (const [field, { index }] of format.columns) {
-      const cell = row.cells[index] ?? '';
-      if (field.quantity) format.decimalMark.observeReadings(splitNumber(cell).readings);
-      if (!field.isDate) continue;
-      const readings = listDayReadings(getCellText(cell));
-      format.dateOrder.observeReadings(readings);
-      format.hasTimesOfDay ||= hasTimeOfDay(getCellText(cell));
-      hasDateCell ||= isDateCell(cell);
-      if (readings.dmy !== readings.mdy)
-        orderDependentDate ??= `"${getCellText(cell)}" on line ${row.line}`;
-    }
-  }
-  if (rowCount === 0) throw new ImportError('The file has a header but no rows.');
-  if (hasDateCell && orderDependentDate) {
-    throw new ImportError(
-      `The date column mixes date cells with text, such as ${orderDependentDate}, so the ` +
-        'spreadsheet may have swapped day and month in the date cells. Import the original CSV file.',
-    );
-  }
-  ignoredColumns.assertNoConflictingUnit();
-  return { rowCount, cellCounts, ignoredColumns };
-}
-
-/**
- * A missing or unquoted delimiter shifts numbers into the wrong columns, where they look valid.
- * A row may differ from the header only by unnamed trailing cells, and only if every row does.
- */
-function createAlignmentCheck({ sheet, headers }: Header, cellCounts: Set<number>) {
-  const minCellCount = Math.min(...cellCounts);
-  const maxCellCount = Math.max(...cellCounts);
-  const namedColumnCount = headers.findLastIndex(Boolean) + 1;
-  return (cells: Cell[]): boolean => {
-    if (sheet.delimiter === undefined || cells.length === headers.length) return true;
-    if (cells.length < headers.length) {
-      return cells.length === maxCellCount && cells.length >= namedColumnCount;
-    }
-    return cells.length === minCellCount && cells.slice(namedColumnCount).every(isBlankCell);
-  };
-}
-
 function describeIgnoredParts(headers: string[], sheetNames: string[]): string[] {
   return [
     ...(headers.length > 0 ? [`Ignored columns: ${quoteTexts(headers)}`] : []),
@@ -166,8 +95,8 @@ export async function openTable(
     hasTimesOfDay: false,
     isCommaSeparated: header.sheet.delimiter === ',',
   };
-  const { rowCount, cellCounts, ignoredColumns } = await scanRows(header, format);
-  const isAligned = createAlignmentCheck(header, cellCounts);
+  const maxErrorCount = options.skipInvalid ? Infinity : MAX_LISTED_ERRORS;
+  const { rowCount, ignoredColumns, isAligned } = await scanRows(header, format, maxErrorCount);
   const errors = new RowErrors();
   const otherSheetNames = listSheetNames(sheets.filter((sheet) => sheet !== header.sheet));
   const notes = new Set(describeIgnoredParts(ignoredColumns.listHeaders(), otherSheetNames));
@@ -175,7 +104,7 @@ export async function openTable(
   async function* readRows(): AsyncGenerator<TableRow> {
     let readCount = 0;
     for await (const row of header.sheet.readRows()) {
-      if (errors.count > MAX_LISTED_ERRORS && !options.skipInvalid) return;
+      if (errors.count > maxErrorCount) return;
       if (!isDataRow(row, header)) continue;
       const { line, cells } = row;
       if (row.hasJoinedRows) {

@@ -1,0 +1,88 @@
+import { formatNumber } from '@troyline/domain/format';
+import clamp from 'lodash/clamp.js';
+import { ImportError } from '../errors';
+import { MAX_ROW_COUNT } from '../limits';
+import { hasTimeOfDay, listDayReadings } from './dates';
+import type { Header } from './findHeader';
+import { IgnoredColumns } from './ignoredColumns';
+import { splitNumber } from './numbers';
+import { getCellText, isBlankCell, isDateCell, type Cell, type SheetRow } from './sheet';
+import type { TableFormat } from './tableRow';
+
+export function assertWithinRowLimit(rowCount: number): void {
+  if (rowCount <= MAX_ROW_COUNT) return;
+  throw new ImportError(
+    `The file has more than the limit of ${formatNumber(String(MAX_ROW_COUNT))} rows. Split it.`,
+  );
+}
+
+export function isDataRow({ line, cells }: SheetRow, header: Header): boolean {
+  return line > header.lastLine && !cells.every(isBlankCell);
+}
+
+/** Whether `cells` differ from the header by no more than unnamed trailing cells. */
+function canBeAligned({ sheet, headers }: Header, cells: Cell[]): boolean {
+  if (sheet.delimiter === undefined || cells.length === headers.length) return true;
+  const namedColumnCount = headers.findLastIndex(Boolean) + 1;
+  return cells.length < headers.length
+    ? cells.length >= namedColumnCount
+    : cells.slice(namedColumnCount).every(isBlankCell);
+}
+
+/**
+ * A missing or unquoted delimiter shifts numbers into the wrong columns, where they look valid.
+ * A CSV row may be shorter or longer than the header only if every row is.
+ */
+function createAlignmentCheck(header: Header, cellCounts: Set<number>) {
+  const { sheet, headers } = header;
+  const expectedCount = clamp(headers.length, Math.min(...cellCounts), Math.max(...cellCounts));
+  return (cells: Cell[]) =>
+    sheet.delimiter === undefined ||
+    (cells.length === expectedCount && canBeAligned(header, cells));
+}
+
+/**
+ * The first pass: counts rows and cells, collects evidence in `format`, and checks whole columns.
+ * Stops after more than `maxErrorCount` rows that are certain to be invalid.
+ */
+export async function scanRows(header: Header, format: TableFormat, maxErrorCount: number) {
+  const ignoredColumns = new IgnoredColumns(header.headers, format.columns);
+  const cellCounts = new Set<number>();
+  let rowCount = 0;
+  let errorCount = 0;
+  let hasDateCell = false;
+  let orderDependentDate: string | undefined;
+  for await (const row of header.sheet.readRows()) {
+    if (errorCount > maxErrorCount) break;
+    if (!isDataRow(row, header)) continue;
+    assertWithinRowLimit(++rowCount);
+    cellCounts.add(row.cells.length);
+    let isInvalid = !canBeAligned(header, row.cells);
+    ignoredColumns.observeRow(row.cells);
+    for (const [field, { index }] of format.columns) {
+      const cell = row.cells[index] ?? '';
+      if (field.quantity) {
+        const { readings } = splitNumber(cell);
+        format.decimalMark.observeReadings(readings);
+        if (field.isRequired && (readings.point ?? readings.comma) === null) isInvalid = true;
+      }
+      if (!field.isDate) continue;
+      const readings = listDayReadings(getCellText(cell));
+      format.dateOrder.observeReadings(readings);
+      format.hasTimesOfDay ||= hasTimeOfDay(getCellText(cell));
+      hasDateCell ||= isDateCell(cell);
+      if (readings.dmy !== readings.mdy)
+        orderDependentDate ??= `"${getCellText(cell)}" on line ${row.line}`;
+    }
+    if (isInvalid) errorCount++;
+  }
+  if (rowCount === 0) throw new ImportError('The file has a header but no rows.');
+  if (hasDateCell && orderDependentDate) {
+    throw new ImportError(
+      `The date column mixes date cells with text, such as ${orderDependentDate}, so the ` +
+        'spreadsheet may have swapped day and month in the date cells. Import the original CSV file.',
+    );
+  }
+  ignoredColumns.assertNoConflictingUnit();
+  return { rowCount, ignoredColumns, isAligned: createAlignmentCheck(header, cellCounts) };
+}
