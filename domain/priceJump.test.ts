@@ -31,3 +31,9 @@ test('the later price may be the first argument', () => {
 test('prices more than a year apart are not compared', () => {
   expect(isPriceJump(createPrice('100', 0), createPrice('100000', 366))).toBe(false);
 });
+
+test("rhodium's fall in 2008, the closest to a jump in 30 years, is not one", () => {
+  const peak = { value: '9550', pricedAt: '2008-07-21T12:00:00.000Z' };
+  const trough = { value: '1000', pricedAt: '2008-11-25T12:00:00.000Z' };
+  expect(isPriceJump(peak, trough)).toBe(false);
+});

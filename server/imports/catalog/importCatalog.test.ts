@@ -217,6 +217,12 @@ describe('a row without a brand, for a branded catalyst', () => {
     expect(await listCatalysts()).toMatchObject([VOLVO]);
   });
 
+  test('is refused while the brand may be in the manufacturer column', async () => {
+    expect((await importNames('code,Manufacturer', ['EX 500,Fiat'])).stderr).toContain(
+      'or --column "manufacturer=Manufacturer" if not',
+    );
+  });
+
   test('is refused even with a new ref', async () => {
     await importNames('ref,code,Marke', ['7,EX 500,Fiat']);
     expect(await listCatalysts()).toMatchObject([VOLVO]);

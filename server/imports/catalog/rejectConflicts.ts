@@ -59,11 +59,32 @@ const CONTRADICTING_ROWS = sql<Conflict>`
   ) difference
   where repeats.line > first_line`;
 
-/** Rows that match a branded catalyst by code alone, although `ignoredColumns` may name another. */
-function selectUnconfirmedBrands(ignoredColumns: string[]) {
+/** A column that may hold the brand, with the field that `--column` would confirm it as. */
+interface BrandCandidate {
+  header: string;
+  fieldName: string;
+}
+
+/** The trade also calls a car's brand its manufacturer. */
+function listBrandCandidates({ columns, ignoredTextColumns }: Table): BrandCandidate[] {
+  const { brand, manufacturer } = CATALOG_FIELDS;
+  if (columns.has(brand)) return [];
+  const candidates = ignoredTextColumns.map((header) => ({
+    header,
+    fieldName: IGNORED_FIELD_NAME,
+  }));
+  const column = columns.get(manufacturer);
+  if (!column || column.isMapped) return candidates;
+  return [{ header: column.header, fieldName: manufacturer.name }, ...candidates];
+}
+
+/** Rows that match a branded catalyst by code alone. */
+function selectUnconfirmedBrands(candidates: BrandCandidate[]) {
+  const headers = candidates.map(({ header }) => header);
+  const options = candidates.map(({ header, fieldName }) => `--column "${fieldName}=${header}"`);
   const reason =
-    `but the file's brand may be in ${quoteTexts(ignoredColumns)}. Add --column ` +
-    `"brand=${ignoredColumns[0]}" if it is, or --column "${IGNORED_FIELD_NAME}=${ignoredColumns[0]}" if not`;
+    `but the file's brand may be in ${quoteTexts(headers)}. ` +
+    `Add --column "brand=${headers[0]}" if it is, or ${options.join(' ')} if not`;
   return sql<Conflict>`
     select line, 'code' column_name, staged.code as value,
       format('would update the %s catalyst, %s', stored.brand, ${reason}::text) reason
@@ -74,11 +95,10 @@ function selectUnconfirmedBrands(ignoredColumns: string[]) {
 
 /** Moves the rows whose catalyst is in doubt from `matches` to `table.errors`. */
 export async function rejectConflicts(transaction: Database, table: Table): Promise<void> {
-  const { columns, ignoredTextColumns, errors } = table;
+  const { columns, errors } = table;
   const queries = [AMBIGUOUS_ROWS, REFS_OF_ANOTHER_KEY, REFS_OF_ANOTHER_ID, CONTRADICTING_ROWS];
-  if (!columns.has(CATALOG_FIELDS.brand) && ignoredTextColumns.length > 0) {
-    queries.unshift(selectUnconfirmedBrands(ignoredTextColumns));
-  }
+  const brandCandidates = listBrandCandidates(table);
+  if (brandCandidates.length > 0) queries.unshift(selectUnconfirmedBrands(brandCandidates));
   const headers = mapValues(CATALOG_FIELDS, (field) => columns.get(field)?.header ?? field.name);
   for (const query of queries) {
     await rejectRows(

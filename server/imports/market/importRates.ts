@@ -195,6 +195,9 @@ export async function importRates(
   options: RateOptions,
 ): Promise<ImportReport> {
   const { base = BASE_CURRENCY, direction = [] } = options;
+  if (direction.some(({ currency }) => currency === base)) {
+    throw new ImportError(`--direction takes the currency of a column, not the base ${base}.`);
+  }
   const currencyFields = CURRENCY_CODES.map((currency) => createCurrencyField(currency, base));
   const fields = [DATE_FIELD, CURRENCY_FIELD, BASE_FIELD, PER_USD_FIELD, ...currencyFields];
   const table = await openTable(filePath, fields, options, services.reportProgress);

@@ -185,6 +185,12 @@ describe('--direction', () => {
     );
   });
 
+  test('rejects the base as its currency', async () => {
+    expect((await importColumn('EUR', '1.25', '--direction', 'USD=in-base')).stderr).toContain(
+      'not the base USD',
+    );
+  });
+
   test('rejects an unknown direction', async () => {
     expect((await importColumn('EUR', '0.8', '--direction', 'up')).stderr).toContain(
       'It must be per-base or in-base',

@@ -67,12 +67,13 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
         if (field.isRequired && (readings.point ?? readings.comma) === null) isInvalid = true;
       }
       if (!field.isDate) continue;
-      const readings = listDayReadings(getCellText(cell));
+      const text = getCellText(cell);
+      const readings = listDayReadings(text);
+      if ((readings.dmy ?? readings.mdy) === null && /\d/.test(text)) isInvalid = true;
       format.dateOrder.observeReadings(readings);
-      format.hasTimesOfDay ||= hasTimeOfDay(getCellText(cell));
+      format.hasTimesOfDay ||= hasTimeOfDay(text);
       hasDateCell ||= isDateCell(cell);
-      if (readings.dmy !== readings.mdy)
-        orderDependentDate ??= `"${getCellText(cell)}" on line ${row.line}`;
+      if (readings.dmy !== readings.mdy) orderDependentDate ??= `"${text}" on line ${row.line}`;
     }
     if (isInvalid) errorCount++;
   }
