@@ -35,8 +35,8 @@ const pinLayer = createPinLayer(map, sendEvent);
 let shownState: MapState | null = null;
 
 function drawLayers(state: MapState): void {
-  const pinBoxes = pinLayer.drawPins(state);
-  nameLayer.drawNames(pinBoxes);
+  const coveredBoxes = pinLayer.drawPins(state);
+  nameLayer.drawNames(coveredBoxes);
 }
 
 function fitView({ pins, region }: MapState): void {
@@ -44,12 +44,8 @@ function fitView({ pins, region }: MapState): void {
   const bounds = pins.length > 0 ? L.latLngBounds(pins) : country?.bounds;
   // A lone pin is shown with enough of its country around it to tell where it is.
   const maxZoom = pins.length === 1 ? LONE_PIN_ZOOM : MAX_FITTED_ZOOM;
-  if (bounds)
-    map.fitBounds(bounds, {
-      padding: pins.length > 0 ? FIT_PADDING : undefined,
-      maxZoom,
-      animate: false,
-    });
+  const padding = pins.length > 0 ? FIT_PADDING : undefined;
+  if (bounds) map.fitBounds(bounds, { padding, maxZoom, animate: false });
   else map.fitWorld();
 }
 

@@ -45,11 +45,11 @@ test('an inactive buyer receives nothing', async ({ sendOffer, seed }) => {
 
 test('the seller cannot set the status', async ({ sendOffer, sendRequest, seller }) => {
   const { id } = (await sendOffer()).body;
-  const reply = await sendRequest(`PATCH /contact-requests/${id}`, {
+  const response = await sendRequest(`PATCH /contact-requests/${id}`, {
     session: seller,
     body: { status: 'closed' },
   });
-  expect(reply.status).toBe(404);
+  expect(response.status).toBe(404);
 });
 
 test('the open count covers every page', async ({ seed, seller, buyer, sendRequest }) => {

@@ -55,11 +55,12 @@ export function useBuyerProfileForm({ account, profile, onRegistered }: BuyerPro
   });
 
   const hasUnsavedChanges = Object.keys(dirtyFields).length > 0 || upload.isPending;
+  const isAwaitingUpload = isSubmitting && upload.isPending;
   return {
     form,
     hasUnsavedChanges,
     saveProfile,
-    isSaving: isSubmitting || saving.isPending,
+    isSaving: isAwaitingUpload || saving.isPending,
     isSaved: saving.isSuccess && !hasUnsavedChanges,
     saveError: saving.error,
     chooseLogo: () => setUploadOutcome(uploadLogo()),

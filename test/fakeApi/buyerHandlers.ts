@@ -60,21 +60,24 @@ export function createBuyerHandlers({ clock, buyers, requests, catalysts, mediaI
       Object.assign(profile, applySubscriptionEvent(profile, body.event, clock.now()));
     },
 
-    'POST /contact-requests'({ user, body }) {
-      const { ownerId, companyName } = requireRecord(listListedBuyers(), { id: body.buyerId });
-      if (!requests.some(({ id }) => id === body.id)) {
+    'POST /contact-requests'({ user, body: { replace, ...offer } }) {
+      const { ownerId, companyName } = requireRecord(listListedBuyers(), { id: offer.buyerId });
+      const catalystCode =
+        offer.catalystId && requireRecord(catalysts, { id: offer.catalystId }).code;
+      if (!requests.some(({ id }) => id === offer.id)) {
         requests.unshift({
-          ...body,
+          ...offer,
           senderId: user.id,
           recipientId: ownerId,
           companyName,
           sellerPhone: user.phone,
-          catalystCode: body.catalystId && requireRecord(catalysts, { id: body.catalystId }).code,
+          catalystCode,
           status: 'open',
           createdAt: clock.now().toISOString(),
         });
       }
-      return requireRecord(requests, { id: body.id, senderId: user.id });
+      const stored = requireRecord(requests, { id: offer.id, senderId: user.id });
+      return replace ? Object.assign(stored, offer, { catalystCode }) : stored;
     },
 
     'PATCH /contact-requests/:id': ({ user, params, body }) =>

@@ -25,7 +25,11 @@ export function BuyerProfileForm(options: BuyerProfileFormOptions) {
   return (
     <>
       {/* The saved profile replaces the form's values, so a save locks every field. */}
-      <Column gap={12} style={{ pointerEvents: editor.isSaving ? 'none' : 'auto' }}>
+      <Column
+        gap={12}
+        collapsable={false}
+        style={{ pointerEvents: editor.isSaving ? 'none' : 'auto' }}
+      >
         <FormField {...fieldProps} name="companyName" label="Company name" autoCapitalize="words" />
         <Controller
           control={control}
