@@ -1,15 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import pg from 'pg';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  getDevDatabaseUrl,
-  replaceDatabaseName,
-} from '../../dev/database/localServer';
-import { connectDatabase } from '../../server/database/connect';
-import { migrateDatabase } from '../../server/database/migrate';
+import { createTestDatabase } from '../support/testDatabase';
 
 export function readFixture(fileName) {
   return readFileSync(path.join(import.meta.dirname, 'fixtures', fileName), 'utf8');
@@ -44,27 +35,7 @@ export const LIST_IDS = {
 
 export const SHARE_TOKEN = '9SC0qn8-hym0E8oJvjy0SQUk';
 
-/** Like `createTestDatabase`, but the migrations run on the database of release 1.0.0. */
-export async function restoreReleasedDatabase({ extraStatements = '' } = {}) {
-  const name = `troyline_test_${randomBytes(6).toString('hex')}`;
-  const url = replaceDatabaseName(getDevDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
-
-  // The dump empties its connection's search_path, so it cannot use a pooled connection.
-  const client = new pg.Client(url);
-  await client.connect();
-  await client
-    .query(readFixture('database-1.0.0.sql') + extraStatements)
-    .finally(() => client.end());
-
-  const db = connectDatabase(url);
-  await migrateDatabase(db);
-  return {
-    url,
-    db,
-    async drop() {
-      await db.destroy();
-      await dropDatabase(url);
-    },
-  };
+/** The database of release 1.0.0, migrated after `extraStatements` have run on it. */
+export function restoreReleasedDatabase({ extraStatements = '' } = {}) {
+  return createTestDatabase({ dump: readFixture('database-1.0.0.sql') + extraStatements });
 }
