@@ -95,6 +95,19 @@ test('the last code can be typed after a resend was refused', async ({ backend, 
   await expectCodeToSignIn(phone, code);
 });
 
+test('a delayed text message gets its field, and a word on the delay', async ({ openPhone }) => {
+  const phone = await openPhone('/account');
+  await phone.page.route('**/auth/sms/request', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { phone: PHONE_NUMBER, isDelayed: true },
+    }),
+  );
+  const code = await requestCode(phone, PHONE_NUMBER);
+  await expect(phone.getByText('Text messages are slow right now')).toBeVisible();
+  await expectCodeToSignIn(phone, code);
+});
+
 test('a code that arrived before the app was restarted can be typed', async ({ openPhone }) => {
   const phone = await openPhone('/account');
   const code = await requestCode(phone, PHONE_NUMBER);

@@ -33,7 +33,7 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
             onPress={() => setOpenIndex(index)}
             style={{ width }}
           >
-            <CatalystPhoto mediaId={id} size="full" style={styles.photo} />
+            <CatalystPhoto mediaId={id} style={styles.photo} />
           </Touchable>
         ))}
       </ScrollView>

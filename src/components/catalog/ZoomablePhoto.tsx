@@ -23,7 +23,7 @@ export function ZoomablePhoto({ photoId, zoom, isCurrent, onLoad }: ZoomablePhot
         style={[styles.photo, zoomStyle]}
         testID={isCurrent ? 'current-photo' : undefined}
       >
-        <CatalystPhoto mediaId={photoId} size="full" onLoad={onLoad} style={styles.photo} />
+        <CatalystPhoto mediaId={photoId} onLoad={onLoad} style={styles.photo} />
       </Animated.View>
     </View>
   );
