@@ -19,18 +19,20 @@ const GREEK_TO_LATIN: CharacterMap = { from: 'ΑΒΕΖΗΙΚΜΝΟΡΤΥΧ', to:
 /** Letters and digits that are confused on stamped steel. */
 export const LOOK_ALIKES: CharacterMap = { from: 'OIBSZG', to: '018526' };
 
-function translateCharacters(text: string, { from, to }: CharacterMap): string {
-  let translated = '';
-  for (const character of text) translated += to[from.indexOf(character)] ?? character;
-  return translated;
+function createTranslator({ from, to }: CharacterMap): (text: string) => string {
+  const pattern = new RegExp(`[${from}]`, 'g');
+  return (text) => text.replace(pattern, (character) => to.charAt(from.indexOf(character)));
 }
+
+const foldCyrillic = createTranslator(CYRILLIC_TO_LATIN);
+const foldGreek = createTranslator(GREEK_TO_LATIN);
+export const foldLookAlikes = createTranslator(LOOK_ALIKES);
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 function normalizeCode(text: string): string {
   if (PRINTABLE_ASCII.test(text)) return text.toUpperCase();
-  const upperCaseText = foldDigits(removeAccents(text)).toUpperCase();
-  return [CYRILLIC_TO_LATIN, GREEK_TO_LATIN].reduce(translateCharacters, upperCaseText);
+  return foldGreek(foldCyrillic(foldDigits(removeAccents(text)).toUpperCase()));
 }
 
 /** The runs of letters and digits in a code: `4s71-5e211` has the groups `4S71` and `5E211`. */
@@ -53,10 +55,6 @@ export function toSearchKey(code: string): string {
 /** Like `toSearchKey`, but keeps wildcards. */
 export function toQueryKey(query: string): string {
   return toQueryGroups(query).join('');
-}
-
-export function foldLookAlikes(key: string): string {
-  return translateCharacters(key, LOOK_ALIKES);
 }
 
 export function isSearchable(query: string): boolean {

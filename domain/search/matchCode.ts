@@ -6,6 +6,8 @@ export type MatchKind = (typeof MATCH_KINDS)[number];
 
 const MAX_CLOSE_MATCHES = 10;
 const MIN_TYPO_QUERY_LENGTH = 3;
+/** A shorter query starts so many codes in some spelling that they would crowd out its typos. */
+const MIN_LOOK_ALIKE_PREFIX_LENGTH = 5;
 
 /** A catalyst's code, or one of its aliases. */
 export interface Candidate {
@@ -93,7 +95,9 @@ const MATCH_RULES: MatchRule[] = [
   { kind: 'close', matches: (query, code) => code.foldedKey === query.foldedKey },
   {
     kind: 'close',
-    matches: (query, code) => code.foldedKey.startsWith(query.foldedKey),
+    matches: (query, code) =>
+      query.key.length >= MIN_LOOK_ALIKE_PREFIX_LENGTH &&
+      code.foldedKey.startsWith(query.foldedKey),
     getIndexKey: (_, code) => code.foldedKey,
   },
   { kind: 'close', matches: (query, code) => query.foldedPhrases.includes(code.foldedKey) },

@@ -2,6 +2,9 @@ import type { SearchRequest } from '../api/search';
 import { parseCodeQuery, type CodeQuery } from './codeQuery';
 import { listVehicleQueries, type VehicleQuery } from './vehicleQuery';
 
+/** A wildcard, or a word with five digits, which no car's name has. */
+const CODE_ONLY_TEXT = /\?|(\d[a-z]*){5}/i;
+
 export type SearchAttempt =
   | { mode: 'code'; query: CodeQuery; omittedText: null }
   | { mode: 'model'; query: VehicleQuery; omittedText: string | null };
@@ -20,7 +23,7 @@ function listModelAttempts(q: string): SearchAttempt[] {
  */
 export function* generateAttempts({ q, mode, fallback }: SearchRequest): Generator<SearchAttempt> {
   if (mode === 'model') yield* listModelAttempts(q);
-  const query = parseCodeQuery(q);
-  if (mode === 'code' || fallback) yield { mode: 'code', query, omittedText: null };
-  if (mode === 'code' && fallback && !query.hasWildcard) yield* listModelAttempts(q);
+  if (mode === 'code' || fallback)
+    yield { mode: 'code', query: parseCodeQuery(q), omittedText: null };
+  if (mode === 'code' && fallback && !CODE_ONLY_TEXT.test(q)) yield* listModelAttempts(q);
 }

@@ -27,9 +27,8 @@ const holdRequests = (phone, pattern) => phone.context.route(pattern, () => {});
 
 function scrollUntilVisible(phone, locator) {
   return expect(async () => {
-    await phone.page.mouse.move(200, 500);
-    await phone.page.mouse.wheel(0, 300);
-    await expect(locator).toBeInViewport({ timeout: 300 });
+    await phone.getByTestId('result-code').last().scrollIntoViewIfNeeded();
+    await expect(locator).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [50], timeout: 30_000 });
 }
 

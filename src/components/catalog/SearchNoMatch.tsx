@@ -35,7 +35,7 @@ export function NoMatchHeading({ results }: NoMatchProps) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="status" size="heading" style={styles.heading}>
+    <Text role="status" accessibilityLiveRegion="polite" size="heading" style={styles.heading}>
       {message}
     </Text>
   );

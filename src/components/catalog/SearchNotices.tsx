@@ -64,7 +64,7 @@ export function SearchNotices(props: { results: SearchResults; resource: SearchR
         />
       )}
       {description !== '' && (
-        <Text role="status" aria-live="polite" size="caption" color="muted">
+        <Text role="status" accessibilityLiveRegion="polite" size="caption" color="muted">
           {description}
         </Text>
       )}
