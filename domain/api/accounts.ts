@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { NO_CONTENT, SIGNED_IN_ONLY, type Endpoint } from './endpoint';
-import { currencyCodeSchema, regionOrDefaultSchema } from './fields';
+import { currencyCodeSchema, idParamsSchema, regionOrDefaultSchema } from './fields';
 
 const userSchema = z.object({
   id: z.string(),
@@ -69,5 +69,15 @@ export const deleteUserEndpoint = {
     summary: 'Delete the user with their sessions, lists, requests, buyer profile and uploads',
     security: SIGNED_IN_ONLY,
     response: NO_CONTENT,
+  },
+} satisfies Endpoint;
+
+export const getAccountStatusEndpoint = {
+  method: 'GET',
+  url: '/accounts/:id/status',
+  schema: {
+    summary: "Whether a user's id no longer exists, so that a signed-out phone can drop their data",
+    params: idParamsSchema,
+    response: { 200: z.object({ isDeleted: z.boolean() }) },
   },
 } satisfies Endpoint;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { assaySchema, catalystSchema } from './catalog';
-import { SIGNED_IN_ONLY, type Endpoint } from './endpoint';
+import { assaySchema, catalystRecordSchema, catalystSchema } from './catalog';
+import { SIGNED_IN_ONLY, narrowResponse, type Endpoint } from './endpoint';
 import {
   createDecimalSchema,
   createRequiredTextSchema,
@@ -10,6 +10,7 @@ import {
   pricingQuerySchema,
   quantitySchema,
   timestampSchema,
+  valuesQuerySchema,
 } from './fields';
 import { pricingInputsSchema } from './market';
 
@@ -20,14 +21,15 @@ export const listedCatalystSchema = catalystSchema
   .pick({ code: true, brand: true, carModels: true })
   .extend({ ...assaySchema.shape, isWithdrawn: z.boolean() });
 
-export const priceListItemSchema = z.object({
+export const itemFieldsSchema = z.object({
   id: z.string(),
   catalystId: z.string(),
-  catalyst: listedCatalystSchema,
   quantity: z.number(),
   markdownPct: z.string(),
   updatedAt: z.string(),
 });
+
+export const priceListItemSchema = itemFieldsSchema.extend({ catalyst: listedCatalystSchema });
 
 const pricedItemSchema = priceListItemSchema.extend({
   unitPrice: z.string().nullable(),
@@ -52,16 +54,50 @@ export const priceListSummarySchema = z.object({
 
 const priceListSchema = priceListSummarySchema.extend({ items: z.array(pricedItemSchema) });
 
+/** A list without its items and amounts. */
+export const listHeaderSchema = priceListSummarySchema
+  .pick({ id: true, title: true, shareUrl: true, updatedAt: true })
+  .extend({
+    /** Changes with every edit to the list, and with every change to the catalog. */
+    cursor: z.string(),
+  });
+
+/** What changed after the cursor in `since`; without `since`, the whole list. */
+export const listChangesSchema = listHeaderSchema.extend({
+  items: z.array(itemFieldsSchema),
+  deletedItemIds: z.array(z.string()),
+  /** The catalysts of added items, and those that changed in the catalog. */
+  catalysts: z.array(catalystRecordSchema),
+  /** `computeChecksum` of all the list's items. */
+  checksum: z.number(),
+});
+
+const listHeadersSchema = z.object({
+  items: z.array(listHeaderSchema),
+  /** The owner's region and currency, in which shared lists are priced. */
+  pricing: z.object({ region: z.string(), currency: z.string() }),
+});
+
+export const sinceQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{1,9}-\d{1,14}$/, "must be a list's cursor")
+    .optional(),
+});
+
 const itemParamsSchema = idParamsSchema.extend({ itemId: idSchema });
 const deletionQuerySchema = z.object({ updatedAt: timestampSchema.optional() });
 /** `isDeleted` is false if a newer edit outranks the deletion. */
 const deletionSchema = z.object({ id: z.string(), isDeleted: z.boolean() });
 
 export type ListedCatalyst = z.infer<typeof listedCatalystSchema>;
+export type ItemFields = z.infer<typeof itemFieldsSchema>;
 export type PriceListItem = z.infer<typeof priceListItemSchema>;
 export type PricedItem = z.infer<typeof pricedItemSchema>;
 export type PriceListSummary = z.infer<typeof priceListSummarySchema>;
 export type PriceList = z.infer<typeof priceListSchema>;
+export type ListHeader = z.infer<typeof listHeaderSchema>;
+export type ListChanges = z.infer<typeof listChangesSchema>;
 
 export const listPriceListsEndpoint = {
   method: 'GET',
@@ -69,10 +105,17 @@ export const listPriceListsEndpoint = {
   schema: {
     summary: "The user's price lists, newest first, and the inputs for valuing them offline",
     security: SIGNED_IN_ONLY,
-    querystring: pricingQuerySchema,
-    response: { 200: pricingInputsSchema.extend({ items: z.array(priceListSummarySchema) }) },
+    querystring: valuesQuerySchema,
+    response: {
+      200: z.union([
+        pricingInputsSchema.extend({ items: z.array(priceListSummarySchema) }),
+        listHeadersSchema,
+      ]),
+    },
   },
 } satisfies Endpoint;
+
+export const getListHeadersEndpoint = narrowResponse(listPriceListsEndpoint, listHeadersSchema);
 
 export const createPriceListEndpoint = {
   method: 'POST',
@@ -90,13 +133,15 @@ export const getPriceListEndpoint = {
   method: 'GET',
   url: '/price-lists/:id',
   schema: {
-    summary: 'A price list with its items and totals',
+    summary: 'A price list with its items and totals; with values=false, its changes after since',
     security: SIGNED_IN_ONLY,
     params: idParamsSchema,
-    querystring: pricingQuerySchema,
-    response: { 200: priceListSchema },
+    querystring: valuesQuerySchema.extend(sinceQuerySchema.shape),
+    response: { 200: z.union([priceListSchema, listChangesSchema]) },
   },
 } satisfies Endpoint;
+
+export const getListChangesEndpoint = narrowResponse(getPriceListEndpoint, listChangesSchema);
 
 export const renamePriceListEndpoint = {
   method: 'PATCH',

@@ -1,7 +1,7 @@
-/** Last write wins, item by item. Deletions are kept as tombstones, so a replay changes nothing. */
+/** Edits merge by their `updatedAt`, so neither their order of arrival nor a replay matters. */
 import { ApiError, createNotFoundError } from '../api/errors';
+import type { Edit } from '../api/listEdits';
 import type { Timestamp } from '../days';
-import type { DecimalString } from '../decimal';
 
 export const MAX_PRICE_LISTS = 50;
 export const MAX_PRICE_LIST_ITEMS = 500;
@@ -12,31 +12,26 @@ export interface ListRecord {
   /** The latest edit to the list or to any of its items. */
   updatedAt: Timestamp;
   isDeleted: boolean;
+  shareToken: string | null;
+  /** When `shareToken` was issued; `null` if that was not recorded. */
+  sharedAt: Timestamp | null;
 }
 
-interface ItemFields {
-  catalystId: string;
-  quantity: number;
-  markdownPct: DecimalString;
-}
-
-interface ItemRecord extends Omit<ItemFields, 'catalystId'> {
-  /** `null` in the tombstone of a deleted item. */
-  catalystId: string | null;
+/** A last-write-wins field. */
+export interface Register<Value> {
+  value: Value;
   updatedAt: Timestamp;
 }
 
-interface EditHeader {
-  listId: string;
-  updatedAt: Timestamp;
+/** The smaller value wins a tie, so that the order of arrival does not decide it. */
+export function mergeRegister<Value extends number | string>(
+  stored: Register<Value>,
+  written: Register<Value>,
+): Register<Value> {
+  const isTie = written.updatedAt === stored.updatedAt;
+  const isWinner = isTie ? written.value < stored.value : written.updatedAt > stored.updatedAt;
+  return isWinner ? written : stored;
 }
-
-export type ItemEdit = EditHeader &
-  (({ type: 'putItem'; itemId: string } & ItemFields) | { type: 'deleteItem'; itemId: string });
-
-export type Edit =
-  | ItemEdit
-  | (EditHeader & ({ type: 'createList' | 'renameList'; title: string } | { type: 'deleteList' }));
 
 export function createListNotFoundError(): ApiError {
   return createNotFoundError('This price list no longer exists.');
@@ -48,44 +43,35 @@ export function getNextEditTime(previousEditAt: Timestamp | undefined, now: Date
   return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
 }
 
-/** A deletion wins a tie, so that replaying an edit cannot undo a deletion of the same instant. */
-function isNewer(edit: Edit, storedAt: Timestamp): boolean {
-  const isDeletion = edit.type === 'deleteList' || edit.type === 'deleteItem';
-  return isDeletion ? edit.updatedAt >= storedAt : edit.updatedAt > storedAt;
+/** A deletion wins a tie. It revokes the link of its time even if a newer edit keeps the list. */
+function mergeDeletion(stored: ListRecord, updatedAt: Timestamp): ListRecord {
+  const isSharedLater = stored.sharedAt !== null && stored.sharedAt > updatedAt;
+  const list = isSharedLater ? stored : { ...stored, shareToken: null, sharedAt: null };
+  return updatedAt >= stored.updatedAt ? { ...list, updatedAt, isDeleted: true } : list;
 }
 
 /** An edit newer than the list's deletion restores the list. */
 export function mergeList(stored: ListRecord | undefined, edit: Edit): ListRecord {
   const { updatedAt } = edit;
-  if (!stored) {
-    if (edit.type !== 'createList') throw createListNotFoundError();
-    return { title: edit.title, titleUpdatedAt: updatedAt, updatedAt, isDeleted: false };
+  if (edit.type === 'createList') {
+    const created = { title: edit.title, titleUpdatedAt: updatedAt, updatedAt, isDeleted: false };
+    return stored ?? { ...created, shareToken: null, sharedAt: null };
   }
+  if (!stored) throw createListNotFoundError();
+  if (edit.type === 'deleteList') return mergeDeletion(stored, updatedAt);
 
-  const merged = { ...stored };
-  if (edit.type !== 'createList' && isNewer(edit, stored.updatedAt)) {
-    merged.updatedAt = updatedAt;
-    merged.isDeleted = edit.type === 'deleteList';
-  }
-  if (edit.type === 'renameList' && isNewer(edit, stored.titleUpdatedAt)) {
-    merged.title = edit.title;
-    merged.titleUpdatedAt = updatedAt;
-  }
-  return merged;
+  const list = updatedAt > stored.updatedAt ? { ...stored, updatedAt, isDeleted: false } : stored;
+  if (edit.type !== 'renameList') return list;
+  const title = mergeRegister(
+    { value: stored.title, updatedAt: stored.titleUpdatedAt },
+    { value: edit.title, updatedAt },
+  );
+  return { ...list, title: title.value, titleUpdatedAt: title.updatedAt };
 }
 
 /** An edit to a deleted list is merged, in case a newer edit restores the list, but is a 404. */
 export function assertEditVisible(merged: ListRecord, edit: Edit): void {
   if (merged.isDeleted && edit.type !== 'deleteList') throw createListNotFoundError();
-}
-
-export function mergeItem(stored: ItemRecord | undefined, edit: ItemEdit): ItemRecord {
-  if (stored && !isNewer(edit, stored.updatedAt)) return stored;
-  const { updatedAt } = edit;
-  if (edit.type === 'deleteItem')
-    return { catalystId: null, quantity: 0, markdownPct: '0', updatedAt };
-  const { catalystId, quantity, markdownPct } = edit;
-  return { catalystId, quantity, markdownPct, updatedAt };
 }
 
 export function assertListLimit(listCount: number): void {

@@ -15,7 +15,7 @@ const USER_TABLES = [
 ];
 
 const PUBLIC_ROUTES =
-  /^(GET \/(health|operator|catalyst|price-guide|market|quotes|history|media|buyers|shared\/|s\/|b\/|dev\/sms)|POST \/auth\/)/;
+  /^(GET \/(health|operator|accounts\/|catalyst|price-guide|market|quotes|history|media|buyers|shared\/|s\/|b\/|dev\/sms)|POST \/auth\/)/;
 
 async function dumpUserTables(db) {
   return JSON.stringify(
@@ -78,6 +78,9 @@ test("another user can neither read nor change the owner's records", async ({
     [`DELETE ${listPath}`],
     [`PUT ${itemPath}`, { catalystId: catalyst.id, quantity: 9, updatedAt }],
     [`DELETE ${itemPath}`],
+    [`GET ${listPath}?values=false`],
+    [`POST ${listPath}/edits`, { type: 'createList', title: 'Mine', updatedAt }],
+    [`POST ${listPath}/edits`, { type: 'deleteItem', itemId: list.items[0].id, updatedAt }],
     [`POST ${listPath}/share`],
     [`DELETE ${listPath}/share`],
     [`GET /history?priceListId=${list.id}`],
@@ -90,15 +93,17 @@ test("another user can neither read nor change the owner's records", async ({
   expect(await dumpUserTables(db)).toBe(before);
 });
 
-test.for(['/price-lists', '/contact-requests?box=sent', '/contact-requests?box=received'])(
-  '%s lists nothing of another user',
-  async (path, { backend, seed, sendRequest }) => {
-    await addOwner(backend);
-    expect(
-      (await sendRequest(`GET ${path}`, { session: await seed.addUser() })).body.items,
-    ).toEqual([]);
-  },
-);
+test.for([
+  '/price-lists',
+  '/price-lists?values=false',
+  '/contact-requests?box=sent',
+  '/contact-requests?box=received',
+])('%s lists nothing of another user', async (path, { backend, seed, sendRequest }) => {
+  await addOwner(backend);
+  expect((await sendRequest(`GET ${path}`, { session: await seed.addUser() })).body.items).toEqual(
+    [],
+  );
+});
 
 test("another user's upload cannot be used as a logo", async ({ backend, seed, sendRequest }) => {
   const { logo } = await addOwner(backend);

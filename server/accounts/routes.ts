@@ -1,5 +1,6 @@
 import {
   deleteUserEndpoint,
+  getAccountStatusEndpoint,
   getUserEndpoint,
   updateUserEndpoint,
 } from '@troyline/domain/api/accounts';
@@ -27,6 +28,18 @@ export function registerAccountRoutes(server: Server, { db }: RouteContext): voi
       // Foreign keys cascade to everything that the user owns.
       await db.deleteFrom('users').where('id', '=', requireUser(request).id).execute();
       return reply.status(204).send();
+    },
+  });
+
+  server.route({
+    ...getAccountStatusEndpoint,
+    async handler({ params: { id } }) {
+      const user = await db
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return { isDeleted: !user };
     },
   });
 }

@@ -4,6 +4,7 @@ import type { ContactRequestStatus } from '@troyline/domain/api/contactRequests'
 import type { Day, Timestamp } from '@troyline/domain/days';
 import type { DecimalString } from '@troyline/domain/decimal';
 import type { Metal } from '@troyline/domain/metals';
+import type { ItemMergeState } from '@troyline/domain/priceLists/mergeItem';
 import type { SubscriptionStatus } from '@troyline/domain/subscription';
 import type { Assay, Deductions } from '@troyline/domain/value';
 import type { ColumnType, Generated, GeneratedAlways } from 'kysely';
@@ -92,6 +93,7 @@ export interface Tables {
     title: string;
     titleUpdatedAt: TimestampColumn;
     shareToken: string | null;
+    sharedAt: TimestampColumn | null;
     isDeleted: boolean;
     revision: number;
     createdAt: TimestampColumn;
@@ -105,6 +107,11 @@ export interface Tables {
     quantity: number;
     markdownPct: DecimalString;
     updatedAt: TimestampColumn;
+    mergeState: ItemMergeState | null;
+    /** The list's revision when the item last changed. */
+    revision: Generated<number>;
+    /** The list's revision when the item got its catalyst. */
+    addedInRevision: Generated<number>;
   };
   clampedEdits: {
     userId: string;

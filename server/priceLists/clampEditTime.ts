@@ -1,5 +1,6 @@
+import type { Edit } from '@troyline/domain/api/listEdits';
 import type { Timestamp } from '@troyline/domain/days';
-import { getNextEditTime, type Edit, type ListRecord } from '@troyline/domain/priceLists/merge';
+import { getNextEditTime, type ListRecord } from '@troyline/domain/priceLists/merge';
 import type { Database } from '../database/connect';
 
 /**

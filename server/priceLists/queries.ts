@@ -5,16 +5,18 @@ import { sql } from 'kysely';
 import { ASSAY_COLUMNS, toJsonExpression } from '../catalog/queries';
 import type { Database } from '../database/connect';
 
-const LIST_VERSION = sql<string>`concat(revision, ':', (
+export const ROW_COUNT = sql<number>`count(*)::integer`.as('rowCount');
+
+export const LIST_VERSION = sql<string>`concat(revision, ':', (
   select sum(extract(epoch from greatest(catalysts.updated_at, removed_at)))
   from price_list_items join catalysts on catalysts.id = catalyst_id
   where list_id = price_lists.id
-))`;
+))`.as('version');
 
 export function selectOwnLists(db: Database, ownerId: string) {
   return db
     .selectFrom('priceLists')
-    .select(['id', 'title', 'shareToken', 'createdAt', 'updatedAt', LIST_VERSION.as('version')])
+    .select(['id', 'title', 'shareToken', 'createdAt', 'updatedAt'])
     .where('ownerId', '=', ownerId)
     .where('isDeleted', '=', false)
     .orderBy('createdAt', 'desc')
@@ -24,6 +26,7 @@ export function selectOwnLists(db: Database, ownerId: string) {
 /** Somebody else's list is as unknown as one that does not exist. */
 export function requireOwnList(db: Database, ownerId: string, listId: string) {
   return selectOwnLists(db, ownerId)
+    .select(LIST_VERSION)
     .where('id', '=', listId)
     .executeTakeFirstOrThrow(createListNotFoundError);
 }

@@ -1,5 +1,6 @@
 import type { User } from '@troyline/domain/api/accounts';
 import type { PricingQuery } from '@troyline/domain/api/fields';
+import { editPriceListEndpoint } from '@troyline/domain/api/listEdits';
 import {
   createPriceListEndpoint,
   deletePriceListEndpoint,
@@ -16,7 +17,9 @@ import { getPricingInputs, valuePriceList, type Valuation } from '@troyline/doma
 import { requireUser } from '../auth/authentication';
 import type { RouteContext, Server } from '../http/server';
 import { getShareUrl } from '../sharing/shareUrl';
+import { loadListChanges, loadListHeaders } from './listChanges';
 import {
+  LIST_VERSION,
   requireOwnList,
   selectItemFigures,
   selectItems,
@@ -57,9 +60,14 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
   server.route({
     ...listPriceListsEndpoint,
     async handler(request) {
+      const owner = requireUser(request);
+      if (!request.query.values) {
+        const pricing = { region: owner.regionCode, currency: owner.currency };
+        return { items: await loadListHeaders(context, owner.id), pricing };
+      }
       const valuation = await marketCache.getValuation(request);
       const summaries = [];
-      for (const list of await selectOwnLists(db, requireUser(request).id).execute()) {
+      for (const list of await selectOwnLists(db, owner.id).select(LIST_VERSION).execute()) {
         summaries.push(summarizeList(list, await selectItemFigures(db, list.id), valuation));
       }
       return { items: summaries, ...getPricingInputs(valuation) };
@@ -68,7 +76,24 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
 
   server.route({
     ...getPriceListEndpoint,
-    handler: (request) => loadList(request, request.params.id),
+    handler(request) {
+      const listId = request.params.id;
+      const { values, since } = request.query;
+      if (values) return loadList(request, listId);
+      return loadListChanges(context, { ownerId: requireUser(request).id, listId, since });
+    },
+  });
+
+  server.route({
+    ...editPriceListEndpoint,
+    async handler(request) {
+      const listId = request.params.id;
+      const ownerId = requireUser(request).id;
+      const isApplied = await saveEdit(context, ownerId, { ...request.body, listId });
+      if (request.body.type === 'deleteList' && isApplied) return { isApplied, changes: null };
+      const changes = await loadListChanges(context, { ownerId, listId, ...request.query });
+      return { isApplied, changes };
+    },
   });
 
   server.route({
@@ -96,9 +121,8 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
       const listId = request.params.id;
       const ownerId = requireUser(request).id;
       const updatedAt = request.query.updatedAt ?? clock.now().toISOString();
-      await saveEdit(context, ownerId, { type: 'deleteList', listId, updatedAt });
-      const list = await selectOwnLists(db, ownerId).where('id', '=', listId).executeTakeFirst();
-      return { id: listId, isDeleted: !list };
+      const isDeleted = await saveEdit(context, ownerId, { type: 'deleteList', listId, updatedAt });
+      return { id: listId, isDeleted };
     },
   });
 
@@ -120,9 +144,8 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
       const { id: listId, itemId } = request.params;
       const ownerId = requireUser(request).id;
       const updatedAt = request.query.updatedAt ?? clock.now().toISOString();
-      await saveEdit(context, ownerId, { type: 'deleteItem', listId, itemId, updatedAt });
-      const [item] = await selectItems(db, listId, itemId);
-      return { id: itemId, isDeleted: !item };
+      const edit = { type: 'deleteItem', listId, itemId, updatedAt } as const;
+      return { id: itemId, isDeleted: await saveEdit(context, ownerId, edit) };
     },
   });
 }

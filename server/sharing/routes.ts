@@ -10,8 +10,10 @@ import {
 import { createListNotFoundError } from '@troyline/domain/priceLists/merge';
 import { buildSharedList } from '@troyline/domain/priceLists/totals';
 import { getPricingInputs } from '@troyline/domain/valuation';
-import { sql } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
+import { runAsUser } from '../accounts/runAsUser';
 import { requireUser } from '../auth/authentication';
+import type { Tables } from '../database/tables';
 import { sendNotFoundPage, sendPage } from '../http/page';
 import type { RouteContext, Server } from '../http/server';
 import { selectItems } from '../priceLists/queries';
@@ -26,13 +28,22 @@ export function registerSharingRoutes(
   server: Server,
   { db, clock, marketCache, settings }: RouteContext,
 ): void {
-  function updateOwnList(ownerId: string, listId: string) {
-    return db
-      .updateTable('priceLists')
-      .where('id', '=', listId)
-      .where('ownerId', '=', ownerId)
-      .where('isDeleted', '=', false)
-      .returning('shareToken');
+  /** Holds the owner's lock, because a concurrent edit writes back the token that it read. */
+  function updateOwnList(
+    ownerId: string,
+    listId: string,
+    fields: UpdateObject<Tables, 'priceLists'>,
+  ) {
+    return runAsUser(db, ownerId, (transaction) =>
+      transaction
+        .updateTable('priceLists')
+        .set(fields)
+        .where('id', '=', listId)
+        .where('ownerId', '=', ownerId)
+        .where('isDeleted', '=', false)
+        .returning('shareToken')
+        .executeTakeFirstOrThrow(createListNotFoundError),
+    );
   }
 
   async function loadSharedList(token: string): Promise<SharedList | null> {
@@ -42,6 +53,7 @@ export function registerSharingRoutes(
       .innerJoin('users', 'users.id', 'ownerId')
       .select(['priceLists.id', 'title', 'regionCode', 'currency'])
       .where('shareToken', '=', token)
+      .where('isDeleted', '=', false)
       .executeTakeFirst();
     if (!list) return null;
     const items = await selectItems(db, list.id);
@@ -54,20 +66,22 @@ export function registerSharingRoutes(
     async handler(request) {
       // A list that is already shared keeps its token, so a retry does not break a sent link.
       const newToken = randomBytes(TOKEN_BYTES).toString('base64url');
-      const { shareToken } = await updateOwnList(requireUser(request).id, request.params.id)
-        .set({ shareToken: sql`coalesce(share_token, ${newToken})` })
-        .$narrowType<{ shareToken: string }>()
-        .executeTakeFirstOrThrow(createListNotFoundError);
-      return { token: shareToken, url: getShareUrl(settings.PUBLIC_URL, shareToken) };
+      const { shareToken } = await updateOwnList(requireUser(request).id, request.params.id, {
+        shareToken: sql`coalesce(share_token, ${newToken})`,
+        sharedAt: sql`case when share_token is null then ${clock.now()} else shared_at end`,
+      });
+      const token = shareToken ?? newToken;
+      return { token, url: getShareUrl(settings.PUBLIC_URL, token) };
     },
   });
 
   server.route({
     ...unsharePriceListEndpoint,
     async handler(request, reply) {
-      await updateOwnList(requireUser(request).id, request.params.id)
-        .set({ shareToken: null })
-        .executeTakeFirstOrThrow(createListNotFoundError);
+      await updateOwnList(requireUser(request).id, request.params.id, {
+        shareToken: null,
+        sharedAt: null,
+      });
       return reply.status(204).send();
     },
   });

@@ -66,6 +66,29 @@ test.for(['shared', 's'])(
   },
 );
 
+test('the page gives the total before the items', async ({ shared, sendRequest }) => {
+  const { body } = await sendRequest(`GET /s/${shared.token}`);
+  expect(body).toMatch(/Total.*2,859\.46.*1K0 178 EA/s);
+});
+
+test('the page gives no breakdown for a single unit', async ({ shared, sendRequest }) => {
+  expect((await sendRequest(`GET /s/${shared.token}`)).body).not.toContain('1 ×');
+});
+
+test('a list deleted by a clock that is behind is not shown', async ({
+  seed,
+  sendRequest,
+  clock,
+}) => {
+  const session = await seed.addUser();
+  const { id } = await seed.addPriceList(session);
+  const deletedAt = clock.now().toISOString();
+  clock.advanceBy(1000);
+  const { token } = (await sendRequest(`POST /price-lists/${id}/share`, { session })).body;
+  await sendRequest(`DELETE /price-lists/${id}?updatedAt=${deletedAt}`, { session });
+  expect((await sendRequest(`GET /shared/${token}`)).status).toBe(404);
+});
+
 test('a title stays text on the page', async ({ shared, sendRequest }) => {
   const { body } = await sendRequest(`GET /s/${shared.token}`);
   expect(body).toContain('<h1>&lt;/title&gt;&lt;script&gt;&quot;May&quot;</h1>');

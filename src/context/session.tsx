@@ -1,13 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { updateUserEndpoint, type User } from '@troyline/domain/api/accounts';
+import type { User } from '@troyline/domain/api/accounts';
 import { createContext, use, useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 import type { ApiClient } from '../utils/apiClient';
 import { createListStorage } from '../utils/priceLists/listStorage';
+import { removeDeletedAccounts } from '../utils/removeDeletedAccounts';
 import { createUserApi } from '../utils/userApi';
 import { useDeviceState } from './deviceState';
-import { usePreferences } from './preferences';
-import { REFRESH_INTERVAL_MS } from './queries';
 import { useServices } from './services';
 import { usePendingSignOuts } from './usePendingSignOuts';
 
@@ -24,21 +23,13 @@ export function getUserQueryKey(userId: string | undefined) {
   return ['user', userId] as const;
 }
 
-/** Shared lists are priced in the region and currency that the server holds for their owner. */
-function usePricingUpload(account: Account | null): void {
-  const { sessionStore } = useDeviceState();
-  const { region, currency } = usePreferences().pricing;
-  const isUpToDate = account?.user.regionCode === region && account.user.currency === currency;
+/** Runs at start, after each sign-in or sign-out, and on returning online or to the app. */
+function useDeletedAccountCleanup(userId: string | undefined): void {
+  const { api } = useServices();
+  const deviceState = useDeviceState();
   useQuery({
-    queryKey: [...getUserQueryKey(account?.user.id), 'pricing-upload', region, currency],
-    enabled: account !== null && !isUpToDate,
-    refetchInterval: REFRESH_INTERVAL_MS,
-    async queryFn() {
-      const body = { regionCode: region, currency };
-      const user = await account?.api.request(updateUserEndpoint, { body });
-      if (user && user.id === sessionStore.getState()?.user.id) sessionStore.setState({ user });
-      return body;
-    },
+    queryKey: ['deleted-accounts', userId],
+    queryFn: () => removeDeletedAccounts(api, deviceState).then(() => null),
   });
 }
 
@@ -51,7 +42,7 @@ function useSignOutCleanup(): void {
       sessionStore.subscribe((session, previous) => {
         if (!previous || previous.user.id === session?.user.id) return;
         queryClient.removeQueries({ queryKey: getUserQueryKey(previous.user.id) });
-        void createListStorage(storage, previous.user.id).removeSnapshot();
+        void createListStorage(storage, previous.user.id).removeLists();
       }),
     [sessionStore, storage, queryClient],
   );
@@ -68,7 +59,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   );
   const account = useMemo(() => (user && api ? { user, api } : null), [user, api]);
 
-  usePricingUpload(account);
+  useDeletedAccountCleanup(userId);
   useSignOutCleanup();
   usePendingSignOuts();
   return <AccountContext value={account}>{children}</AccountContext>;

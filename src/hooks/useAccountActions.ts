@@ -5,10 +5,11 @@ import { useDeviceState } from '../context/deviceState';
 import { useListSync } from '../context/priceLists';
 import type { Account } from '../context/session';
 import { ConnectionError, hasStatus } from '../utils/errors';
-import { createListStorage } from '../utils/priceLists/listStorage';
+import { removeUserData } from '../utils/removeDeletedAccounts';
 
 export function useAccountActions({ user, api }: Account, onDeleted: () => void) {
-  const { sessionStore, pendingSignOutStore, storage } = useDeviceState();
+  const deviceState = useDeviceState();
+  const { sessionStore, pendingSignOutStore } = deviceState;
   const listSync = useListSync();
   const [isDeletionUnconfirmed, setIsDeletionUnconfirmed] = useState(false);
 
@@ -26,7 +27,7 @@ export function useAccountActions({ user, api }: Account, onDeleted: () => void)
     async onSuccess() {
       onDeleted();
       sessionStore.setState(null);
-      await createListStorage(storage, user.id).removeOutbox();
+      await removeUserData(deviceState, user.id);
     },
   });
 

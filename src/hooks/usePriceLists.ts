@@ -1,37 +1,24 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { CatalystRecord } from '@troyline/domain/api/catalog';
-import type { PriceListItem } from '@troyline/domain/api/priceLists';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
-import { usePreferences } from '../context/preferences';
-import { REFRESH_INTERVAL_MS, useIsOnline } from '../context/queries';
+import { useMarket } from '../context/market';
+import { useOutdatedReason } from '../context/outdatedReason';
 import { isRejection } from '../utils/errors';
-import { addUnit, createList, saveItem, setListShared } from '../utils/priceLists/listActions';
+import { addUnit, createList, saveItem, type ItemForm } from '../utils/priceLists/listActions';
 import type { ListSync } from '../utils/priceLists/listSync';
-import type { LocalList } from '../utils/priceLists/localLists';
+import type { LocalItem, LocalList } from '../utils/priceLists/localLists';
+import { useListPolling } from './useListPolling';
 
 export type PriceLists = ReturnType<typeof usePriceLists>;
 
 /** At a limit, `createList` and `addUnit` return `null` and set `limitError`. */
 export function usePriceLists(sync: ListSync) {
-  const { lists, snapshot, outbox, error } = useStore(sync.store);
-  const { currency } = usePreferences().pricing;
-  const isOnline = useIsOnline();
+  const { lists, confirmedLists, outbox } = useStore(sync.store);
+  const { isSyncing, isSynced, error, failedEdits } = useStore(sync.statusStore);
+  const outdatedReason = useOutdatedReason({ error, isFetching: isSyncing });
+  const market = useMarket();
   const [limitError, setLimitError] = useState<Error | null>(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      void sync.syncLists();
-      const interval = setInterval(() => void sync.syncLists(), REFRESH_INTERVAL_MS);
-      return () => clearInterval(interval);
-    }, [sync]),
-  );
-
-  const sharing = useMutation({
-    mutationFn: ({ listId, isShared }: { listId: string; isShared: boolean }) =>
-      setListShared(sync, listId, isShared),
-  });
+  useListPolling(sync);
 
   function runWithinLimits<Result>(edit: () => Result): Result | null {
     try {
@@ -46,19 +33,21 @@ export function usePriceLists(sync: ListSync) {
 
   return {
     lists,
-    inputs: snapshot.inputs,
-    /** The currency of the amounts, once they answer the currency that the user has chosen. */
-    answeredCurrency:
-      snapshot.inputs?.requestedCurrency === currency ? snapshot.inputs.prices.currency : undefined,
+    /** False until the phone has fetched this user's lists once. */
+    isLoaded: confirmedLists !== null,
+    isSynced,
     queuedCount: outbox.queue.length,
+    failedEdits,
     rejections: outbox.rejections,
     error,
     limitError,
-    isOutdated: error !== null || !isOnline,
-    sharing,
-    refresh: sync.syncLists,
+    outdatedReason,
+    refresh: () => Promise.all([sync.syncLists(), market.refresh()]),
+    discardFailedEdits: sync.discardFailedEdits,
     retryRejections: sync.retryRejections,
     dismissRejections: sync.dismissRejections,
+    shareList: sync.shareList,
+    unshareList: sync.unshareList,
     createList: (title: string) => runWithinLimits(() => createList(sync, title)),
     renameList: (listId: string, title: string) =>
       sync.enqueueEdit({ type: 'renameList', listId, title }),
@@ -66,8 +55,9 @@ export function usePriceLists(sync: ListSync) {
       sync.enqueueEdit({ type: 'deleteList', listId: id, title }),
     addUnit: (listId: string, catalyst: CatalystRecord) =>
       runWithinLimits(() => addUnit(sync, listId, catalyst)),
-    saveItem: (listId: string, item: PriceListItem) => saveItem(sync, listId, item),
-    deleteItem: (listId: string, { id, catalyst }: PriceListItem) =>
+    saveItem: (listId: string, item: LocalItem, form: ItemForm) =>
+      saveItem(sync, listId, item, form),
+    deleteItem: (listId: string, { id, catalyst }: LocalItem) =>
       sync.enqueueEdit({ type: 'deleteItem', listId, itemId: id, code: catalyst.code }),
   };
 }

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useDeviceState } from '../context/deviceState';
 import { usePreferences } from '../context/preferences';
 import { useServices } from '../context/services';
+import { startSession } from '../utils/accountPricing';
 import { hasStatus } from '../utils/errors';
 import { useCountdown } from './useCountdown';
 
@@ -22,8 +23,8 @@ function getRetryAfterSeconds(error: Error): number {
 
 export function useSignIn(onSignedIn: (outcome: { needsRegionStep: boolean }) => void) {
   const { api } = useServices();
-  const { sessionStore } = useDeviceState();
-  const { pricing, isConfirmed, setPricing } = usePreferences();
+  const deviceState = useDeviceState();
+  const { isConfirmed } = usePreferences();
   // A limit on sending leaves the last code valid, so only wrong codes lock its field.
   const resendDelay = useCountdown();
   const lockout = useCountdown();
@@ -57,12 +58,8 @@ export function useSignIn(onSignedIn: (outcome: { needsRegionStep: boolean }) =>
       lockout.startCountdown(getRetryAfterSeconds(verificationError));
     },
     onSuccess(session) {
-      const { regionCode: region, currency } = session.user;
-      const adoptsAccountPricing = region !== DEFAULT_REGION && !isConfirmed;
-      const isPricingAlike = region === pricing.region && currency === pricing.currency;
-      if (adoptsAccountPricing) setPricing({ region, currency });
-      sessionStore.setState(session, true);
-      onSignedIn({ needsRegionStep: !adoptsAccountPricing && !isPricingAlike });
+      startSession(deviceState, session);
+      onSignedIn({ needsRegionStep: session.user.regionCode === DEFAULT_REGION && !isConfirmed });
     },
   });
 

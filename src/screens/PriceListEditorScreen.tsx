@@ -18,7 +18,7 @@ export function PriceListEditorScreen({ route, navigation }: ScreenProps<'PriceL
       <Screen title={TITLE}>
         <Body>
           <SyncNotices priceLists={priceLists} />
-          {priceLists.inputs && !priceLists.error ? (
+          {priceLists.isSynced && !priceLists.error ? (
             <EmptyState icon="list" title="This price list no longer exists.">
               <Button label="My price lists" onPress={() => navigation.popTo('PriceLists')} />
             </EmptyState>
@@ -39,7 +39,7 @@ export function PriceListEditorScreen({ route, navigation }: ScreenProps<'PriceL
         const actions = (
           <ListActions
             list={list}
-            onRename={(title) => priceLists.renameList(list.id, title)}
+            priceLists={priceLists}
             onDelete={() => {
               navigation.goBack();
               priceLists.deleteList(list);
@@ -47,13 +47,18 @@ export function PriceListEditorScreen({ route, navigation }: ScreenProps<'PriceL
           />
         );
         return (
-          <Screen title={list.title} actions={actions}>
+          <Screen
+            title={list.title}
+            subtitle={list.shareUrl ? 'Shared by link' : undefined}
+            actions={actions}
+          >
             <ListEditor
               list={list}
               priceLists={priceLists}
               onOpenHistory={() =>
                 navigation.navigate('PriceHistory', { priceListId: list.id, range: '30' })
               }
+              onOpenCatalyst={(id) => navigation.push('Catalyst', { id })}
             />
           </Screen>
         );

@@ -1,5 +1,5 @@
 import { TOTAL_FOOTNOTE } from '@troyline/domain/priceLists/totals';
-import { ItemRow } from '../components/priceLists/ItemRow';
+import { SharedItemRow } from '../components/priceLists/SharedItemRow';
 import { TotalCard } from '../components/priceLists/TotalCard';
 import { Body, ListBody } from '../components/ui/Body';
 import { PriceAgeNotice } from '../components/ui/PriceNotices';
@@ -27,7 +27,7 @@ export function SharedListScreen({ route }: ScreenProps<'SharedList'>) {
     <Screen title={list.title} subtitle="Shared with you · read-only">
       <ListBody
         sections={[{ key: 'items', data: list.items }]}
-        renderItem={(item) => <ItemRow item={item} currency={list.currency} />}
+        renderItem={(item) => <SharedItemRow item={item} currency={list.currency} />}
         footer={
           <Text size="caption" color="muted">
             {list.items.length > 0 ? TOTAL_FOOTNOTE : 'This list is empty.'}

@@ -4,6 +4,7 @@ import { putBuyerProfileEndpoint } from '@troyline/domain/api/buyerProfile';
 import { listBuyersEndpoint } from '@troyline/domain/api/buyers';
 import { getCatalystRecordsEndpoint } from '@troyline/domain/api/catalog';
 import * as contactRequests from '@troyline/domain/api/contactRequests';
+import { editPriceListEndpoint } from '@troyline/domain/api/listEdits';
 import { getMarketEndpoint } from '@troyline/domain/api/market';
 import * as priceLists from '@troyline/domain/api/priceLists';
 import { searchCatalystsEndpoint } from '@troyline/domain/api/search';
@@ -133,6 +134,24 @@ describe.each([
       querystring: { updatedAt: atHour(13) },
     });
     expect((await putItem(3, atHour(12))).isDeleted).toBe(true);
+  });
+
+  test('an addition returns the changed item and the cursor that the index gives', async () => {
+    const { sendForList } = await createListWithItem();
+    const [{ id: itemId }] = (await sendForList(priceLists.getPriceListEndpoint)).items;
+    const { changes } = await sendForList(editPriceListEndpoint, {
+      body: {
+        type: 'addUnit',
+        itemId,
+        catalystId: catalyst.id,
+        additionId: randomUUID(),
+        updatedAt: atHour(13),
+      },
+    });
+    const { items: headers } = await sendForList(priceLists.getListHeadersEndpoint, {
+      querystring: { values: 'false' },
+    });
+    expect(changes).toMatchObject({ cursor: headers[0].cursor, items: [{ quantity: 4 }] });
   });
 
   test('a list can be renamed', async () => {

@@ -38,7 +38,7 @@ async function startDeletion(phone, handleRoute) {
   await phone.tapButton('Delete for good');
 }
 
-test('a new user signs in, confirms the region, and is back where they were', async ({
+test('a new user who has confirmed their region signs in, and is back where they were', async ({
   backend,
   seed,
   openPhone,
@@ -46,11 +46,23 @@ test('a new user signs in, confirms the region, and is back where they were', as
   const phone = await openPhone(`/catalysts/${(await seed.addCatalyst()).id}`);
   await phone.tapButton('Add to price list');
   await signIn(phone, '0027 (82) 555-1234');
-  await phone.tapButton('Continue');
   await expect(phone.getByText('Pick a list for 1K0 178 EA')).toBeVisible();
   await expect
     .poll(() => backend.db.selectFrom('users').selectAll().execute())
     .toMatchObject([{ phone: '+27825551234', regionCode: 'ZA', currency: 'ZAR' }]);
+});
+
+test('a new user who has not confirmed their region is asked for it', async ({ openPhone }) => {
+  const phone = await openPhone('/account', { pricing: null });
+  await signIn(phone, PHONE_NUMBER);
+  await expect(phone.getByRole('heading', 'Region and currency')).toBeVisible();
+});
+
+test("a new phone takes the account's region", async ({ seed, openPhone }) => {
+  const { user } = await seed.addUser({ regionCode: 'DE', currency: 'EUR' });
+  const phone = await openPhone('/account');
+  await signIn(phone, user.phone);
+  await expect(phone.getByRole('button', /Region.*Germany/)).toBeVisible();
 });
 
 test('the third wrong code disables the field and counts down', async ({ openPhone }) => {

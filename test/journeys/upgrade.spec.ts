@@ -118,6 +118,7 @@ for (const isOnline of [true, false]) {
 
     test("keeps a list's share link", async ({ phone }) => {
       await phone.page.goto(`/price-lists/${LIST_IDS['Yard May']}`);
+      await phone.tapButton('Share list');
       await expect(phone.getByTestId('share-url')).toContainText(`/s/${SHARE_TOKEN}`);
     });
 

@@ -28,7 +28,7 @@ test.each([
   ['account', 'Sample Metals'],
   ['account/buyer', 'Active'],
   ['price-lists', 'R 9,531.53'],
-  ['price-lists/:list', 'Send link'],
+  ['price-lists/:list', '3 × R 3,177.17'],
   ['s/:token', '3 × R 3,177.17'],
   ['buyers', '8% below catalog'],
   ['buyers/:buyer', 'Pays 8% below catalog value'],
@@ -36,6 +36,12 @@ test.each([
 ])('the link troyline://%s shows "%s"', async (path, expectedText) => {
   await openLink(path);
   expect(await screen.findByText(expectedText)).toBeTruthy();
+});
+
+test('a shared list offers the system share sheet', async () => {
+  await openLink('price-lists/:list');
+  fireEvent.press(await screen.findByRole('button', { name: 'Share list' }));
+  expect(screen.getByText('Send link')).toBeTruthy();
 });
 
 test('the chart draws a line for each series', async () => {

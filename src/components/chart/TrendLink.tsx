@@ -7,8 +7,15 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { WideSparkline } from './Sparkline';
 
+interface TrendLinkProps {
+  trend: Trend;
+  /** By default, the number of days that the change covers. */
+  periodText?: string;
+  onPress: () => void;
+}
+
 /** A card's sparkline with its change, which opens Price history. */
-export function TrendLink({ trend, onPress }: { trend: Trend; onPress: () => void }) {
+export function TrendLink({ trend, periodText, onPress }: TrendLinkProps) {
   const { movement } = trend;
   return (
     <Touchable onPress={onPress} style={styles.link}>
@@ -17,7 +24,9 @@ export function TrendLink({ trend, onPress }: { trend: Trend; onPress: () => voi
         <Row gap={4}>
           {movement && <ChangeText change={movement.change} />}
           <Text size="caption" color="muted">
-            {movement ? `in ${formatCount(movement.dayCount, 'day')}` : 'No recent trend'}
+            {movement
+              ? (periodText ?? `in ${formatCount(movement.dayCount, 'day')}`)
+              : 'No recent trend'}
           </Text>
         </Row>
         <Text size="caption" font="bold" color="brand">

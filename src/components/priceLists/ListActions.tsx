@@ -1,38 +1,45 @@
 import { useState } from 'react';
+import type { PriceLists } from '../../hooks/usePriceLists';
 import type { LocalList } from '../../utils/priceLists/localLists';
-import { Dialog } from '../ui/Dialog';
+import { toListSubject } from '../../utils/watchlist/subjects';
 import { IconButton } from '../ui/IconButton';
+import { WatchButton } from '../watchlist/WatchButton';
+import { ShareSheet } from './ShareSheet';
 import { TitleDialog } from './TitleDialog';
 
 interface ListActionsProps {
   list: LocalList;
-  onRename: (title: string) => void;
+  priceLists: PriceLists;
   onDelete: () => void;
 }
 
-export function ListActions({ list, onRename, onDelete }: ListActionsProps) {
-  const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | null>(null);
-  const closeDialog = () => setOpenDialog(null);
+export function ListActions({ list, priceLists, onDelete }: ListActionsProps) {
+  const [openModal, setOpenModal] = useState<'share' | 'title' | null>(null);
+  const closeModal = () => setOpenModal(null);
+
+  function renameList(title: string): void {
+    if (title !== list.title) priceLists.renameList(list.id, title);
+    closeModal();
+  }
+
   return (
     <>
-      <IconButton icon="edit-2" label="Rename list" onPress={() => setOpenDialog('rename')} />
-      <IconButton icon="trash-2" label="Delete list" onPress={() => setOpenDialog('delete')} />
-      {openDialog === 'rename' && (
+      <WatchButton subject={toListSubject(list)} />
+      <IconButton icon="share-2" label="Share list" onPress={() => setOpenModal('share')} />
+      <IconButton
+        icon="edit-2"
+        label="Rename or delete list"
+        onPress={() => setOpenModal('title')}
+      />
+      {openModal === 'share' && (
+        <ShareSheet list={list} priceLists={priceLists} onClose={closeModal} />
+      )}
+      {openModal === 'title' && (
         <TitleDialog
           currentTitle={list.title}
-          onCancel={closeDialog}
-          onSave={(title) => {
-            onRename(title);
-            closeDialog();
-          }}
-        />
-      )}
-      {openDialog === 'delete' && (
-        <Dialog
-          title={`Delete “${list.title}”?`}
-          message="Its items go with it. A shared link stops working as soon as this phone is online."
-          confirm={{ label: 'Delete', variant: 'danger', onPress: onDelete }}
-          onCancel={closeDialog}
+          onSave={renameList}
+          onDelete={onDelete}
+          onCancel={closeModal}
         />
       )}
     </>

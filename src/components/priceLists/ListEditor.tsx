@@ -1,56 +1,86 @@
-import type { PriceListItem } from '@troyline/domain/api/priceLists';
-import { TOTAL_FOOTNOTE, toDisplayedItem } from '@troyline/domain/priceLists/totals';
+import { TOTAL_FOOTNOTE } from '@troyline/domain/priceLists/totals';
 import { formatCount } from '@troyline/domain/text';
 import { useMemo, useState } from 'react';
+import { useMarket } from '../../context/market';
+import { usePeriod } from '../../hooks/usePeriod';
 import type { PriceLists } from '../../hooks/usePriceLists';
 import { useListTrend } from '../../hooks/useTrend';
-import { getListTotal } from '../../utils/priceLists/listTotal';
-import type { LocalList } from '../../utils/priceLists/localLists';
+import { describeMarketPeriod, describePeriod } from '../../utils/describePeriod';
+import type { LocalItem, LocalList } from '../../utils/priceLists/localLists';
+import { ITEM_SORT_KEYS, sortItems, type ItemSortKey } from '../../utils/priceLists/sortItems';
+import { toListSubject } from '../../utils/watchlist/subjects';
 import { TrendLink } from '../chart/TrendLink';
 import { ListBody } from '../ui/Body';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { PriceNotices } from '../ui/PriceNotices';
+import { PendingView } from '../ui/ResourceView';
 import { SectionHeader } from '../ui/SectionHeader';
+import { SortChips } from '../ui/SortChips';
 import { Text } from '../ui/Text';
+import { WatchCard } from '../watchlist/WatchCard';
 import { AddItemsSheet } from './AddItemsSheet';
 import { ItemDialog } from './ItemDialog';
-import { ItemRow } from './ItemRow';
-import { ShareCard } from './ShareCard';
+import { ListOfferRange } from './ListOfferRange';
+import { OwnItemRow } from './OwnItemRow';
 import { SyncNotices } from './SyncNotices';
 import { TotalCard } from './TotalCard';
+
+const SORT_LABELS: Record<ItemSortKey, string> = {
+  added: 'Added',
+  value: 'Value',
+  change: 'Change',
+};
 
 interface ListEditorProps {
   list: LocalList;
   priceLists: PriceLists;
   onOpenHistory: () => void;
+  onOpenCatalyst: (catalystId: string) => void;
 }
 
-export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps) {
-  const { inputs } = priceLists;
-  const trend = useListTrend(list.items);
-  const listTotal = useMemo(() => getListTotal(list, inputs), [list, inputs]);
+/** Its percentages follow the period chosen on Home. */
+export function ListEditor({ list, priceLists, onOpenHistory, onOpenCatalyst }: ListEditorProps) {
+  const { items } = list;
+  const market = useMarket();
+  const viewerMarket = market.value;
+  const [period] = usePeriod();
+  const trend = useListTrend(items, period);
+  const [sortKey, setSortKey] = useState<ItemSortKey>('added');
   const [isAdding, setIsAdding] = useState(false);
-  const [editedItem, setEditedItem] = useState<PriceListItem | null>(null);
-  const hasItems = list.items.length > 0;
+  const [editedItem, setEditedItem] = useState<LocalItem | null>(null);
+  const sortedItems = useMemo(
+    () => sortItems(items, sortKey, { viewerMarket, period }),
+    [items, sortKey, viewerMarket, period],
+  );
+  const hasItems = items.length > 0;
+  const startDay = trend?.movement?.startDay;
+  const periodText =
+    viewerMarket && startDay && describePeriod(period, startDay, viewerMarket.market.today);
+
+  const itemsHeader = (
+    <>
+      <SectionHeader
+        title={formatCount(items.length, 'item')}
+        caption={describeMarketPeriod(viewerMarket?.market, period)}
+      />
+      {items.length > 1 && (
+        <SortChips
+          options={ITEM_SORT_KEYS}
+          optionLabels={SORT_LABELS}
+          value={sortKey}
+          onChange={setSortKey}
+        />
+      )}
+    </>
+  );
 
   return (
     <>
       <ListBody
-        sections={[
-          {
-            key: 'items',
-            data: list.items,
-            header: <SectionHeader title={formatCount(list.items.length, 'item')} />,
-          },
-        ]}
+        sections={[{ key: 'items', data: sortedItems, header: itemsHeader }]}
         renderItem={(item) => (
-          <ItemRow
-            item={toDisplayedItem(item, inputs)}
-            currency={inputs?.prices.currency ?? ''}
-            markdownPct={item.markdownPct}
-            onPress={() => setEditedItem(item)}
-          />
+          <OwnItemRow item={item} period={period} onPress={() => setEditedItem(item)} />
         )}
         footer={
           hasItems && (
@@ -61,12 +91,17 @@ export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps)
         }
         onRefresh={priceLists.refresh}
       >
-        <PriceNotices quotedAt={listTotal?.quotedAt} />
+        <PriceNotices quotedAt={trend?.quotedAt} />
         <SyncNotices priceLists={priceLists} />
-        {hasItems && listTotal && (
-          <TotalCard listTotal={listTotal}>
-            {trend && <TrendLink trend={trend} onPress={onOpenHistory} />}
-          </TotalCard>
+        {hasItems && !trend && <PendingView resource={market} skeletonHeights={[200, 90]} />}
+        {hasItems && trend && (
+          <>
+            <TotalCard listTotal={{ ...trend, total: trend.value }}>
+              <ListOfferRange items={items} />
+              <TrendLink trend={trend} periodText={periodText} onPress={onOpenHistory} />
+            </TotalCard>
+            <WatchCard subject={toListSubject(list)} />
+          </>
         )}
         {!hasItems && (
           <EmptyState
@@ -81,28 +116,19 @@ export function ListEditor({ list, priceLists, onOpenHistory }: ListEditorProps)
           label="Add catalysts"
           onPress={() => setIsAdding(true)}
         />
-        <ShareCard list={list} sharing={priceLists.sharing} />
       </ListBody>
 
       {isAdding && (
-        <AddItemsSheet
-          listId={list.id}
-          priceLists={priceLists}
-          onClose={() => setIsAdding(false)}
-        />
+        <AddItemsSheet list={list} priceLists={priceLists} onClose={() => setIsAdding(false)} />
       )}
       {editedItem && (
         <ItemDialog
           item={editedItem}
-          onCancel={() => setEditedItem(null)}
-          onSave={(item) => {
-            priceLists.saveItem(list.id, item);
-            setEditedItem(null);
-          }}
-          onRemove={() => {
-            priceLists.deleteItem(list.id, editedItem);
-            setEditedItem(null);
-          }}
+          itemCount={items.length}
+          onSave={(form) => priceLists.saveItem(list.id, editedItem, form)}
+          onRemove={() => priceLists.deleteItem(list.id, editedItem)}
+          onOpenCatalyst={() => onOpenCatalyst(editedItem.catalystId)}
+          onClose={() => setEditedItem(null)}
         />
       )}
     </>

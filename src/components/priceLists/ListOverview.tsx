@@ -1,10 +1,13 @@
-import type { ListTotal } from '@troyline/domain/priceLists/totals';
+import { computeListTotal } from '@troyline/domain/priceLists/totals';
 import { findOldestTimestamp } from '@troyline/domain/prices';
 import { formatCount } from '@troyline/domain/text';
-import { useMemo, useState } from 'react';
+import type { Period } from '@troyline/domain/trend';
+import { useState } from 'react';
+import { useMarket } from '../../context/market';
+import { usePeriod } from '../../hooks/usePeriod';
 import type { PriceLists } from '../../hooks/usePriceLists';
 import { useListTrend } from '../../hooks/useTrend';
-import { getListTotal } from '../../utils/priceLists/listTotal';
+import { describeMarketPeriod } from '../../utils/describePeriod';
 import type { LocalList } from '../../utils/priceLists/localLists';
 import { TrendRow } from '../chart/TrendRow';
 import { ListBody } from '../ui/Body';
@@ -13,6 +16,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ErrorNotice } from '../ui/Notice';
 import { PriceNotices } from '../ui/PriceNotices';
 import { PendingView } from '../ui/ResourceView';
+import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { SyncNotices } from './SyncNotices';
 import { TitleDialog } from './TitleDialog';
@@ -24,11 +28,20 @@ interface ListOverviewProps {
 }
 
 export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
-  const { lists, inputs, limitError, refresh } = priceLists;
+  const { lists, isLoaded, limitError, refresh } = priceLists;
   const [isCreating, setIsCreating] = useState(false);
-  const rows = useMemo(
-    () => lists.map((list) => ({ ...list, listTotal: getListTotal(list, inputs) })),
-    [lists, inputs],
+  const viewerMarket = useMarket().value;
+  const [period] = usePeriod();
+  const quoteTimes = lists.map(
+    ({ items }) =>
+      viewerMarket &&
+      computeListTotal(viewerMarket.getListAsset(items), viewerMarket.market.current).quotedAt,
+  );
+  const header = (
+    <SectionHeader
+      title={formatCount(lists.length, 'list')}
+      caption={describeMarketPeriod(viewerMarket?.market, period)}
+    />
   );
 
   function createList(title: string): void {
@@ -41,13 +54,13 @@ export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
   return (
     <>
       <ListBody
-        sections={[{ key: 'lists', data: rows }]}
-        renderItem={(list) => <ListOverviewRow list={list} onPress={() => onChoose(list.id)} />}
+        sections={[{ key: 'lists', data: lists, header }]}
+        renderItem={(list) => (
+          <ListOverviewRow list={list} period={period} onPress={() => onChoose(list.id)} />
+        )}
         onRefresh={refresh}
       >
-        <PriceNotices
-          quotedAt={findOldestTimestamp(rows.map(({ listTotal }) => listTotal?.quotedAt))}
-        />
+        <PriceNotices quotedAt={findOldestTimestamp(quoteTimes)} />
         <SyncNotices priceLists={priceLists} />
         {!isCreating && <ErrorNotice error={limitError} />}
         <Button
@@ -56,10 +69,10 @@ export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
           label="New price list"
           onPress={() => setIsCreating(true)}
         />
-        {lists.length === 0 && !inputs && (
+        {lists.length === 0 && !isLoaded && (
           <PendingView resource={priceLists} skeletonHeights={[180]} />
         )}
-        {lists.length === 0 && inputs && (
+        {lists.length === 0 && isLoaded && (
           <EmptyState
             icon="list"
             title="No price lists yet"
@@ -75,13 +88,14 @@ export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
 }
 
 interface ListOverviewRowProps {
-  list: LocalList & { listTotal: ListTotal | null };
+  list: LocalList;
+  period: Period;
   onPress: () => void;
 }
 
-function ListOverviewRow({ list, onPress }: ListOverviewRowProps) {
+function ListOverviewRow({ list, period, onPress }: ListOverviewRowProps) {
   return (
-    <TrendRow trend={useListTrend(list.items)} onPress={onPress}>
+    <TrendRow trend={useListTrend(list.items, period)} onPress={onPress}>
       <Text font="bold" numberOfLines={2}>
         {list.title}
       </Text>

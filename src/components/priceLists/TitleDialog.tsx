@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { titleSchema } from '@troyline/domain/api/priceLists';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { FormField } from '../ui/FormField';
 import { ErrorNotice } from '../ui/Notice';
@@ -13,15 +15,29 @@ interface TitleDialogProps {
   currentTitle?: string;
   error?: Error | null;
   onSave: (title: string) => void;
+  onDelete?: () => void;
   onCancel: () => void;
 }
 
-export function TitleDialog({ currentTitle, error, onSave, onCancel }: TitleDialogProps) {
+export function TitleDialog({ currentTitle, error, onSave, onDelete, onCancel }: TitleDialogProps) {
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { title: currentTitle ?? '' },
   });
   const submitForm = handleSubmit(({ title }) => onSave(title));
+
+  // The question replaces the form in one modal: iOS cannot open a modal while another closes.
+  if (onDelete && isConfirmingDeletion) {
+    return (
+      <Dialog
+        title={`Delete “${currentTitle}”?`}
+        message="Its items go with it. A shared link stops working as soon as this phone is online."
+        confirm={{ label: 'Delete', variant: 'danger', onPress: onDelete }}
+        onCancel={onCancel}
+      />
+    );
+  }
   return (
     <Dialog
       title={currentTitle ? 'Rename price list' : 'New price list'}
@@ -36,6 +52,13 @@ export function TitleDialog({ currentTitle, error, onSave, onCancel }: TitleDial
         onSubmitEditing={() => void submitForm()}
       />
       <ErrorNotice error={error} />
+      {onDelete && (
+        <Button
+          variant="danger"
+          label="Delete list"
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      )}
     </Dialog>
   );
 }

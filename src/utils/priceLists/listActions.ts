@@ -1,11 +1,18 @@
-import type { CatalystRecord } from '@troyline/domain/api/catalog';
-import { createInvalidRequestError } from '@troyline/domain/api/errors';
+import { catalystRecordSchema, type CatalystRecord } from '@troyline/domain/api/catalog';
+import { ApiError } from '@troyline/domain/api/errors';
 import { MAX_QUANTITY } from '@troyline/domain/api/fields';
-import { listedCatalystSchema, type PriceListItem } from '@troyline/domain/api/priceLists';
-import { sharePriceListEndpoint, unsharePriceListEndpoint } from '@troyline/domain/api/sharing';
 import { assertItemLimit, assertListLimit } from '@troyline/domain/priceLists/merge';
 import { randomUUID } from 'expo-crypto';
 import type { ListSync } from './listSync';
+import type { LocalItem } from './localLists';
+
+export interface ItemForm extends Pick<LocalItem, 'quantity' | 'markdownPct'> {
+  isMarkdownForAll: boolean;
+}
+
+function getItems(sync: ListSync, listId: string): LocalItem[] {
+  return sync.store.getState().lists.find(({ id }) => id === listId)?.items ?? [];
+}
 
 /** Returns the new list's id. Throws the server's own error if the limit is already reached. */
 export function createList(sync: ListSync, title: string): string {
@@ -15,55 +22,46 @@ export function createList(sync: ListSync, title: string): string {
   return listId;
 }
 
-export function saveItem(
-  sync: ListSync,
-  listId: string,
-  item: Omit<PriceListItem, 'updatedAt'>,
-): void {
-  const { id: itemId, catalystId, catalyst, quantity, markdownPct } = item;
-  sync.enqueueEdit({
-    type: 'putItem',
-    listId,
-    itemId,
-    catalystId,
-    catalyst,
-    quantity,
-    markdownPct,
-  });
+/** Queues only what differs from `item`, which is the item as the form first showed it. */
+export function saveItem(sync: ListSync, listId: string, item: LocalItem, form: ItemForm): void {
+  const { id: itemId, catalystId, catalyst } = item;
+  const { quantity, isMarkdownForAll } = form;
+  const hasOwnMarkdown = !isMarkdownForAll && form.markdownPct !== item.markdownPct;
+  const markdownPct = hasOwnMarkdown ? form.markdownPct : undefined;
+
+  if (quantity !== item.quantity) {
+    const fields = { catalystId, catalyst, quantity, markdownPct };
+    sync.enqueueEdit({ type: 'putItem', listId, itemId, ...fields });
+  } else if (markdownPct !== undefined) {
+    const { code } = catalyst;
+    sync.enqueueEdit({ type: 'setMarkdown', listId, itemIds: [itemId], markdownPct, code });
+  }
+  if (isMarkdownForAll) {
+    const itemIds = getItems(sync, listId).map(({ id }) => id);
+    if (itemIds.length === 0) return;
+    sync.enqueueEdit({ type: 'setMarkdown', listId, itemIds, markdownPct: form.markdownPct });
+  }
 }
 
-/** Adds one unit, and returns how many the list now has. A repeat raises the quantity. */
+/** Adds one unit, and returns how many the item now has. */
 export function addUnit(sync: ListSync, listId: string, catalyst: CatalystRecord): number {
-  const items = sync.store.getState().lists.find(({ id }) => id === listId)?.items ?? [];
+  const items = getItems(sync, listId);
   const existing = items.find((item) => item.catalystId === catalyst.id);
   if (!existing) assertItemLimit(items.length + 1);
 
   const quantity = (existing?.quantity ?? 0) + 1;
   if (quantity > MAX_QUANTITY) {
     const message = `A price list holds at most ${MAX_QUANTITY} of one catalyst.`;
-    throw createInvalidRequestError(message);
+    throw new ApiError(409, { code: 'too_many_units', message });
   }
-  saveItem(sync, listId, {
-    id: existing?.id ?? randomUUID(),
+  sync.enqueueEdit({
+    type: 'addUnit',
+    listId,
+    // A new item takes its catalyst's id, so that two phones that add one catalyst make one item.
+    itemId: existing?.id ?? catalyst.id,
+    additionId: randomUUID(),
     catalystId: catalyst.id,
-    catalyst: listedCatalystSchema.parse({ ...catalyst, isWithdrawn: false }),
-    quantity,
-    markdownPct: existing?.markdownPct ?? '0',
+    catalyst: catalystRecordSchema.parse(catalyst),
   });
   return quantity;
-}
-
-/** Needs a connection: a link must not seem revoked, or ready, before the server agrees. */
-export async function setListShared(sync: ListSync, id: string, isShared: boolean): Promise<void> {
-  if (sync.store.getState().outbox.queue.length > 0) await sync.syncLists();
-  const { outbox, error } = sync.store.getState();
-  if (outbox.queue.length > 0 && error) throw error;
-
-  if (isShared) {
-    const { url } = await sync.api.request(sharePriceListEndpoint, { params: { id } });
-    sync.setShareUrl(id, url);
-  } else {
-    await sync.api.request(unsharePriceListEndpoint, { params: { id } });
-    sync.setShareUrl(id, null);
-  }
 }

@@ -1,88 +1,109 @@
-import { pricingInputsSchema, type PricingInputs } from '@troyline/domain/api/market';
+import { catalystRecordSchema } from '@troyline/domain/api/catalog';
+import { itemFieldsSchema, listHeaderSchema } from '@troyline/domain/api/priceLists';
 import { z } from 'zod';
 import type { DeviceStorage } from '../storage/deviceStorage';
-import { localListSchema, queuedEditSchema, type LocalList } from './localLists';
+import { ROW_DEFAULTS } from '../storage/readResponseCaches';
+import type { LocalList } from './localLists';
+import { queuedEditSchema } from './queuedEdits';
 
-/** The lists as the server last confirmed them. */
-export interface Snapshot {
-  lists: LocalList[];
-  /** `null` until the lists have been fetched once. */
-  inputs: (PricingInputs & { requestedCurrency: string }) | null;
+const USER_KEY = /^user:([^:]+):/;
+
+/** Release 1.0.0 stored only some fields of an item's catalyst. */
+function completeCatalyst(fields: { catalystId?: string; catalyst?: object }) {
+  const { catalystId: id, catalyst } = fields;
+  return {
+    ...fields,
+    catalyst: { ...ROW_DEFAULTS, id, photoIds: [], revision: null, ...catalyst },
+  };
 }
 
+const storedEditSchema = z.preprocess(completeCatalyst, queuedEditSchema);
+
 const outboxSchema = z.object({
-  queue: z.array(queuedEditSchema),
-  rejections: z.array(z.object({ edit: queuedEditSchema, reason: z.string() })),
+  queue: z.array(storedEditSchema),
+  rejections: z.array(z.object({ edit: storedEditSchema, reason: z.string() })),
 });
 
 /** The edits that the server has not taken. */
 export type Outbox = z.infer<typeof outboxSchema>;
 
-const indexSchema = z.object({
-  lists: z.array(localListSchema.omit({ items: true })),
-  inputs: pricingInputsSchema.extend({ requestedCurrency: z.string() }).nullable(),
+export const EMPTY_OUTBOX: Outbox = { queue: [], rejections: [] };
+
+const indexSchema = z.object({ lists: z.array(listHeaderSchema.partial({ cursor: true })) });
+
+const itemSchema = itemFieldsSchema.extend({ catalyst: catalystRecordSchema });
+
+const itemsSchema = z.object({
+  items: z.array(z.preprocess(completeCatalyst, itemSchema)),
+  /** Shows whether the items and the index are from the same write. */
+  cursor: z.string().optional(),
 });
 
-/** `version` shows whether the items and the index are from the same write. */
-const itemsEntrySchema = z.object({ items: localListSchema.shape.items, version: z.string() });
-
-function getVersion({ summary, updatedAt }: Omit<LocalList, 'items'>): string {
-  return summary?.version ?? updatedAt;
+export async function listStoredUserIds(storage: DeviceStorage): Promise<string[]> {
+  return (await storage.listKeys()).flatMap((key) => USER_KEY.exec(key)?.[1] ?? []);
 }
 
 export type ListStorage = ReturnType<typeof createListStorage>;
 
-/** Each list's items have their own entry, which keeps entries small and writes cheap. */
+/**
+ * Each list's items have their own entry, which keeps entries small. Items and edits are stored
+ * with their catalysts, so that one is never saved without the other.
+ */
 export function createListStorage(storage: DeviceStorage, userId: string) {
-  const snapshotKey = `user:${userId}:lists`;
-  const indexEntry = { key: snapshotKey, schema: indexSchema };
-  const outboxEntry = { key: `user:${userId}:outbox`, schema: outboxSchema, isCompressed: true };
+  const keyPrefix = `user:${userId}:`;
+  const indexEntry = { key: `${keyPrefix}lists`, schema: indexSchema };
+  const outboxEntry = { key: `${keyPrefix}outbox`, schema: outboxSchema, isCompressed: true };
   const getItemsEntry = (listId: string) => ({
-    key: `${snapshotKey}:${listId}`,
-    schema: itemsEntrySchema,
+    key: `${indexEntry.key}:${listId}`,
+    schema: itemsSchema,
     isCompressed: true,
   });
 
   return {
-    async readOutbox(): Promise<Outbox> {
-      return (await storage.readEntry(outboxEntry)) ?? { queue: [], rejections: [] };
+    /** Resolves to `null` if the read failed. */
+    async readOutbox(): Promise<Outbox | null> {
+      const outbox = await storage.readEntry(outboxEntry);
+      return storage.isUnreadable(outboxEntry.key) ? null : (outbox ?? EMPTY_OUTBOX);
     },
 
-    writeOutbox: (outbox: Outbox) => storage.writeEntry(outboxEntry, outbox),
+    writeOutbox(outbox: Outbox): Promise<void> {
+      return outbox.queue.length + outbox.rejections.length > 0
+        ? storage.writeEntry(outboxEntry, outbox)
+        : storage.removeEntries((key) => key === outboxEntry.key);
+    },
 
-    /** A list whose items were not saved is left out, and is fetched again by the next sync. */
-    async readSnapshot(): Promise<Snapshot> {
+    /**
+     * Resolves to `null` if no lists were stored. A list whose items were not saved is left out,
+     * and is fetched again by the next sync.
+     */
+    async readLists(): Promise<LocalList[] | null> {
       const index = await storage.readEntry(indexEntry);
+      if (!index) return null;
       const lists: LocalList[] = [];
-      for (const list of index?.lists ?? []) {
-        const saved = await storage.readEntry(getItemsEntry(list.id));
-        if (saved?.version === getVersion(list)) lists.push({ ...list, items: saved.items });
+      for (const header of index.lists) {
+        const saved = await storage.readEntry(getItemsEntry(header.id));
+        if (saved && saved.cursor === header.cursor) lists.push({ ...header, items: saved.items });
       }
-      return { lists, inputs: index?.inputs ?? null };
+      return lists;
     },
 
     /** Every write is queued before this returns, so later writes and removals follow them. */
-    writeSnapshot(snapshot: Snapshot, previous: Snapshot): Promise<void> {
-      const keptKeys = snapshot.lists.map(({ id }) => getItemsEntry(id).key);
+    writeLists(lists: LocalList[], previousLists: LocalList[]): Promise<void> {
+      const keptKeys = lists.map(({ id }) => getItemsEntry(id).key);
       void storage.removeEntries(
-        (key) => key.startsWith(`${snapshotKey}:`) && !keptKeys.includes(key),
+        (key) => key.startsWith(`${indexEntry.key}:`) && !keptKeys.includes(key),
       );
-      for (const list of snapshot.lists) {
-        const version = getVersion(list);
-        const isSaved = previous.lists.some(
-          (saved) => saved.items === list.items && getVersion(saved) === version,
+      for (const { id, items, cursor } of lists) {
+        const isSaved = previousLists.some(
+          (list) => list.items === items && list.cursor === cursor,
         );
-        if (isSaved) continue;
-        void storage.writeEntry(
-          getItemsEntry(list.id),
-          itemsEntrySchema.parse({ ...list, version }),
-        );
+        if (!isSaved) void storage.writeEntry(getItemsEntry(id), { items, cursor });
       }
-      return storage.writeEntry(indexEntry, indexSchema.parse(snapshot));
+      return storage.writeEntry(indexEntry, indexSchema.parse({ lists }));
     },
 
-    removeSnapshot: () => storage.removeEntries((key) => key.startsWith(snapshotKey)),
+    removeLists: () => storage.removeEntries((key) => key.startsWith(indexEntry.key)),
 
-    removeOutbox: () => storage.removeEntries((key) => key === outboxEntry.key),
+    removeListsAndOutbox: () => storage.removeEntries((key) => key.startsWith(keyPrefix)),
   };
 }

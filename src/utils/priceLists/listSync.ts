@@ -1,45 +1,51 @@
+import { sharePriceListEndpoint, unsharePriceListEndpoint } from '@troyline/domain/api/sharing';
 import type { Clock } from '@troyline/domain/clock';
 import { getNextEditTime } from '@troyline/domain/priceLists/merge';
-import type { Pricing } from '@troyline/domain/regions';
+import without from 'lodash/without';
 import { createStore } from 'zustand/vanilla';
+import type { AccountPricing } from '../accountPricing';
 import type { ApiClient } from '../apiClient';
-import { getRetryDelayMs } from '../errors';
-import { fetchLists } from './fetchLists';
-import type { ListStorage, Outbox, Snapshot } from './listStorage';
-import { applyEdit, type LocalList, type QueuedEdit } from './localLists';
-import { sendEdit } from './sendEdit';
+import { getRetryDelayMs, isServerError } from '../errors';
+import type { CatalystStore } from '../storage/catalystStore';
+import { createListRequests } from './listRequests';
+import type { ListStorage } from './listStorage';
+import { openListStore } from './listStore';
+import { areEditsDependent, type QueuedEdit } from './queuedEdits';
 
 type WithoutTime<Edit> = Edit extends unknown ? Omit<Edit, 'updatedAt'> : never;
 
-interface ListSyncState {
-  snapshot: Snapshot;
-  outbox: Outbox;
-  /** What the user sees: the snapshot with the queued edits applied. */
-  lists: LocalList[];
+interface SyncStatus {
+  isSyncing: boolean;
+  /** No list is missing: the server has confirmed which exist, and the outbox has been read. */
   isSynced: boolean;
   /** Why the last sync stopped; `null` if it finished. */
   error: Error | null;
+  /** The queued edits that got a 5xx in the last sync, although the server was up. */
+  failedEdits: QueuedEdit[];
 }
 
 interface ListSyncDependencies {
   api: ApiClient;
   clock: Clock;
   listStorage: ListStorage;
-  getPricing: () => Pricing;
+  catalystStore: CatalystStore;
+  accountPricing: AccountPricing;
 }
 
 export type ListSync = Awaited<ReturnType<typeof openListSync>>;
 
-/** One user's price lists. An edit is saved on the phone, then sent, one at a time and in order. */
-export async function openListSync({ api, clock, listStorage, getPricing }: ListSyncDependencies) {
-  const deriveListState = (snapshot: Snapshot, outbox: Outbox) => ({
-    snapshot,
-    outbox,
-    lists: outbox.queue.reduce(applyEdit, snapshot.lists),
-  });
-
-  const saved = deriveListState(await listStorage.readSnapshot(), await listStorage.readOutbox());
-  const store = createStore<ListSyncState>(() => ({ ...saved, isSynced: false, error: null }));
+/** One user's price lists. An edit is saved on the phone, then sent, one at a time. */
+export async function openListSync(dependencies: ListSyncDependencies) {
+  const { api, clock, listStorage, catalystStore, accountPricing } = dependencies;
+  const store = await openListStore(listStorage, catalystStore);
+  const { fetchLists, sendEdit } = createListRequests(api, store, catalystStore);
+  const statusStore = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    isSynced: false,
+    error: null,
+    failedEdits: [],
+  }));
+  const getOutbox = () => store.getState().outbox;
 
   let runningSync: Promise<void> | null = null;
   let isSyncRequested = false;
@@ -47,51 +53,56 @@ export async function openListSync({ api, clock, listStorage, getPricing }: List
   let failureCount = 0;
   let retryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  /** The snapshot is written first, so a sent edit is never missing from both entries. */
-  function commitState(changes: Partial<Pick<ListSyncState, 'snapshot' | 'outbox'>>): void {
-    if (isClosed) return;
-    const previous = store.getState();
-    const { snapshot = previous.snapshot, outbox = previous.outbox } = changes;
-    if (changes.snapshot) void listStorage.writeSnapshot(snapshot, previous.snapshot);
-    if (changes.outbox) void listStorage.writeOutbox(outbox);
-    store.setState(deriveListState(snapshot, outbox));
+  /** Resolves to the edits that got a 5xx. Each holds back only the edits that depend on it. */
+  async function sendQueue(): Promise<QueuedEdit[]> {
+    const failedEdits: QueuedEdit[] = [];
+    for (const edit of getOutbox().queue) {
+      const { queue } = getOutbox();
+      const index = queue.indexOf(edit);
+      if (isClosed || index < 0) continue;
+      if (queue.slice(0, index).some((earlier) => areEditsDependent(earlier, edit))) continue;
+      try {
+        await sendEdit(edit);
+      } catch (error) {
+        if (!isServerError(error)) throw error;
+        // If the whole server is down, this request fails too and ends the sync.
+        if (failedEdits.length === 0) await fetchLists();
+        failedEdits.push(edit);
+      }
+    }
+    return failedEdits;
   }
 
-  async function sendQueuedEdit(edit: QueuedEdit): Promise<void> {
-    const reason = await sendEdit(api, edit);
-    const { snapshot, outbox } = store.getState();
-    const queue = outbox.queue.slice(1);
-    if (reason === null) {
-      const lists = applyEdit(snapshot.lists, edit);
-      commitState({ snapshot: { ...snapshot, lists }, outbox: { ...outbox, queue } });
-    } else {
-      commitState({ outbox: { queue, rejections: [...outbox.rejections, { edit, reason }] } });
+  /** Resolves to whether nothing is left to retry. */
+  async function syncOnce(): Promise<boolean> {
+    statusStore.setState({ isSyncing: true });
+    try {
+      const isOutboxLoaded = await store.loadOutbox();
+      const failedEdits = await sendQueue();
+      await accountPricing.sendUnsentPricing();
+      accountPricing.adoptPricing(await fetchLists());
+      statusStore.setState({
+        isSyncing: false,
+        isSynced: isOutboxLoaded,
+        error: null,
+        failedEdits,
+      });
+      return isOutboxLoaded && failedEdits.length === 0;
+    } catch (error) {
+      statusStore.setState({ isSyncing: false, error: error as Error, failedEdits: [] });
+      return false;
     }
   }
 
   async function runSync(): Promise<void> {
     clearTimeout(retryTimeout);
-    try {
-      while (isSyncRequested && !isClosed) {
-        const { outbox, snapshot } = store.getState();
-        const [nextEdit] = outbox.queue;
-        if (nextEdit) {
-          await sendQueuedEdit(nextEdit);
-        } else {
-          isSyncRequested = false;
-          const fetched = await fetchLists(api, getPricing(), snapshot.lists);
-          // Sharing may have changed the snapshot meanwhile, and has then asked for another fetch.
-          if (store.getState().snapshot === snapshot) commitState({ snapshot: fetched });
-        }
-      }
-      failureCount = 0;
-      store.setState({ isSynced: true, error: null });
-    } catch (error) {
-      store.setState({ error: error as Error });
-      if (!isClosed)
-        retryTimeout = setTimeout(() => void syncLists(), getRetryDelayMs(failureCount++));
-    } finally {
-      runningSync = null;
+    while (isSyncRequested && !isClosed) {
+      isSyncRequested = false;
+      failureCount = (await syncOnce()) ? 0 : failureCount + 1;
+    }
+    runningSync = null;
+    if (failureCount > 0 && !isClosed) {
+      retryTimeout = setTimeout(() => void syncLists(), getRetryDelayMs(failureCount - 1));
     }
   }
 
@@ -106,39 +117,67 @@ export async function openListSync({ api, clock, listStorage, getPricing }: List
     const { lists, outbox } = store.getState();
     const list = lists.find(({ id }) => id === change.listId);
     const edit = { ...change, updatedAt: getNextEditTime(list?.updatedAt, clock.now()) };
-    commitState({ outbox: { ...outbox, queue: [...outbox.queue, edit] } });
+    store.saveState({ outbox: { ...outbox, queue: [...outbox.queue, edit] } });
+    void syncLists();
+  }
+
+  function discardFailedEdits(): void {
+    const queue = without(getOutbox().queue, ...statusStore.getState().failedEdits);
+    store.saveState({ outbox: { ...getOutbox(), queue } });
+    statusStore.setState({ failedEdits: [] });
     void syncLists();
   }
 
   function dismissRejections(): void {
-    commitState({ outbox: { ...store.getState().outbox, rejections: [] } });
+    store.saveState({ outbox: { ...getOutbox(), rejections: [] } });
   }
 
   function retryRejections(): void {
-    for (const { edit } of store.getState().outbox.rejections) enqueueEdit(edit);
+    for (const { edit } of getOutbox().rejections) enqueueEdit(edit);
     dismissRejections();
   }
 
-  function setShareUrl(listId: string, shareUrl: string | null): void {
-    const { snapshot } = store.getState();
-    const lists = snapshot.lists.map((list) => (list.id === listId ? { ...list, shareUrl } : list));
-    commitState({ snapshot: { ...snapshot, lists } });
-    void syncLists();
+  async function saveShareUrl(listId: string, shareUrl: string | null): Promise<void> {
+    // A response that is still on its way may carry the previous link.
+    await runningSync;
+    const lists = store.getState().confirmedLists ?? [];
+    store.saveState({
+      confirmedLists: lists.map((list) => (list.id === listId ? { ...list, shareUrl } : list)),
+    });
+  }
+
+  /** Syncs first, so that the link shows the items, region and currency that the phone shows. */
+  async function shareList(id: string): Promise<void> {
+    await syncLists();
+    const { error } = statusStore.getState();
+    if (error) throw error;
+    const { url } = await api.request(sharePriceListEndpoint, { params: { id } });
+    await saveShareUrl(id, url);
+  }
+
+  /** Never queued: a link must not seem revoked before it is. */
+  async function unshareList(id: string): Promise<void> {
+    await api.request(unsharePriceListEndpoint, { params: { id } });
+    await saveShareUrl(id, null);
   }
 
   function closeSync(): void {
     isClosed = true;
     clearTimeout(retryTimeout);
+    store.closeStore();
   }
 
   return {
     api,
     store,
+    statusStore,
     syncLists,
     enqueueEdit,
+    discardFailedEdits,
     dismissRejections,
     retryRejections,
-    setShareUrl,
+    shareList,
+    unshareList,
     closeSync,
   };
 }

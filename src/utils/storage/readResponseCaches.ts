@@ -17,7 +17,7 @@ export interface CachedPrices extends PricingInputs {
 }
 
 /** A row lacks these fields. Its empty `updatedAt` loses against any whole record. */
-const ROW_DEFAULTS = {
+export const ROW_DEFAULTS = {
   serialAliases: [],
   manufacturer: '',
   monolithType: null,
