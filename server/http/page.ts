@@ -43,7 +43,7 @@ const renderLayout = compileTemplate(`<!doctype html>
     color: var(--card); font-weight: 600; text-align: center; text-decoration: none; }
   .logo { display: block; width: 96px; height: 96px; margin-top: 24px; border-radius: 14px;
     background: #C8CACE; object-fit: contain; }
-  .total { font-size: 32px; }
+  .total { font-size: min(32px, 7vw); }
   .description { white-space: pre-line; }
 </style>
 </head>
