@@ -77,11 +77,13 @@ export async function updateVehicleIndex(
   transaction: Database,
   idQuery: Expression<unknown>,
 ): Promise<void> {
+  // The planner expects one row from the anti-join, so any join after it would be quadratic.
   const newVehicles = sql<VehicleFields & { id: string; words: string }>`
-    select distinct on (vehicle_id) vehicle_id as id, vehicle_words as words, code, brand, car_models
-    from catalysts
-    where id in (${idQuery})
-      and not exists (select from search_vehicles where search_vehicles.id = vehicle_id)`;
+    select * from (
+      select distinct on (vehicle_id) vehicle_id as id, vehicle_words as words, code, brand, car_models
+      from catalysts where id in (${idQuery})
+    ) vehicles
+    where not exists (select from search_vehicles where search_vehicles.id = vehicles.id)`;
   for await (const vehicles of readBatches(transaction, newVehicles)) {
     const batch = vehicles.map((vehicle) => ({
       id: vehicle.id,

@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo, useState } from 'react';
 import { useDeviceState } from '../context/deviceState';
-import type { ScreenProps } from '../navigation/routes';
+import { LINK_UPDATE_DELAY_MS, type ScreenProps } from '../navigation/routes';
 import {
   parseSelection,
   rememberChange,
@@ -11,9 +11,6 @@ import {
   type Selection,
 } from '../utils/chart/selection';
 import { useOwnLists } from './useOwnLists';
-
-/** Updating the link renders the navigator, so it waits until the chart has been redrawn. */
-const LINK_UPDATE_DELAY_MS = 300;
 
 /**
  * The chart's selection, which is read from the link and written back to it; `null` if the link is

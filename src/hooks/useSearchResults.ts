@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import {
   searchRecordsEndpoint,
   type SearchOutcome,
@@ -30,31 +30,39 @@ interface SearchResource extends Resource<SearchResults> {
   hasNextPageFailed: boolean;
 }
 
-/**
- * `request` must be memoized. Each has its own query key, so a superseded one is aborted and
- * replaces nothing.
- */
-export function useSearchResults(request: SearchRequest): SearchResource {
+/** Long enough that a prefetched page is not requested again when it is shown. */
+const STALE_TIME_MS = 1000;
+
+/** Each request has its own query key, so a superseded one is aborted and replaces nothing. */
+export function useSearchQueryOptions() {
   const { api } = useServices();
   const { catalystStore } = useDeviceState();
-  const isEnabled = isSearchable(request.q);
+  return (request: SearchRequest) =>
+    infiniteQueryOptions({
+      queryKey: ['search', request],
+      staleTime: STALE_TIME_MS,
+      initialPageParam: 1,
+      async queryFn({ pageParam: page, signal }) {
+        const fallback = request.fallback ? 'true' : undefined;
+        const querystring = { ...request, fallback, page, values: 'false' } as const;
+        const response = await api.request(searchRecordsEndpoint, { querystring }, { signal });
+        catalystStore.saveCatalysts(
+          response.items.map((item) => omit(item, 'match', 'matchedAlias')),
+        );
+        return { ...response, request };
+      },
+      getNextPageParam: (lastPage) => lastPage.nextPage,
+    });
+}
 
+export function useSearchResults(request: SearchRequest): SearchResource {
+  const isEnabled = isSearchable(request.q);
+  const getQueryOptions = useSearchQueryOptions();
   const query = useInfiniteQuery({
-    queryKey: ['search', request],
+    ...getQueryOptions(request),
     enabled: isEnabled,
     subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
-    initialPageParam: 1,
-    async queryFn({ pageParam: page, signal }) {
-      const fallback = request.fallback ? 'true' : undefined;
-      const querystring = { ...request, fallback, page, values: 'false' } as const;
-      const response = await api.request(searchRecordsEndpoint, { querystring }, { signal });
-      catalystStore.saveCatalysts(
-        response.items.map((item) => omit(item, 'match', 'matchedAlias')),
-      );
-      return { ...response, request };
-    },
-    getNextPageParam: (lastPage) => lastPage.nextPage,
   });
 
   const { data, hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData } = query;

@@ -3,6 +3,9 @@ import type { Mailbox } from '@troyline/domain/api/contactRequests';
 import type { SearchRequest } from '@troyline/domain/api/search';
 import type { SelectionParams } from '../utils/chart/selection';
 
+/** Updating a screen's link renders the navigator, so it waits until the screen has been redrawn. */
+export const LINK_UPDATE_DELAY_MS = 300;
+
 export type RouteParams = {
   Home: undefined;
   Region: { after?: 'sign-in' } | undefined;

@@ -13,7 +13,7 @@ import { useBuyers } from '../hooks/useBuyers';
 import { useCatalystSearch } from '../hooks/useCatalystSearch';
 import { usePriceGuide } from '../hooks/usePriceGuide';
 import { useSearchRecording } from '../hooks/useRecentSearches';
-import type { ScreenProps } from '../navigation/routes';
+import { LINK_UPDATE_DELAY_MS, type ScreenProps } from '../navigation/routes';
 
 /** On a shorter screen, a second buyer would push the first match under the keyboard. */
 const MIN_HEIGHT_FOR_TWO_BUYERS = 800;
@@ -27,7 +27,11 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
   const buyers = useBuyers(usePreferences().pricing.region, buyerCount);
   useSearchRecording(results);
 
-  useEffect(() => navigation.setParams({ q: q || undefined, mode }), [navigation, q, mode]);
+  useEffect(() => {
+    const updateLink = () => navigation.setParams({ q: q || undefined, mode });
+    const timeout = setTimeout(updateLink, LINK_UPDATE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [navigation, q, mode]);
 
   const openCatalyst = useCallback(
     ({ id }: { id: string }) => navigation.navigate('Catalyst', { id }),
@@ -38,7 +42,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
     <>
       <BackButton />
       <View style={styles.field}>
-        <SearchField search={search} inputRef={inputRef} autoFocus={search.text === ''} />
+        <SearchField search={search} inputRef={inputRef} autoFocus={q === ''} />
       </View>
     </>
   );

@@ -2,6 +2,7 @@ import { SEARCH_MODES } from '@troyline/domain/api/search';
 import { MAX_KEY_LENGTH } from '@troyline/domain/search/keys';
 import type { RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
 import type { CatalystSearch } from '../../hooks/useCatalystSearch';
 import { CARD_PADDING, FONTS } from '../../utils/theme';
 import { Icon } from '../ui/Icon';
@@ -19,7 +20,8 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ search, inputRef, autoFocus }: SearchFieldProps) {
-  const { text, setText, clearText, mode, request } = search;
+  const { setText, clearText, mode, request } = search;
+  const text = useStore(search.textStore);
   return (
     <Input
       ref={inputRef}

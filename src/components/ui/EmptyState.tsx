@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, advice, children }: EmptyStateProps) {
         <Icon name={icon} size={24} color="muted" />
       </View>
       <Column gap={4}>
-        <Text size="heading" font="bold" align="center">
+        <Text role="heading" size="heading" font="bold" align="center">
           {title}
         </Text>
         {advice ? (
