@@ -1,14 +1,11 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules. */
-const ES_MODULE_PACKAGES = 'd3-|internmap';
+const ES_MODULE_PACKAGES = '@rapideditor|d3-|internmap';
 
 function createProject(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
-  const babelTransform = [
-    'babel-jest',
-    { caller, plugins: ['@babel/plugin-transform-dynamic-import'] },
-  ];
+  const babelTransform = ['babel-jest', { caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

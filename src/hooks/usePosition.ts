@@ -1,6 +1,5 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { Coordinates } from '@troyline/domain/distance';
-import { findPosition, findRegionAt } from '../utils/location';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { findPosition } from '../utils/location';
 
 const POSITION_QUERY_KEY = ['position'];
 const POSITION_MAX_AGE_MS = 5 * 60_000;
@@ -23,12 +22,4 @@ export function usePosition() {
     isLocating: request.isPending,
     isUnavailable: request.data === null,
   };
-}
-
-export function useRegionAt(position: Coordinates | null): string | null {
-  const { data: region = null } = useQuery({
-    queryKey: ['region-at', position],
-    queryFn: position ? () => findRegionAt(position) : skipToken,
-  });
-  return region;
 }

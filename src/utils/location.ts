@@ -1,3 +1,4 @@
+import type * as CountryCoder from '@rapideditor/country-coder';
 import type { Coordinates } from '@troyline/domain/distance';
 import { isRegionCode } from '@troyline/domain/regions';
 import * as Location from 'expo-location';
@@ -42,8 +43,10 @@ export async function findPosition({
 }
 
 /** Looks the position up in bundled borders, so it never leaves the phone. */
-export async function findRegionAt({ lat, lng }: Coordinates): Promise<string | null> {
-  const { iso1A2Code } = await import('@rapideditor/country-coder');
+export function findRegionAt({ lat, lng }: Coordinates): string | null {
+  // The module indexes every border when it is evaluated, which an import would do at launch.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { iso1A2Code } = require('@rapideditor/country-coder') as typeof CountryCoder;
   const region = iso1A2Code([lng, lat]);
   return region && isRegionCode(region) ? region : null;
 }

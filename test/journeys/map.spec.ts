@@ -29,10 +29,7 @@ test('a pin shows its name as text, and opens its buyer', async ({ seed, openPho
   await expect(phone.getByText('Pays 8% below catalog value')).toBeVisible();
 });
 
-test('the map page loads only when opened, and requests nothing itself', async ({
-  seed,
-  openPhone,
-}) => {
+test('the map sends no request', async ({ seed, openPhone }) => {
   await seed.addBuyer();
   const phone = await openPhone('/buyers');
   await expect(phone.getByText('Sample Metals')).toBeVisible();
@@ -41,7 +38,7 @@ test('the map page loads only when opened, and requests nothing itself', async (
   await phone.getByRole('radio', 'Map').tap();
   await getMap(phone).getByRole('button', { name: 'Zoom out' }).tap();
   await expect(getMap(phone).getByText('Namibia')).toBeVisible();
-  expect(requestedUrls).toEqual([expect.stringMatching(/\/page-\w+\.js$/)]);
+  expect(requestedUrls).toEqual([]);
 });
 
 test('pins that overlap form a counted group', async ({ seed, openPhone }) => {

@@ -5,7 +5,8 @@ import {
   type Pricing,
 } from '@troyline/domain/regions';
 import { useState } from 'react';
-import { usePosition, useRegionAt } from '../../hooks/usePosition';
+import { usePosition } from '../../hooks/usePosition';
+import { findRegionAt } from '../../utils/location';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Select } from '../ui/Select';
@@ -36,7 +37,7 @@ export function PricingForm({
   const locator = usePosition();
   const [usesLocation, setUsesLocation] = useState(prefillsFromLocation);
   const [pickedPricing, setPickedPricing] = useState<Pricing | null>(null);
-  const locatedRegion = useRegionAt(usesLocation ? locator.position : null);
+  const locatedRegion = usesLocation && locator.position ? findRegionAt(locator.position) : null;
   const manualPricing = pickedPricing ?? initialPricing;
   const isRegionDifferent = locatedRegion !== null && locatedRegion !== manualPricing.region;
   const pricing = isRegionDifferent ? getRegionPricing(locatedRegion) : manualPricing;

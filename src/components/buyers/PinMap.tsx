@@ -1,11 +1,10 @@
 import type { Coordinates } from '@troyline/domain/distance';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import mapPage from '../../../assets/map/page.json';
 import { createThemedStyles, useColors } from '../../context/theme';
-import { useDeferredModule } from '../../hooks/useDeferredModule';
 import { mapEventSchema, type MapPin, type MapState } from '../../utils/mapMessages';
 import { RADIUS } from '../../utils/theme';
-import { ResourceView } from '../ui/ResourceView';
 import { EmbeddedPage, type EmbeddedPageHandle } from './EmbeddedPage';
 
 interface PinMapProps {
@@ -19,7 +18,6 @@ interface PinMapProps {
 
 export function PinMap({ pins, region, onPinPress, onGroupPress, onMapPress }: PinMapProps) {
   const { well, card, muted, ink, brand, onBrand } = useColors();
-  const mapPage = useDeferredModule('map-page', () => import('../../../assets/map/page.json'));
   const pageRef = useRef<EmbeddedPageHandle>(null);
   const [loadCount, setLoadCount] = useState(0);
 
@@ -44,11 +42,7 @@ export function PinMap({ pins, region, onPinPress, onGroupPress, onMapPress }: P
 
   return (
     <View style={useStyles().frame}>
-      <ResourceView resource={mapPage} skeletonHeights={[240]}>
-        {(page) => (
-          <EmbeddedPage ref={pageRef} title="Map" html={page.html} onMessage={handleMessage} />
-        )}
-      </ResourceView>
+      <EmbeddedPage ref={pageRef} title="Map" html={mapPage.html} onMessage={handleMessage} />
     </View>
   );
 }
