@@ -25,6 +25,7 @@ test.each([
   ['SMS_SUCCESS_PATTERN', '(OK'],
   ['RATES_REFRESH_MINUTES', '0'],
   ['TRUST_PROXY', 'true'],
+  ['ANDROID_CERT_SHA256', 'AA:BB, CC:DD'],
 ])('a malformed %s is named', (name, value) => {
   expect(() => readWith({ [name]: value })).toThrow(`${name} must`);
 });

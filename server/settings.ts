@@ -15,6 +15,17 @@ const httpUrlSchema = createUrlSchema(/^https?$/, 'https://example.com').refine(
 const createCountSchema = (defaultValue: number) =>
   z.coerce.number('must be a positive integer').int().positive().default(defaultValue);
 
+const commaSeparatedSchema = z
+  .string()
+  .transform((text) => text.split(',').map((item) => item.trim()));
+
+const fingerprintSchema = z
+  .string()
+  .regex(
+    /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+    'must be comma-separated fingerprints, each of 32 upper-case hex bytes joined by colons',
+  );
+
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
   'must be comma-separated IP addresses or CIDR ranges, or "loopback"',
@@ -48,19 +59,12 @@ export const settingsSchema = z.object({
   RATES_REFRESH_MINUTES: createCountSchema(15),
   SMTP_URL: createUrlSchema(/^smtps?$/, 'smtp://user:password@host:587').optional(),
   REQUESTS_PER_MINUTE: createCountSchema(1200),
-  TRUST_PROXY: z
-    .string()
-    .transform((text) => text.split(',').map((address) => address.trim()))
-    .pipe(z.array(proxyAddressSchema))
-    .optional(),
+  TRUST_PROXY: commaSeparatedSchema.pipe(z.array(proxyAddressSchema)).optional(),
   APPLE_TEAM_ID: z
     .string()
     .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')
     .optional(),
-  ANDROID_CERT_SHA256: z
-    .string()
-    .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be 32 upper-case hex bytes joined by colons')
-    .optional(),
+  ANDROID_CERT_SHA256: commaSeparatedSchema.pipe(z.array(fingerprintSchema)).optional(),
 });
 
 export const serverSettingsSchema = settingsSchema.refine(

@@ -25,7 +25,7 @@ export function registerAppLinkRoutes(server: Server, { settings }: RouteContext
         target: {
           namespace: 'android_app',
           package_name: APP_ID,
-          sha256_cert_fingerprints: [ANDROID_CERT_SHA256],
+          sha256_cert_fingerprints: ANDROID_CERT_SHA256,
         },
       },
     ]);
