@@ -1,5 +1,3 @@
-import { spawn } from 'node:child_process';
-import { createRequire } from 'node:module';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { connectDatabase } from '../server/database/connect';
@@ -12,7 +10,8 @@ import {
   getDevDatabaseUrl,
 } from './database/localServer';
 import { markDevDatabase } from './database/markDevDatabase';
-import { createOffsetClock, type DevAppSettings } from './devApi';
+import { createOffsetClock } from './devApi';
+import { startExpo, verifyExpoLogin } from './expoCli';
 import { fillSampleData } from './sample/fillSampleData';
 import { createSampleFeed } from './sample/sampleMarket';
 import { buildDevServer } from './server/buildDevServer';
@@ -21,25 +20,13 @@ import { findLanAddress } from './server/findLanAddress';
 
 const PINO_WARN_LEVEL = 40;
 
+const IPHONE_LOGIN_HINT = `Expo Go on an iPhone needs internet and an Expo account: run "npx expo login", sign in to
+Expo Go with the same account, and start again. Android and browsers need neither.
+`;
+
 /** Request lines would scroll Expo's QR code out of sight. */
 function printWarnings(line: string): void {
   if ((JSON.parse(line) as { level: number }).level >= PINO_WARN_LEVEL) process.stderr.write(line);
-}
-
-function startExpo(port: number, appSettings: DevAppSettings): void {
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const expo = spawn(process.execPath, [expoCli, 'start', '--go', '--port', String(port)], {
-    cwd: import.meta.dirname,
-    stdio: 'inherit',
-    env: {
-      EXPO_OFFLINE: '1',
-      REACT_NATIVE_PACKAGER_HOSTNAME: findLanAddress(),
-      ...process.env,
-      EXPO_PUBLIC_DEV_SETTINGS: JSON.stringify(appSettings),
-    },
-  });
-  expo.on('exit', (exitCode) => process.exit(exitCode));
-  process.on('exit', () => expo.kill());
 }
 
 async function runDevEnvironment(): Promise<void> {
@@ -61,6 +48,7 @@ async function runDevEnvironment(): Promise<void> {
   await migrateDatabase(db);
   const isSampleData = await fillSampleData(db, clock.now());
 
+  const isLoginVerified = await verifyExpoLogin();
   const appPort = await getPort({ port: 8081 });
   const server = await buildDevServer({ settings, db, clock, logStream: { write: printWarnings } });
   server.addHook('onListen', (done) => {
@@ -71,7 +59,9 @@ Troyline is starting, on ${isSampleData ? 'sample data' : 'the data in DATABASE_
   Expo Go          exp://${address}:${appPort}
   API              http://localhost:${settings.PORT}
 `);
-    startExpo(appPort, { apiPort: settings.PORT, clockOffsetMs, isSampleData });
+    if (!isLoginVerified) console.log(IPHONE_LOGIN_HINT);
+    const appSettings = { apiPort: settings.PORT, clockOffsetMs, isSampleData };
+    startExpo({ port: appPort, isLoginVerified, appSettings });
     done();
   });
 
