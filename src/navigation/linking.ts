@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import type { RouteParams } from './routes';
 
 const SCREEN_PATHS: Record<keyof RouteParams, string> = {
@@ -39,6 +40,8 @@ function normalizeQuery(path: string): string {
 export function createLinking(serverUrl: string): LinkingOptions<RouteParams> {
   return {
     prefixes: [createURL('/'), 'troyline://', serverUrl],
+    // The default drops the link if the native module takes more than 150 ms to return it.
+    getInitialURL: () => Linking.getInitialURL(),
     getStateFromPath: (path, options) => getStateFromPath(normalizeQuery(path), options),
     config: { initialRouteName: 'Home', screens: SCREEN_PATHS },
   };
