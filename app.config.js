@@ -1,6 +1,18 @@
+const { version } = require('./package.json');
+
 const APP_ID = 'com.troyline.app';
 const LIGHT_BACKGROUND = '#F6F5F2';
 const DARK_BACKGROUND = '#111316';
+
+/** Expo's template or a library declares each of these. The system's photo picker needs none. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.CAMERA',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
 
 /** Share links on this host open the installed app. The platforms verify https hosts only. */
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -11,7 +23,7 @@ module.exports = ({ assetDirectory = './assets' }) => ({
   name: 'Troyline',
   slug: 'troyline',
   scheme: 'troyline',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -24,6 +36,7 @@ module.exports = ({ assetDirectory = './assets' }) => ({
     package: APP_ID,
     // Tokens are in AsyncStorage, which a backup would copy off the phone.
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: `${assetDirectory}/adaptive-icon.png`,
       monochromeImage: `${assetDirectory}/adaptive-icon.png`,
@@ -38,6 +51,10 @@ module.exports = ({ assetDirectory = './assets' }) => ({
   },
   web: { favicon: `${assetDirectory}/favicon.png`, output: 'single' },
   plugins: [
+    require.resolve('./plugins/withHttpsApiUrl'),
+    require.resolve('./plugins/withoutDeviceTransfer'),
+    // An app built with the iOS 27 SDK is terminated at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-localization',
     [
@@ -56,13 +73,16 @@ module.exports = ({ assetDirectory = './assets' }) => ({
           'Troyline uses your location to find your region and the nearest buyers.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never requested, but Apple rejects an upload that links the API without a purpose string.
+        motionUsagePermission: 'Troyline does not read your motion or fitness activity.',
       },
     ],
     [
       'expo-image-picker',
       {
         photosPermission: "Troyline uses the photo you pick as your company's logo.",
-        cameraPermission: false,
+        // Never requested, but linked, like the motion API above.
+        cameraPermission: 'Troyline does not use the camera. You pick a logo from your photos.',
         microphonePermission: false,
       },
     ],

@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import esX from 'eslint-plugin-es-x';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -7,6 +8,7 @@ import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const PRODUCT_FILES = ['index.ts', 'App.tsx', '{src,domain,server}/**/*.{ts,tsx}'];
+const HERMES_FILES = ['index.ts', 'App.tsx', 'dev/devApi.ts', '{src,domain,dev/app}/**/*.{ts,tsx}'];
 
 /** A layer imports only from the layers after it. */
 const APP_LAYERS = [['navigation'], ['screens'], ['components', 'hooks'], ['context'], ['utils']];
@@ -55,6 +57,17 @@ export default defineConfig(
       'import-x/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-globals': ['error', '__DEV__'],
     },
+  },
+  {
+    // Node and Chromium have built-ins that Hermes lacks, so no test would catch their use.
+    files: HERMES_FILES,
+    ignores: TEST_FILES,
+    extends: [
+      esX.configs['flat/restrict-to-es2023'],
+      esX.configs['flat/no-new-in-esnext'],
+      esX.configs['flat/restrict-to-es2017-intl-api'],
+    ],
+    rules: { 'es-x/no-array-prototype-tosorted': 'error' },
   },
   {
     files: ['src/utils/**', 'domain/**'],

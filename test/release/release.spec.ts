@@ -1,5 +1,8 @@
-import { readFileSync, readdirSync } from 'node:fs';
+import { execFile } from 'node:child_process';
+import { readFileSync, readdirSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { expect, test } from '@playwright/test';
 import getPort from 'get-port';
 import { BUYER_PROFILE } from '../support/fixtures';
@@ -18,12 +21,32 @@ const DEV_TEXTS = [
   'troylineDevSettings',
   'DEV_TODAY',
 ];
-const BUNDLE_DIRECTORIES = [
-  'server',
-  ...['ios', 'android', 'web'].map((platform) => `app/_expo/static/js/${platform}`),
+const NATIVE_PLATFORMS = ['ios', 'android'];
+const BUNDLE_PATH = '_expo/static/js';
+const BUNDLES = [
+  { name: 'server', codeDirectory: 'server', mapDirectory: 'server' },
+  ...[...NATIVE_PLATFORMS, 'web'].map((platform) => ({
+    name: platform,
+    codeDirectory: `app/${BUNDLE_PATH}/${platform}`,
+    mapDirectory: `source-maps/${BUNDLE_PATH}/${platform}`,
+  })),
 ];
 
+/** The builds of the compiler that React Native ships. There is none for Linux on Arm. */
+const HERMES_COMPILERS = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+};
+
 const resolveDist = (...segments) => path.join(ROOT_DIRECTORY, 'dist', ...segments);
+
+function findDistFiles(directory, namePattern) {
+  return readdirSync(resolveDist(directory), { recursive: true })
+    .filter((name) => namePattern.test(name))
+    .map((name) => resolveDist(directory, name));
+}
 
 test.describe.configure({ mode: 'serial' });
 
@@ -66,20 +89,48 @@ async function openRelease(browser, link) {
   return phone;
 }
 
-for (const directory of BUNDLE_DIRECTORIES) {
-  test(`dist/${directory} holds nothing from dev/, test/ or bench/`, () => {
-    const readFiles = (pattern) =>
-      readdirSync(resolveDist(directory))
-        .filter((name) => pattern.test(name))
-        .map((name) => readFileSync(resolveDist(directory, name), 'utf8'));
-    const ownSources = readFiles(/\.map$/)
-      .flatMap((map) => JSON.parse(map).sources)
+for (const { name, codeDirectory, mapDirectory } of BUNDLES) {
+  test(`the ${name} bundle holds nothing from dev/, test/ or bench/`, () => {
+    const ownSources = findDistFiles(mapDirectory, /\.map$/)
+      .flatMap((file) => JSON.parse(readFileSync(file, 'utf8')).sources)
       .filter((source) => !source.includes('node_modules'));
-    const code = readFiles(/\.m?js$/).join('');
+    const code = findDistFiles(codeDirectory, /\.m?js$/)
+      .map((file) => readFileSync(file, 'utf8'))
+      .join('');
 
     expect(ownSources).toContainEqual(expect.stringContaining('domain/value.ts'));
     expect(ownSources.filter((source) => /(^|\/)(dev|test|bench)\//.test(source))).toEqual([]);
     expect(DEV_TEXTS.filter((text) => code.includes(text))).toEqual([]);
+  });
+}
+
+test('dist/app, which is served, holds no source map', () => {
+  expect(findDistFiles('app', /\.map$/)).toEqual([]);
+});
+
+for (const platform of NATIVE_PLATFORMS) {
+  test(`Hermes compiles the ${platform} bundle`, async () => {
+    const host = `${process.platform}-${process.arch}`;
+    const compiler = HERMES_COMPILERS[host];
+    if (!compiler) {
+      console.log(`Skipped compiling the ${platform} bundle: Hermes has no compiler for ${host}.`);
+      test.skip();
+    }
+
+    const compilerPath = createRequire(import.meta.url).resolve(
+      `hermes-compiler/hermesc/${compiler}`,
+    );
+    const [bundlePath] = findDistFiles(`app/${BUNDLE_PATH}/${platform}`, /\.js$/);
+    const bytecodePath = test.info().outputPath('bundle.hbc');
+    await promisify(execFile)(compilerPath, [
+      '-emit-binary',
+      '-O',
+      '-w',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ]);
+    expect(statSync(bytecodePath).size).toBeGreaterThan(0);
   });
 }
 

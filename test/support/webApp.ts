@@ -7,14 +7,18 @@ import { startHttpServer } from './httpServer';
 
 export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const DEV_WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/dist');
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Builds the Expo project in `projectDirectory` for the web, minified like a release. */
 export async function exportWebApp(projectDirectory, { args = [], environment = {} } = {}) {
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  await promisify(execFile)(process.execPath, [expoCli, 'export', '--platform', 'web', ...args], {
-    cwd: projectDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1', ...environment },
-  });
+  await promisify(execFile)(
+    process.execPath,
+    [EXPO_CLI_PATH, 'export', '--platform', 'web', ...args],
+    {
+      cwd: projectDirectory,
+      env: { ...process.env, EXPO_OFFLINE: '1', ...environment },
+    },
+  );
 }
 
 export function serveWebApp(directory) {
