@@ -1,7 +1,7 @@
 import { BASE_CURRENCY } from '@troyline/domain/market';
 import { CURRENCY_CODES } from '@troyline/domain/regions';
 
-export const FOREIGN_CURRENCY_CODES = CURRENCY_CODES.filter((code) => code !== BASE_CURRENCY);
+const FOREIGN_CURRENCY_CODES = CURRENCY_CODES.filter((code) => code !== BASE_CURRENCY);
 
 const CODES_THAT_ARE_WORDS = ['ALL', 'TOP', 'TRY', 'CUP', 'PEN', 'MAD', 'BOB', 'RON'];
 
