@@ -50,6 +50,7 @@ module.exports = ({ assetDirectory = './assets' }) => ({
     })),
   },
   web: { favicon: `${assetDirectory}/favicon.png`, output: 'single' },
+  experiments: { reactCompiler: true },
   plugins: [
     require.resolve('./plugins/withHttpsApiUrl'),
     require.resolve('./plugins/withoutDeviceTransfer'),

@@ -4,7 +4,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const ES_MODULE_PACKAGES = '@rapideditor|d3-|internmap';
 
 function createProject(platform) {
-  const caller = { name: 'metro', bundler: 'metro', platform };
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
   const babelTransform = ['babel-jest', { caller }];
   return {
     displayName: platform,

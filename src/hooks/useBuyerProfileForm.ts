@@ -16,6 +16,8 @@ export interface BuyerProfileFormOptions {
 
 /** Fields that the user has not edited follow `profile`, which another phone may change. */
 export function useBuyerProfileForm({ account, profile, onRegistered }: BuyerProfileFormOptions) {
+  // React Hook Form mutates the objects in formState, which the React Compiler cannot see.
+  'use no memo';
   const userDefaults = { phone: account.user.phone, regionCode: usePreferences().pricing.region };
   const form = useForm({
     resolver: zodResolver(buyerFormSchema),

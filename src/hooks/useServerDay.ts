@@ -1,11 +1,11 @@
 import { toDay, type Day } from '@troyline/domain/days';
 import { useMarket } from '../context/market';
-import { useServices } from '../context/services';
 import { estimateServerDay } from '../utils/viewerMarket';
+import { useNow } from './useNow';
 
 /** Today by the server's clock, as far as the phone knows it. */
 export function useServerDay(): Day {
   const viewerMarket = useMarket().value;
-  const now = useServices().clock.now();
+  const now = useNow();
   return viewerMarket ? estimateServerDay(viewerMarket, now) : toDay(now);
 }

@@ -16,6 +16,8 @@ import { LogoField } from './LogoField';
 import { PinField } from './PinField';
 
 export function BuyerProfileForm(options: BuyerProfileFormOptions) {
+  // React Hook Form mutates the objects in formState, which the React Compiler cannot see.
+  'use no memo';
   const editor = useBuyerProfileForm(options);
   const { control, handleSubmit, formState } = editor.form;
   const region = useWatch({ control, name: 'regionCode' });
