@@ -25,6 +25,7 @@ async function seedEveryScreen({ seed, settings }) {
   const paths = [
     ...[
       '/',
+      '/watching',
       '/region',
       '/search',
       '/search?q=Germany6N0131701BL',
@@ -48,17 +49,27 @@ async function seedEveryScreen({ seed, settings }) {
       `${settings.PUBLIC_URL}/b/${buyer.pageSlug}`,
     ],
   ];
+  const money = { amount: '999000000', currency: 'IDR' };
+  const amounts = { target: money, paid: { ...money, itemsChecksum: 0 } };
   return {
     paths,
     session: buyer.session,
-    watchlist: [{ id, code: 'Germany 6N0 131 701 BL', target: null }],
+    watchlist: [
+      { id, code: 'Germany 6N0 131 701 BL', ...amounts },
+      { id: list.id, ownerId: list.ownerId, ...amounts },
+    ],
   };
 }
 
-/** Runs in the page. Returns each text that reaches past the screen's right edge. */
+/** Runs in the page. Returns each text that is cut off at the screen's right edge. */
 function listOverflowingTexts() {
   const { document, innerWidth } = globalThis;
+  const isInHorizontalScroller = (element) =>
+    element !== null &&
+    (globalThis.getComputedStyle(element).overflowX === 'auto' ||
+      isInHorizontalScroller(element.parentElement));
   return [...document.querySelectorAll('[dir=auto], li > *')]
+    .filter((element) => !isInHorizontalScroller(element))
     .filter((element) => element.getBoundingClientRect().right > innerWidth - 4)
     .map((element) => element.textContent);
 }
