@@ -7,7 +7,6 @@ test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati', 'Europe/Berlin'])(
   (timeZone) => {
     vi.stubEnv('TZ', timeZone);
     onTestFinished(() => vi.unstubAllEnvs());
-    formatDay.cache.clear();
     expect(new Date().getTimezoneOffset()).not.toBe(0);
     expect(listRangeDays('2024-04-01', 2).map((day) => formatDay(day, 'weekday'))).toEqual([
       'Sat 30 Mar',

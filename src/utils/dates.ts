@@ -1,27 +1,23 @@
 import type { Day, Timestamp } from '@troyline/domain/days';
 import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc';
-import memoize from 'lodash/memoize';
 
-dayjs.extend(utc);
+type DayFormat = 'short' | 'long' | 'weekday' | 'full' | 'month' | 'year';
 
-const DAY_FORMATS = {
-  short: 'D MMM',
-  long: 'D MMM YYYY',
-  weekday: 'ddd D MMM',
-  full: 'ddd D MMM YYYY',
-  month: 'MMM',
-  year: 'YYYY',
-};
-
-/**
- * A day is a UTC calendar day, and never passes through the phone's time zone. Results are kept,
- * because scrubbing a chart formats the same days again on every frame.
- */
-export const formatDay = memoize(
-  (day: Day, format: keyof typeof DAY_FORMATS) => dayjs.utc(day).format(DAY_FORMATS[format]),
-  (day, format) => day + format,
-);
+/** A day is a UTC calendar day, and never passes through the phone's time zone. */
+export function formatDay(day: Day, format: DayFormat): string {
+  // ECMAScript fixes this format as `Mon, 30 Sep 2024 00:00:00 GMT`.
+  const [weekday, paddedDate, month = '', year = ''] = new Date(day).toUTCString().split(/,? /);
+  const short = `${Number(paddedDate)} ${month}`;
+  const texts = {
+    short,
+    long: `${short} ${year}`,
+    weekday: `${weekday} ${short}`,
+    full: `${weekday} ${short} ${year}`,
+    month,
+    year,
+  };
+  return texts[format];
+}
 
 /** Names the year only if it differs from that of `today`. */
 export function formatRecentDay(day: Day, today: Day): string {
