@@ -157,6 +157,11 @@ test.describe('before the first connection', () => {
     });
   }
 
+  test('search finds a listed catalyst, with its revised assay', async ({ phone }) => {
+    await phone.page.goto('/search?q=04DA0');
+    await expect(phone.getByRole('button', /04DA0/)).toContainText('R 1,010.20');
+  });
+
   test('a target in a currency without a current rate shows its amount', async ({ phone }) => {
     await phone.page.goto('/');
     await expect(getWatchedRow(phone, 'KT 6043')).toContainText('€170.00');
