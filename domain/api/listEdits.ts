@@ -7,7 +7,7 @@ import { listChangesSchema, markdownPctSchema, sinceQuerySchema, titleSchema } f
 const listEditSchema = z.object({ updatedAt: timestampSchema });
 const itemEditSchema = listEditSchema.extend({ itemId: idSchema });
 
-export const editBodySchema = z.discriminatedUnion('type', [
+const editBodySchema = z.discriminatedUnion('type', [
   listEditSchema.extend({ type: z.literal('createList'), title: titleSchema }),
   listEditSchema.extend({ type: z.literal('renameList'), title: titleSchema }),
   listEditSchema.extend({ type: z.literal('deleteList') }),

@@ -29,14 +29,14 @@ export const itemFieldsSchema = z.object({
   updatedAt: z.string(),
 });
 
-export const priceListItemSchema = itemFieldsSchema.extend({ catalyst: listedCatalystSchema });
+const priceListItemSchema = itemFieldsSchema.extend({ catalyst: listedCatalystSchema });
 
 const pricedItemSchema = priceListItemSchema.extend({
   unitPrice: z.string().nullable(),
   total: z.string().nullable(),
 });
 
-export const priceListSummarySchema = z.object({
+const priceListSummarySchema = z.object({
   id: z.string(),
   title: z.string(),
   isShared: z.boolean(),

@@ -14,7 +14,7 @@ import { computePayable } from '@troyline/domain/value';
 import { requireUser } from '../auth/authentication';
 import { requireCatalyst } from '../catalog/queries';
 import type { RouteContext, Server } from '../http/server';
-import { requireOwnList, selectItemFigures } from '../priceLists/queries';
+import { requireOwnList, selectItemInputs } from '../priceLists/queries';
 
 export function registerHistoryRoutes(
   server: Server,
@@ -47,7 +47,7 @@ export function registerHistoryRoutes(
     { market, deductions }: Valuation,
     range: Range,
   ): Promise<HistorySeries> {
-    const items = await selectItemFigures(db, list.id);
+    const items = await selectItemInputs(db, list.id);
     return {
       key: list.id,
       kind: 'priceList',

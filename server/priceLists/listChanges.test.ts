@@ -10,6 +10,7 @@ import {
   toTimestamp,
 } from '../../test/support/listEdits';
 import { test as serverTest } from '../../test/support/serverTest';
+import { advanceUpdatedAt } from '../catalog/advanceUpdatedAt';
 
 const test = serverTest.extend({
   /** A user's list of two catalysts, each 10 at 5%. */
@@ -62,6 +63,23 @@ describe('values=false', () => {
     expect(changes.cursor).not.toBe(owner.cursor);
   });
 
+  test('a revision is sent although an earlier one was stamped in the future', async ({
+    owner,
+    db,
+    clock,
+  }) => {
+    const reviseCatalyst = (code, now) =>
+      db
+        .updateTable('catalysts')
+        .set({ pdGpt: '1', updatedAt: advanceUpdatedAt(now) })
+        .where('code', '=', code)
+        .execute();
+    await reviseCatalyst('AB 1', new Date('2099-01-01'));
+    const { cursor } = await owner.getChanges();
+    await reviseCatalyst('AB 2', clock.now());
+    expect((await owner.getChanges(cursor)).catalysts).toMatchObject([{ code: 'AB 2' }]);
+  });
+
   test('a malformed cursor is refused', async ({ owner }) => {
     expect((await owner.getChanges('yesterday')).message).toBe("since: must be a list's cursor");
   });
@@ -93,6 +111,15 @@ describe('an edit', () => {
   });
 
   test.for([
+    ['type', { type: 'addUnits' }],
+    ['additionId', { type: 'addUnit', additionId: undefined }],
+    ['quantity', { type: 'putItem', quantity: 0 }],
+    ['itemIds', { type: 'setMarkdown', itemIds: [], markdownPct: 5 }],
+  ])('with an invalid %s is refused', async ([field, edit], { owner }) => {
+    expect((await owner.sendEdit(edit)).message).toMatch(`${field}: `);
+  });
+
+  test.for([
     { type: 'renameList', title: 'Yard April' },
     { type: 'deleteList' },
     { type: 'addUnit' },
@@ -103,6 +130,13 @@ describe('an edit', () => {
     const edit = { ...fields, itemIds: [owner.itemId], updatedAt: toTimestamp(0) };
     expect((await owner.sendEdit(edit)).isApplied).toBe(false);
   });
+});
+
+test('an addition stamped in the future counts once when it is replayed', async ({ owner }) => {
+  const addition = { type: 'addUnit', additionId: randomUUID(), updatedAt: '2099-01-01T00:00:00Z' };
+  await owner.sendEdit(addition);
+  await owner.sendEdit({ type: 'putItem', quantity: 50 });
+  expect((await owner.sendEdit(addition)).changes.items).toMatchObject([{ quantity: 50 }]);
 });
 
 test('parallel additions all count', async ({ owner }) => {

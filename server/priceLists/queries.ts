@@ -33,10 +33,10 @@ export function requireOwnList(db: Database, ownerId: string, listId: string) {
 
 export type StoredList = Awaited<ReturnType<typeof requireOwnList>>;
 
-const FIGURE_COLUMNS = `${ASSAY_COLUMNS}, removed_at is not null as "isWithdrawn"`;
-const CATALYST_FIGURES = sql.raw<ItemInputs['catalyst']>(toJsonExpression(FIGURE_COLUMNS));
+const INPUT_COLUMNS = `${ASSAY_COLUMNS}, removed_at is not null as "isWithdrawn"`;
+const CATALYST_INPUTS = sql.raw<ItemInputs['catalyst']>(toJsonExpression(INPUT_COLUMNS));
 const LISTED_CATALYST = sql.raw<ListedCatalyst>(
-  toJsonExpression(`code, brand, car_models as "carModels", ${FIGURE_COLUMNS}`),
+  toJsonExpression(`code, brand, car_models as "carModels", ${INPUT_COLUMNS}`),
 );
 
 /** The join leaves out tombstones. */
@@ -48,8 +48,8 @@ function selectListItems(db: Database, listId: string) {
     .where('listId', '=', listId);
 }
 
-export function selectItemFigures(db: Database, listId: string): Promise<ItemInputs[]> {
-  return selectListItems(db, listId).select(CATALYST_FIGURES.as('catalyst')).execute();
+export function selectItemInputs(db: Database, listId: string): Promise<ItemInputs[]> {
+  return selectListItems(db, listId).select(CATALYST_INPUTS.as('catalyst')).execute();
 }
 
 /** In the order in which they were added. */

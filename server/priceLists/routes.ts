@@ -21,7 +21,7 @@ import { loadListChanges, loadListHeaders } from './listChanges';
 import {
   LIST_VERSION,
   requireOwnList,
-  selectItemFigures,
+  selectItemInputs,
   selectItems,
   selectOwnLists,
   type StoredList,
@@ -68,7 +68,7 @@ export function registerPriceListRoutes(server: Server, context: RouteContext): 
       const valuation = await marketCache.getValuation(request);
       const summaries = [];
       for (const list of await selectOwnLists(db, owner.id).select(LIST_VERSION).execute()) {
-        summaries.push(summarizeList(list, await selectItemFigures(db, list.id), valuation));
+        summaries.push(summarizeList(list, await selectItemInputs(db, list.id), valuation));
       }
       return { items: summaries, ...getPricingInputs(valuation) };
     },

@@ -189,6 +189,21 @@ test('a row leads to its catalyst', async ({ editor, catalyst }) => {
   await expect(editor.page).toHaveURL(`/catalysts/${catalyst.id}`);
 });
 
+test('opening the catalyst keeps a typed quantity', async ({ editor }) => {
+  await editor.getByTestId('list-item').tap();
+  await editor.getField('Quantity').fill('4');
+  await editor.tapButton('Save and view');
+  await editor.getByRole('button', 'Add to price list').waitFor();
+  await editor.tapButton('Back');
+  await expect(editor.getByTestId('list-item')).toContainText('4 ×');
+});
+
+test('an edit whose request hangs is reported as slow', async ({ editor }) => {
+  await editor.context.route(/\/edits/, () => {});
+  await editItem(editor, 'Quantity', '2');
+  await expect(editor.getByText(/1 change saved.*slow connection/)).toBeVisible();
+});
+
 test("a list's total opens in Price history", async ({ editor }) => {
   await editor.tapButton(/Price history/);
   await expect(editor.getByRole('checkbox', 'Yard May')).toBeChecked();

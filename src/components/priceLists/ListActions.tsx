@@ -18,7 +18,7 @@ export function ListActions({ list, priceLists, onDelete }: ListActionsProps) {
   const closeModal = () => setOpenModal(null);
 
   function renameList(title: string): void {
-    if (title !== list.title) priceLists.renameList(list.id, title);
+    priceLists.renameList(list.id, title);
     closeModal();
   }
 

@@ -21,11 +21,13 @@ interface TitleDialogProps {
 
 export function TitleDialog({ currentTitle, error, onSave, onDelete, onCancel }: TitleDialogProps) {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { title: currentTitle ?? '' },
   });
-  const submitForm = handleSubmit(({ title }) => onSave(title));
+  const { isDirty } = formState;
+  // Saving an unchanged title would overwrite a rename made on another phone.
+  const submitForm = handleSubmit(({ title }) => (isDirty ? onSave(title) : onCancel()));
 
   // The question replaces the form in one modal: iOS cannot open a modal while another closes.
   if (onDelete && isConfirmingDeletion) {
