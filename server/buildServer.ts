@@ -26,6 +26,7 @@ import { createMarketCache } from './market/marketCache';
 import { registerMarketRoutes } from './market/routes';
 import { registerMediaRoutes } from './media/routes';
 import { registerPriceListRoutes } from './priceLists/routes';
+import { registerPrivacyPage } from './privacy/page';
 import { registerSearchRoutes } from './search/routes';
 import { registerAppLinkRoutes } from './sharing/appLinks';
 import { registerSharingRoutes } from './sharing/routes';
@@ -113,5 +114,6 @@ export async function buildServer({ logStream, ...services }: ServerDependencies
   registerBuyerRoutes(server, context);
   registerBuyerPage(server, context);
   registerContactRequestRoutes(server, context);
+  registerPrivacyPage(server, context);
   return server;
 }

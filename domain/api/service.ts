@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { Endpoint } from './endpoint';
 
+export const PRIVACY_PATH = '/privacy';
+
 export const getHealthEndpoint = {
   method: 'GET',
   url: '/health',

@@ -29,6 +29,9 @@ const renderLayout = compileTemplate(`<!doctype html>
     font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
   header { display: flex; align-items: center; gap: 8px; font-weight: 600; }
   h1 { margin: 24px 0 12px; font-size: 22px; }
+  h2 { margin: 28px 0 8px; font-size: 19px; }
+  h3 { margin: 16px 0 4px; font-size: 17px; }
+  h2 + p, h3 + p { margin-top: 0; }
   a { color: var(--brand); }
   small, dt { color: var(--muted); font-size: 13px; font-weight: 400; }
   dd { margin: 0 0 12px; }

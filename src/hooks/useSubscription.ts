@@ -1,5 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getOperatorEndpoint } from '@troyline/domain/api/service';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { isListed } from '@troyline/domain/subscription';
 import { openURL } from 'expo-linking';
 import { useMemo } from 'react';
@@ -7,6 +6,7 @@ import { Platform } from 'react-native';
 import { useServices } from '../context/services';
 import type { Account } from '../context/session';
 import { getBuyerProfileQueryKey } from './useBuyerProfile';
+import { useOperatorEmail } from './useOperator';
 
 const STORE_SETTINGS_URL =
   Platform.OS === 'ios'
@@ -16,18 +16,13 @@ const STORE_SETTINGS_URL =
 export type SubscriptionActions = ReturnType<typeof useSubscription>;
 
 export function useSubscription(account: Account) {
-  const { api, createSubscriptionService } = useServices();
+  const { createSubscriptionService } = useServices();
   const queryClient = useQueryClient();
   const service = useMemo(
     () => createSubscriptionService?.({ userId: account.user.id, api: account.api }),
     [createSubscriptionService, account.user.id, account.api],
   );
-
-  const { data: operator } = useQuery({
-    queryKey: ['operator'],
-    queryFn: () => api.request(getOperatorEndpoint, {}),
-    enabled: !service,
-  });
+  const operatorEmail = useOperatorEmail().value;
 
   const storeAction = useMutation({
     mutationFn: async (action: 'purchaseMonthly' | 'restore' | 'openManagement') =>
@@ -38,7 +33,7 @@ export function useSubscription(account: Account) {
 
   return {
     hasStore: service !== undefined,
-    operatorEmail: operator?.email,
+    operatorEmail,
     isPending: storeAction.isPending,
     error: storeAction.error,
     hasNothingToRestore: restoredStatus ? !isListed(restoredStatus) : false,

@@ -1,6 +1,7 @@
 import { formatPhone } from '@troyline/domain/phone';
 import { getRegionName } from '@troyline/domain/regions';
 import { useState } from 'react';
+import { AboutCard } from '../components/account/AboutCard';
 import { AccountActions } from '../components/account/AccountActions';
 import { SignInPrompt } from '../components/account/SignInPrompt';
 import { Body } from '../components/ui/Body';
@@ -43,10 +44,10 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
             onPress={() => navigation.navigate('BuyerRegistration')}
           />
         </CardList>
-        {account ? (
+        {!account && <SignInPrompt purpose="keep lists and send offers" />}
+        <AboutCard />
+        {account && (
           <AccountActions account={account} onDeleted={() => setDeletedUserId(account.user.id)} />
-        ) : (
-          <SignInPrompt purpose="keep lists and send offers" />
         )}
       </Body>
     </Screen>

@@ -2,6 +2,7 @@ import type { Buyer } from '@troyline/domain/api/buyers';
 import { SignInPrompt } from '../components/account/SignInPrompt';
 import { BuyerCard } from '../components/buyers/BuyerCard';
 import { OfferForm } from '../components/buyers/OfferForm';
+import { ReportButton } from '../components/buyers/ReportButton';
 import { Body } from '../components/ui/Body';
 import { Notice } from '../components/ui/Notice';
 import { ResourceView } from '../components/ui/ResourceView';
@@ -10,6 +11,7 @@ import { useAccount } from '../context/session';
 import { useBuyerProfile } from '../hooks/useBuyerProfile';
 import { useBuyer } from '../hooks/useBuyers';
 import type { ScreenProps } from '../navigation/routes';
+import { createBuyerReport } from '../utils/mailDrafts';
 
 export function BuyerScreen({ route, navigation }: ScreenProps<'Buyer'>) {
   const resource = useBuyer(route.params.id);
@@ -40,6 +42,9 @@ export function BuyerScreen({ route, navigation }: ScreenProps<'Buyer'>) {
             <>
               <BuyerCard buyer={buyer} />
               {renderOfferSection(buyer)}
+              {buyer.id !== ownProfile?.id && (
+                <ReportButton label="Report this buyer" draft={createBuyerReport(buyer)} />
+              )}
             </>
           )}
         </ResourceView>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { putBuyerProfileEndpoint } from '@troyline/domain/api/buyerProfile';
 import { createPriceListEndpoint, putPriceListItemEndpoint } from '@troyline/domain/api/priceLists';
 import { sharePriceListEndpoint } from '@troyline/domain/api/sharing';
@@ -64,4 +64,37 @@ export async function openLink(path) {
   render(<App services={{ api, clock, createSubscriptionService: null }} />);
   await act(() => jest.advanceTimersByTimeAsync(0));
   return api;
+}
+
+export async function openChart(query) {
+  await openLink(`history?${query}`);
+  fireEvent(await screen.findByTestId('price-chart'), 'layout', {
+    nativeEvent: { layout: { width: 332, height: 280 } },
+  });
+}
+
+/** Opens the buyer's inbox with one received offer. */
+export async function openReceivedOffer() {
+  const api = await openLink('inbox?box=sent');
+  const [{ id: buyerId, ownerId, companyName }] = api.state.buyers;
+  const offer = {
+    id: randomUUID(),
+    buyerId,
+    recipientId: ownerId,
+    companyName,
+    sellerPhone: '+27825550000',
+    catalystId: null,
+    catalystCode: null,
+    quantity: 1,
+    note: '',
+    status: 'open',
+    createdAt: TEST_NOW,
+  };
+  api.state.requests.push(offer);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Received' }));
+  return { api, offer };
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -9,12 +9,14 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInstant } from '../../utils/dates';
 import { getErrorMessage } from '../../utils/errors';
+import { createOfferReport } from '../../utils/mailDrafts';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
+import { ReportButton } from './ReportButton';
 
 const STATUS_LABELS = { open: 'Open', replied: 'Replied', closed: 'Closed' };
 const STATUS_COLORS = { open: 'brand', replied: 'up', closed: 'muted' } as const;
@@ -58,6 +60,9 @@ export function RequestRow({ request, now, error, onStatusChange, children }: Re
         />
       )}
       {error && <Notice isWarning message={`The status wasn't saved. ${getErrorMessage(error)}`} />}
+      {onStatusChange && (
+        <ReportButton label="Report this offer" draft={createOfferReport(request)} />
+      )}
     </Column>
   );
 }
