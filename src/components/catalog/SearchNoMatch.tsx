@@ -45,9 +45,9 @@ export function NoMatchAdvice({ results, search }: NoMatchProps & { search: Cata
   const { q, fallback } = results.request;
 
   function switchMode(mode: SearchMode): void {
-    search.chooseMode(mode);
     // With `fallback`, cars were already searched; only a code can still have close matches.
     if (fallback && (mode === 'model' || looksLikeCarName(q))) search.clearText();
+    search.chooseMode(mode);
   }
 
   if (isCarSearch(results)) {
