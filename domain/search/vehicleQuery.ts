@@ -16,10 +16,12 @@ const GENERATION_NUMBER = String.raw`\d{1,2}|i{1,3}|iv|vi{0,3}|ix`;
 const GENERATION = String.raw`(?:mk|mark|gen)\.? ?(?:${GENERATION_NUMBER})?|${GENERATION_NUMBER}`;
 /** How Audi, BMW, Mercedes and Volkswagen name a generation: `B6`, `E46`, `W204`. */
 const CHASSIS_CODE = String.raw`b\d|[efg]\d\d|w\d{3}`;
+/** Punctuation, or the start of a number straight after a name, as in `Golf5`. */
+const SEPARATOR = String.raw`[\s,(]+|(?<=[a-z]{3})(?=\d)`;
 
 /** Groups: the text before a trailing year or generation, and that year or generation. */
 const TRAILING_DETAIL = new RegExp(
-  String.raw`^(.+?)[\s,(]+(${YEAR}|${GENERATION}|${CHASSIS_CODE})[\s.)]*$`,
+  String.raw`^(.+?)(?:${SEPARATOR})(${YEAR}|${GENERATION}|${CHASSIS_CODE})[\s.)]*$`,
   'i',
 );
 

@@ -72,6 +72,7 @@ export const SEARCH_CASES = [
 
   expectCars('vw golf 2008', GOLFS, '2008'),
   expectCars('VW Golf 5', GOLFS, '5'),
+  expectCars('golf5', GOLFS, '5'),
   expectCars('golf Mk 5 (2004-2008)', GOLFS, 'Mk 5 2004-2008'),
   expectCars('vw golf ٢٠٠٨', GOLFS, '2008'),
   expectCars('vw golf iv 2001', ['1J0 178 AADL'], '2001'),
