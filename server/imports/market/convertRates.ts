@@ -82,12 +82,8 @@ async function findStoredDirections(
 
   const { symbol } = usdColumn;
   const usdDirection = findStatedDirection(usdColumn, options) ?? directions.get(symbol);
-  if (usdDirection) {
-    return (await compareWithStored(transaction, usdDirection)).set(symbol, directions.get(symbol));
-  }
-  // A column that fits `in-base` did so with the USD column reversed, which refutes its default.
-  const isDefaultRefuted = !usdColumn.isMapped && [...directions.values()].includes('in-base');
-  return isDefaultRefuted ? directions.set(symbol, 'in-base') : directions;
+  if (!usdDirection) return directions;
+  return (await compareWithStored(transaction, usdDirection)).set(symbol, directions.get(symbol));
 }
 
 /** Creates the temporary table `weekly_rates`, with each symbol's last staged rate of each week. */
@@ -129,8 +125,14 @@ async function listInBaseSymbols(
   options: DirectionOption[],
 ): Promise<string[]> {
   const storedDirections = await findStoredDirections(transaction, columns, options);
+  const isKnownInBase = (column: SampledColumn) =>
+    (findStatedDirection(column, options) ?? storedDirections.get(column.symbol)) === 'in-base';
+  const inBaseHeaders = columns.filter(isKnownInBase).map(({ header }) => header);
   const getDirection = (column: SampledColumn) =>
-    chooseDirection(column, options, storedDirections.get(column.symbol));
+    chooseDirection(column, options, {
+      storedDirection: storedDirections.get(column.symbol),
+      inBaseHeaders,
+    });
 
   const descriptions = columns
     .filter((column) => !getDirection(column))

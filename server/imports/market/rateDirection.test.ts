@@ -107,6 +107,12 @@ describe('a mapped column', () => {
     const { stderr } = await importColumn(header, '0.7', '--column', `JPY=${header}`);
     expect(stderr).toContain(expectedMessage);
   });
+
+  test('named "USD per 1,000 IDR" fits neither direction', async () => {
+    const header = 'USD per 1,000 IDR';
+    const { stderr } = await importColumn(`"${header}"`, '0.06', '--column', `IDR=${header}`);
+    expect(stderr).toContain('names 1,000');
+  });
 });
 
 describe('an unmapped column', () => {
@@ -142,6 +148,50 @@ describe('an unmapped column', () => {
   test('under the title "US dollars per unit" has no assumed direction', async () => {
     const lines = ['US dollars per unit', 'Date,GBP', '2024-09-23,1.33'];
     expect((await importCsv('fx', lines, ...BASE_USD)).stderr).toContain('--direction GBP=in-base');
+  });
+
+  test.each([',ZAR per USD,USD per GBP', ',in USD,in USD', ',USD/ZAR,GBP/USD'])(
+    'above the row "%s" has no assumed direction',
+    async (descriptionRow) => {
+      const lines = ['Date,ZAR,GBP', descriptionRow, '2024-09-23,17.35,1.33'];
+      const { stderr } = await importCsv('fx', lines, ...BASE_USD);
+      expect(stderr).toContain('--direction GBP=in-base');
+    },
+  );
+
+  test.each([
+    ['Date,EUR,GBP', ['2024-09-23,1.11,1.33']],
+    ['currency,rate,asOf', ['EUR,1.11,2024-09-23', 'GBP,1.33,2024-09-23']],
+    ['currency,perUsd,asOf', ['EUR,1.11,2024-09-23', 'GBP,1.33,2024-09-23']],
+  ])('under "%s" has no assumed direction if another currency is in-base', async (header, rows) => {
+    const options = [...BASE_USD, '--direction', 'EUR=in-base'];
+    const { stderr } = await importCsv('fx', [header, ...rows], ...options);
+    expect(stderr).toContain('--direction GBP=in-base');
+  });
+
+  test('is listed in the refusal of another column that is upside down', async () => {
+    await storeRate('EUR', '0.9');
+    const { stderr } = await importColumn('EUR,GBP', '1.11,1.33');
+    expect(stderr).toContain('--direction GBP=in-base');
+  });
+});
+
+describe('a title', () => {
+  function importTitled(title) {
+    const lines = [`"${title}"`, 'Date,USD', '2024-09-23,670.5'];
+    return importCsv('fx', lines, '--base', 'DKK', '--direction', 'in-base');
+  }
+
+  test.each([
+    ['DKK per 100 units of foreign currency', 'names 100'],
+    ['Price of 1,000 units', 'names 1,000'],
+    ['DKK per 10 units', 'names 10'],
+  ])('"%s" fits neither direction', async (title, expectedMessage) => {
+    expect((await importTitled(title)).stderr).toContain(expectedMessage);
+  });
+
+  test('with a 10 in its date names no multiple', async () => {
+    expect((await importTitled('Published 2024-10-10 at 10:00')).exitCode).toBe(0);
   });
 });
 

@@ -22,20 +22,37 @@ export interface RateColumn extends Pick<Column, 'header' | 'isMapped'> {
   title: string;
 }
 
-/** The words after "per". A slash does not count, because EUR/USD is written for both directions. */
-function findDenominator(text: string): string | undefined {
+const HEADER_MULTIPLE = /(?<!\d)(10?,000|10{1,4})(?!\d)/;
+/** A 10 without "per" is usually part of a date or a time. */
+const TITLE_MULTIPLE = /(?<!\d)(10?,000|10{2,4}|(?<=per )10)(?!\d)/i;
+const CURRENCY_PAIR = /\b[A-Z]{3} ?\/ ?[A-Z]{3}\b/;
+
+/** A slash does not count as "per", because EUR/USD is written for both directions. */
+function listPhrasesAfter(preposition: 'per' | 'in', text: string): string[] {
   const words = splitWords(text.replaceAll('/', ' ')).join(' ');
-  return /\bper (?:the |one |1 )?(.+)/.exec(words)?.[1]?.replace(/^us \$/, 'usd');
+  return words.split(new RegExp(`\\b${preposition} (?:the |one |1 )?`)).slice(1);
 }
 
-function readDirection(text: string, { currency, base }: RateColumn): Direction | undefined {
-  const denominatorKey = toHeaderKey(findDenominator(text) ?? '');
-  const isDenominator = (code: string) =>
-    [code, CURRENCY_NAMES.of(code) ?? code].some((name) =>
-      denominatorKey.startsWith(toHeaderKey(name)),
-    );
-  if (isDenominator(base)) return 'per-base';
-  return isDenominator(currency) ? 'in-base' : undefined;
+function startsWithCurrency(phrase: string, currency: string): boolean {
+  const phraseKey = toHeaderKey(phrase.replace(/^us \$/, 'usd'));
+  const names = [currency, CURRENCY_NAMES.of(currency) ?? currency];
+  return names.some((name) => phraseKey.startsWith(toHeaderKey(name)));
+}
+
+function readHeaderDirection({ header, currency, base }: RateColumn): Direction | undefined {
+  const [denominator = ''] = listPhrasesAfter('per', header);
+  if (startsWithCurrency(denominator, base)) return 'per-base';
+  return startsWithCurrency(denominator, currency) ? 'in-base' : undefined;
+}
+
+/** The title includes any descriptions below the header, so each of its phrases counts. */
+function mayBeInBase({ header, title, currency, base }: RateColumn): boolean {
+  return (
+    (header.includes('/') && header.toUpperCase().includes(currency)) ||
+    CURRENCY_PAIR.test(title) ||
+    listPhrasesAfter('per', title).some((phrase) => !startsWithCurrency(phrase, base)) ||
+    listPhrasesAfter('in', title).some((phrase) => startsWithCurrency(phrase, base))
+  );
 }
 
 function findOptionDirection({ currency }: RateColumn, options: DirectionOption[]) {
@@ -46,7 +63,7 @@ function findOptionDirection({ currency }: RateColumn, options: DirectionOption[
 }
 
 export function findStatedDirection(column: RateColumn, options: DirectionOption[]) {
-  return findOptionDirection(column, options) ?? readDirection(column.header, column);
+  return findOptionDirection(column, options) ?? readHeaderDirection(column);
 }
 
 /** Throws for a header such as "100 JPY" or, with the base USD, "ZAR per EUR": no direction fits. */
@@ -56,7 +73,8 @@ export function assertPlainRate({ header, title, currency, base }: RateColumn): 
     ?.find((code) => isCurrencyCode(code) && code !== currency && code !== base);
   const conflict =
     otherCurrency ??
-    /(?<!\d)10{1,4}(?!\d)/.exec(header)?.[0] ??
+    HEADER_MULTIPLE.exec(header)?.[0] ??
+    TITLE_MULTIPLE.exec(title)?.[0] ??
     /\bcents\b/i.exec(`${header} ${title}`)?.[0];
   if (!conflict) return;
   throw new ImportError(
@@ -65,25 +83,30 @@ export function assertPlainRate({ header, title, currency, base }: RateColumn): 
   );
 }
 
-/**
- * Returns `undefined` if the direction is in doubt. `storedDirection` is the one that agrees with
- * the stored rates, if just one does.
- */
+interface DirectionEvidence {
+  /** The direction that agrees with the stored rates, if just one does. */
+  storedDirection?: Direction;
+  /** The headers of the file's rates that are known to be `in-base`. */
+  inBaseHeaders: string[];
+}
+
+/** Returns `undefined` if the direction is in doubt. */
 export function chooseDirection(
   column: RateColumn,
   options: DirectionOption[],
-  storedDirection?: Direction,
+  { storedDirection, inBaseHeaders }: DirectionEvidence,
 ): Direction | undefined {
-  const { header, title, currency, isMapped } = column;
   const optionDirection = findOptionDirection(column, options);
   if (optionDirection) return optionDirection;
 
-  const headerDirection = readDirection(header, column);
-  if (isMapped) return headerDirection ?? storedDirection;
-
-  const isCurrencyPair = header.includes('/') && header.toUpperCase().includes(currency);
-  const isTitleInDoubt = findDenominator(title) && readDirection(title, column) !== 'per-base';
-  if (!headerDirection && (isCurrencyPair || isTitleInDoubt)) return storedDirection;
+  const headerDirection = readHeaderDirection(column);
+  // With a rate a row, all currencies share one header, which an option for one of them can refute.
+  if (headerDirection === 'per-base' && inBaseHeaders.includes(column.header)) {
+    return storedDirection;
+  }
+  if (column.isMapped) return headerDirection ?? storedDirection;
+  if (!headerDirection && mayBeInBase(column)) return storedDirection;
+  if (!headerDirection && !storedDirection && inBaseHeaders.length > 0) return undefined;
 
   const direction = headerDirection ?? 'per-base';
   return (storedDirection ?? direction) === direction ? direction : undefined;
