@@ -59,6 +59,13 @@ describe('writing', () => {
     expect(await listCatalysts()).toMatchObject([{ serialAliases: ['931/1', '931/2'] }]);
   });
 
+  test('keeps a decimal comma inside an alias', async () => {
+    await importNames('code,aliases', ['K685,"Focus 1,6 TDCi,931/1,932/2"']);
+    expect(await listCatalysts()).toMatchObject([
+      { serialAliases: ['Focus 1,6 TDCi', '931/1', '932/2'] },
+    ]);
+  });
+
   test('importing a file twice changes nothing', async () => {
     const args = ['import', 'catalog', path.resolve('test/cases/search-catalog.csv')];
     await runCommand(args);
@@ -221,6 +228,11 @@ describe('a row without a brand, for a branded catalyst', () => {
     expect((await importNames('code,Manufacturer', ['EX 500,Fiat'])).stderr).toContain(
       'or --column "manufacturer=Manufacturer" if not',
     );
+  });
+
+  test.each(['MG', 'B.M.W.'])('is refused while an ignored column holds %s', async (brand) => {
+    await importNames('code,Marke', [`EX 500,${brand}`]);
+    expect(await listCatalysts()).toMatchObject([VOLVO]);
   });
 
   test('is refused even with a new ref', async () => {

@@ -26,8 +26,8 @@ const CODE_AS_NUMBER = /^(\d([.,]\d+)?E\+\d+|\d+\.0)$/i;
 /** A number cell drops trailing decimal zeros, and digits past the fifteenth. */
 const LOSSLESS_NUMBER = /^\d{1,15}$/;
 const SUMMARY_LABEL = /^((grand |sub)?totals?|sum|average):?$/i;
-/** A slash without a space beside it is part of a code, as in `931/1`. */
-const ALIAS_SEPARATOR = /[|;,]| \/|\/ /;
+/** Neither the slash of `931/1` nor a comma between single digits, as in `1,6 TDI`, separates. */
+const ALIAS_SEPARATOR = /[|;]|(?<!\b\d),|,(?!\d(?!\d))| \/|\/ /;
 
 function parseText(cell: Cell, maxLength = MAX_TEXT_LENGTH): string {
   if (isDateCell(cell)) {

@@ -10,6 +10,9 @@ import { isOtherUnit, isUnitWord, RATE_UNITS, splitWords } from './units';
 /** A column with more distinct texts is not one of units. The limit bounds time and memory. */
 const MAX_DISTINCT_TEXTS = 200;
 
+/** Two letters with no digit between them: `MG` and `B.M.W.`, but not `2024-09-27T10:00Z`. */
+const WORD = /\p{L}[^\p{L}\d]*\p{L}/u;
+
 function isUnitText(text: string): boolean {
   const words = splitWords(text.replace(findForeignCurrency(text) ?? '', ''));
   return words.every((word) => word === 'per' || isUnitWord(word));
@@ -42,12 +45,10 @@ export class IgnoredColumns {
     return this.headers.filter((header, index) => header && !this.usedIndexes.has(index));
   }
 
-  /** The names of the columns that hold words, as opposed to numbers, dates or units. */
+  /** The names of the columns that hold words, as opposed to numbers or dates. */
   listTextColumns(): string[] {
     return [...this.textCountsByIndex]
-      .filter(([, textCounts]) =>
-        [...textCounts.keys()].some((text) => /\p{L}{2}/u.test(text) && !isUnitText(text)),
-      )
+      .filter(([, textCounts]) => [...textCounts.keys()].some((text) => WORD.test(text)))
       .map(([index]) => getColumnName(this.headers, index));
   }
 
