@@ -44,10 +44,13 @@ function toHourOfDay(hour?: string, meridiem?: string): number {
 const normalizeDate = (text: string) => text.normalize('NFKC').toLowerCase();
 const toSingleReading = (day: Day | null) => ({ dmy: day, mdy: day });
 
+/** A spreadsheet's day number, as a date cell shows it once its format is lost. */
+export const isSerialDay = (text: string) => /^[2-6]\d{4}$/.test(text);
+
 /** The calendar day in `text` under each order, ignoring any time of day. */
 export function listDayReadings(text: string): Readings<DateOrder> {
   const date = normalizeDate(text).replace(TIME, '').replace(WEEKDAY, '');
-  if (/^[2-6]\d{4}$/.test(date)) return toSingleReading(addDays(SPREADSHEET_EPOCH, Number(date)));
+  if (isSerialDay(date)) return toSingleReading(addDays(SPREADSHEET_EPOCH, Number(date)));
 
   const parts =
     /^(\d{4})(\d\d)(\d\d)$/.exec(date)?.slice(1) ??

@@ -2,7 +2,7 @@ import { formatNumber } from '@troyline/domain/format';
 import clamp from 'lodash/clamp.js';
 import { ImportError } from '../errors';
 import { MAX_ROW_COUNT } from '../limits';
-import { hasTimeOfDay, listDayReadings } from './dates';
+import { hasTimeOfDay, isSerialDay, listDayReadings } from './dates';
 import type { Header } from './findHeader';
 import { IgnoredColumns } from './ignoredColumns';
 import { splitNumber } from './numbers';
@@ -68,6 +68,12 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
       }
       if (!field.isDate) continue;
       const text = getCellText(cell);
+      if (header.sheet.isDate1904 && isSerialDay(text)) {
+        throw new ImportError(
+          `The workbook counts days from 1904, so the date "${text}" on line ${row.line} can mean ` +
+            'two days, four years apart. Format the column as dates, and check them.',
+        );
+      }
       const readings = listDayReadings(text);
       if ((readings.dmy ?? readings.mdy) === null && /\d/.test(text)) isInvalid = true;
       format.dateOrder.observeReadings(readings);

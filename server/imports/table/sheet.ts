@@ -18,6 +18,8 @@ export interface SheetRow {
 export interface Sheet {
   name?: string;
   delimiter?: string;
+  /** Whether the workbook counts days from 1904 instead of 1900. */
+  isDate1904?: boolean;
   /** With `previewCount`, reads only that many rows and tolerates malformed ones. */
   readRows(previewCount?: number): AsyncIterable<SheetRow> | Iterable<SheetRow>;
 }

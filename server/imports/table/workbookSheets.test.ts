@@ -37,6 +37,14 @@ describe('dates', () => {
     expect(quotedAt).toBe('2024-09-27T12:00:00.000Z');
   });
 
+  test('a day number without a date format counts from 1900', async () => {
+    expect(await importQuoteTime(45562, (xml) => xml)).toBe('2024-09-27T12:00:00.000Z');
+  });
+
+  test('a day number without a date format is refused under date1904', async () => {
+    expect(await importQuoteTime(44100, (xml) => xml, { date1904: true })).toBeUndefined();
+  });
+
   test.each([
     ['2024-09-27', '2024-09-27T12:00:00.000Z'],
     ['2024-09-27T00:00:00', '2024-09-27T12:00:00.000Z'],

@@ -90,7 +90,11 @@ function parseWorkbook(archive: Buffer): Sheet[] {
     if (!worksheet) throw new Error(`Worksheet "${name}" failed to parse`);
     const rows = worksheet['!data'] ?? [];
     fillMergedCells(rows, worksheet['!merges'] ?? []);
-    return { name, readRows: (previewCount?: number) => readWorksheetRows(rows, previewCount) };
+    return {
+      name,
+      isDate1904: workbook.Workbook?.WBProps?.date1904,
+      readRows: (previewCount?: number) => readWorksheetRows(rows, previewCount),
+    };
   });
 }
 
