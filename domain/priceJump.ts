@@ -2,7 +2,7 @@ import { MS_PER_DAY, type Timestamp } from './days';
 import type { DecimalString } from './decimal';
 
 /** Prices that are further apart than this are not compared. */
-export const JUMP_WINDOW_DAYS = 365;
+const JUMP_WINDOW_DAYS = 365;
 
 const MIN_JUMP_FACTOR = 2;
 
