@@ -76,6 +76,25 @@ test("a recent search's results are kept", async () => {
   expect(listIds(await device.restartDevice())).toEqual(['b']);
 });
 
+test('the watched catalysts outlast a start at which the watchlist was unreadable', async () => {
+  const device = await startDevice();
+  device.catalystStore.saveCatalysts([createRecord('watched')]);
+  device.watchlistStore.setState([{ id: 'watched', code: CATALYST.code, target: null }], true);
+  await device.restartDevice();
+
+  const { catalystStore, storage } = await openDeviceState({
+    ...device.backend,
+    getItem: (key) =>
+      key === 'troyline:watchlist'
+        ? Promise.reject(new Error('read failed'))
+        : device.backend.getItem(key),
+  });
+  catalystStore.saveCatalysts([createRecord('searched')]);
+  await storage.removeEntries(() => false);
+
+  expect(listIds(await device.restartDevice())).toEqual(['watched']);
+});
+
 async function restartAfterFullStorage() {
   const device = await startDevice();
   device.marketStore.setState({

@@ -9,7 +9,9 @@ export const MAX_VIEWED_CATALYSTS = 200;
 
 export type CatalystsById = ReadonlyMap<string, CatalystRecord>;
 
-interface Subscribable {
+interface IdSource {
+  /** Its entry could not be read, so it lacks the ids that were stored. */
+  isUnreadable?: boolean;
   subscribe(listener: () => void): unknown;
 }
 
@@ -45,10 +47,12 @@ export async function openCatalystStore(storage: DeviceStorage) {
   async function persistCatalysts(
     entry: StorageEntry<CatalystRecord[]>,
     listIds: () => string[],
-    idSources: Subscribable[],
+    idSources: IdSource[],
   ): Promise<CatalystRecord[]> {
     let storedRecords = (await storage.readEntry(entry)) ?? [];
     saveCatalysts(storedRecords);
+    if (idSources.some((source) => source.isUnreadable)) return storedRecords;
+
     function writeIfChanged(): void {
       const records = pickCatalysts(store.getState(), listIds());
       if (shallow(records, storedRecords)) return;

@@ -1,4 +1,4 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import { DEFAULT_CALCULATOR_SETTINGS } from '../calculator/settings';
 import { DEFAULT_SELECTION } from '../chart/selection';
 import { openCatalystStore } from './catalystStore';
@@ -12,14 +12,11 @@ export type DeviceState = Awaited<ReturnType<typeof openDeviceState>>;
 export async function openDeviceState(backend: StorageBackend) {
   const storage = createDeviceStorage(backend);
 
-  async function openStore<Value>(
-    entry: StorageEntry<Value>,
-    defaultValue: NoInfer<Value>,
-  ): Promise<StoreApi<Value>> {
+  async function openStore<Value>(entry: StorageEntry<Value>, defaultValue: NoInfer<Value>) {
     const storedValue = await storage.readEntry(entry);
     const store = createStore<Value>(() => storedValue ?? defaultValue);
     store.subscribe((value) => void storage.writeEntry(entry, value));
-    return store;
+    return { ...store, isUnreadable: storage.isUnreadable(entry.key) };
   }
 
   await migrateStorage(storage);
