@@ -11,6 +11,8 @@ export interface Assay {
   rhGpt: DecimalString;
 }
 
+export const ASSAY_FIELDS = ['monolithWeightKg', 'ptGpt', 'pdGpt', 'rhGpt'] as const;
+
 export interface Deductions {
   recoveryPt: DecimalString;
   recoveryPd: DecimalString;

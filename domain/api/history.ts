@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { METALS } from '../metals';
 import { RANGES } from '../ranges';
 import { revisionSchema } from './catalog';
-import type { Endpoint, EndpointResponse } from './endpoint';
+import type { Endpoint } from './endpoint';
 import { createListSchema, dailyValuesSchema, idSchema, pricingQuerySchema } from './fields';
 
 export const MAX_CHARTED_CATALYSTS = 3;
@@ -66,4 +66,3 @@ export const getHistoryEndpoint = {
 } satisfies Endpoint;
 
 export type HistorySeries = z.infer<typeof historySeriesSchema>;
-export type History = EndpointResponse<typeof getHistoryEndpoint>;

@@ -1,10 +1,9 @@
 import type { PricingInputs } from '@troyline/domain/api/market';
 import { formatMoney } from '@troyline/domain/format';
 import { METALS } from '@troyline/domain/metals';
-import type { Assay } from '@troyline/domain/value';
+import { ASSAY_FIELDS, type Assay } from '@troyline/domain/value';
 import { StyleSheet } from 'react-native';
 import { useCalculator } from '../../hooks/useCalculator';
-import { ASSAY_FIELDS } from '../../utils/calculator/fields';
 import { CONTENT_UNITS, DEDUCTION_FIELDS, WEIGHT_UNITS } from '../../utils/calculator/settings';
 import { SCREEN_PADDING } from '../../utils/theme';
 import { Body } from '../ui/Body';

@@ -24,8 +24,6 @@ export type FieldName = keyof Assay | Metal | keyof Deductions;
 /** Only the fields that the user has typed in. The others follow the catalog and the market. */
 export type FieldTexts = Partial<Record<FieldName, string>>;
 
-export const ASSAY_FIELDS = ['monolithWeightKg', 'ptGpt', 'pdGpt', 'rhGpt'] as const;
-
 /** Above the catalog's limit for one unit, because a dealer also values a lot of loose monolith. */
 const MAX_WEIGHT_KG = '100000';
 

@@ -4,6 +4,7 @@ import { METALS, mapMetals } from '@troyline/domain/metals';
 import { YEAR_RANGE } from '@troyline/domain/ranges';
 import type { Pricing } from '@troyline/domain/regions';
 import { toSearchKey } from '@troyline/domain/search/keys';
+import { ASSAY_FIELDS } from '@troyline/domain/value';
 import isEqual from 'lodash/isEqual';
 import isMatch from 'lodash/isMatch';
 import orderBy from 'lodash/orderBy';
@@ -18,8 +19,6 @@ import {
   readResponseCaches,
   type CachedPrices,
 } from './readResponseCaches';
-
-const ASSAY_FIELDS = ['monolithWeightKg', 'ptGpt', 'pdGpt', 'rhGpt'] as const;
 
 function findNewestQuoteTime({ prices }: CachedPrices): Timestamp | undefined {
   return METALS.flatMap((metal) => prices.quotes[metal]?.quotedAt ?? [])
