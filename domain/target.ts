@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import type { Day } from './days';
 import { Decimal, type DecimalString } from './decimal';
-import { toAmount } from './exact';
+import { floorToCents, toAmount, type ExactAmount } from './exact';
 import type { Asset, DatedValue } from './history';
 import type { Market } from './market';
 import { computeChange, roundToCents } from './money';
@@ -63,12 +63,15 @@ export function findTargetCourse(
 ) {
   let firstDay: Day | null = null;
   let furthest: DatedValue | null = null;
+  let maxProgress: ExactAmount | null = null;
   for (const marketDay of market.days.slice(0, -1)) {
     const value = marketDay.day >= startDay ? asset.computeValue(marketDay) : null;
     if (value === null) continue;
-    const close = { day: marketDay.day, value: toAmount(value) };
-    furthest = furthest ? pickFurther(furthest, close, threshold.direction) : close;
-    if (!firstDay && isAtOrBeyond(close.value, threshold)) firstDay = close.day;
+    const progress = threshold.direction === 'up' ? floorToCents(value) : -floorToCents(value);
+    if (maxProgress !== null && progress <= maxProgress) continue;
+    maxProgress = progress;
+    furthest = { day: marketDay.day, value: toAmount(value) };
+    if (!firstDay && isAtOrBeyond(furthest.value, threshold)) firstDay = furthest.day;
   }
   return { firstDay, furthest };
 }
