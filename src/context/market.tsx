@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { MAX_EXTRA_CURRENCIES, getMarketEndpoint } from '@troyline/domain/api/market';
+import { toDay } from '@troyline/domain/days';
 import { BASE_CURRENCY } from '@troyline/domain/market';
 import { createContext, useMemo, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
@@ -31,16 +32,19 @@ export function MarketProvider({ children }: PropsWithChildren) {
     queryKey: ['market', pricing, extraCurrencies],
     refetchInterval: REFRESH_INTERVAL_MS,
     async queryFn({ signal }) {
-      const knownVersion = marketStore.getState()?.version;
+      const knownMarket = marketStore.getState();
       const querystring = {
         ...pricing,
         extraCurrencies: extraCurrencies || undefined,
-        knownVersion,
+        knownVersion: knownMarket?.version,
       };
       const changedMarket = await api.request(getMarketEndpoint, { querystring }, { signal });
+      const receivedAt = clock.now().toISOString();
       if (changedMarket) {
-        const receivedAt = clock.now().toISOString();
         marketStore.setState(storedMarketSchema.parse({ ...changedMarket, receivedAt }), true);
+      } else if (knownMarket && toDay(knownMarket.receivedAt) !== toDay(receivedAt)) {
+        // The phone's day has changed and the server's has not, so `estimateServerDay` restarts.
+        marketStore.setState({ receivedAt });
       }
       return null;
     },

@@ -7,7 +7,7 @@ import { buildCatalystDetail } from '@troyline/domain/valuation';
 import { useEffect, useMemo } from 'react';
 import { useDeviceState } from '../context/deviceState';
 import { useMarket } from '../context/market';
-import { deriveResource, type Resource } from '../utils/resource';
+import type { Resource } from '../utils/resource';
 import { useCatalysts } from './useCatalysts';
 
 /** A catalyst, valued at the phone's market. It counts as viewed, and so is kept for offline use. */
@@ -26,12 +26,12 @@ export function useCatalyst(id: string | undefined): Resource<CatalystRecord & C
     () => record && market.value && buildCatalystDetail(record, market.value),
     [record, market.value],
   );
-  const resource = deriveResource(
-    detail,
-    record ? [market, { ...request, value: record }] : [request, market],
-  );
   const isGone = record ? record.isWithdrawn : request.value !== undefined;
-  return isGone
-    ? { ...resource, value: undefined, error: createCatalystNotFoundError() }
-    : resource;
+  const loadError = record ? market.error : request.error;
+  return {
+    value: isGone ? undefined : detail,
+    error: isGone ? createCatalystNotFoundError() : loadError,
+    outdatedReason: market.outdatedReason ?? request.outdatedReason,
+    refresh: () => Promise.all([market.refresh(), request.refresh()]),
+  };
 }

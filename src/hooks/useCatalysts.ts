@@ -3,6 +3,7 @@ import {
   getCatalystRecordsEndpoint,
   type CatalystRecord,
 } from '@troyline/domain/api/catalog';
+import { toDay, type Day } from '@troyline/domain/days';
 import chunk from 'lodash/chunk';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -11,6 +12,13 @@ import { useServices } from '../context/services';
 import type { Resource } from '../utils/resource';
 import { pickCatalysts } from '../utils/storage/catalystStore';
 import { useResource } from './useResource';
+
+interface FetchOutcome {
+  /** By the phone's clock. */
+  fetchedDay: Day;
+  /** The ids that the catalog has never had. */
+  unknownIds: string[];
+}
 
 /** Those of `ids` that the phone knows, without a request. */
 export function useStoredCatalysts(ids: string[]): CatalystRecord[] {
@@ -21,18 +29,15 @@ export function useStoredCatalysts(ids: string[]): CatalystRecord[] {
   );
 }
 
-/**
- * The stored catalysts of `ids`, which are fetched again when the screen is opened or refreshed.
- * The value of `request` lists the ids that the catalog has never had.
- */
+/** The stored catalysts of `ids`, which are fetched again when the screen is opened or refreshed. */
 export function useCatalysts(ids: string[]): {
   catalysts: CatalystRecord[];
-  request: Resource<string[]>;
+  request: Resource<FetchOutcome>;
 } {
-  const { api } = useServices();
+  const { api, clock } = useServices();
   const { catalystStore } = useDeviceState();
 
-  async function fetchCatalysts(): Promise<string[]> {
+  async function fetchCatalysts(): Promise<FetchOutcome> {
     const responses = await Promise.all(
       chunk(ids, MAX_WATCHED_CATALYSTS).map((batch) =>
         api.request(getCatalystRecordsEndpoint, {
@@ -47,7 +52,7 @@ export function useCatalysts(ids: string[]): {
       ...items,
       ...unknownCatalysts.map((catalyst) => ({ ...catalyst, isWithdrawn: true })),
     ]);
-    return unknownIds;
+    return { fetchedDay: toDay(clock.now()), unknownIds };
   }
 
   return {

@@ -7,7 +7,7 @@ import { useMarket } from '../context/market';
 import { useAccount } from '../context/session';
 import type { Selection } from '../utils/chart/selection';
 import { buildChartYear, type ChartYear } from '../utils/chart/yearSeries';
-import { deriveResource, type Resource } from '../utils/resource';
+import type { Resource } from '../utils/resource';
 import { toCatalystSubject, toListSubject } from '../utils/watchlist/subjects';
 import { useCatalysts } from './useCatalysts';
 import { useOwnLists } from './useOwnLists';
@@ -28,7 +28,7 @@ export function useChartYear(
   const viewerMarket = marketResource.value;
   const serverDay = useServerDay();
   const isSignedIn = useAccount() !== null;
-  const ownLists = useOwnLists();
+  const ownLists = useOwnLists({ isPolled: priceListId !== undefined });
   const list = ownLists.lists?.find(({ id }) => id === priceListId);
   const { catalysts, request } = useCatalysts(catalystIds);
 
@@ -46,7 +46,7 @@ export function useChartYear(
 
   function findCatalystError(id: string): Error | null {
     const isWithdrawn = catalysts.some((catalyst) => catalyst.id === id);
-    return isWithdrawn || request.value?.includes(id)
+    return isWithdrawn || request.value?.unknownIds.includes(id)
       ? createCatalystNotFoundError()
       : request.error;
   }
@@ -56,8 +56,10 @@ export function useChartYear(
     .map((key) => ({ key, error: key === priceListId ? findListError() : findCatalystError(key) }));
   const value = missingSeries.length < activeKeys.length ? year : undefined;
   return {
-    ...deriveResource(value, [marketResource, request]),
+    value,
     missingSeries,
     error: missingSeries[0]?.error ?? marketResource.error,
+    outdatedReason: marketResource.outdatedReason ?? request.outdatedReason,
+    refresh: () => Promise.all([marketResource.refresh(), request.refresh(), ownLists.refresh()]),
   };
 }

@@ -3,6 +3,8 @@ import { isDirectMatch } from '@troyline/domain/search/matchCode';
 import { searchInMemory } from '@troyline/domain/search/searchInMemory';
 import partition from 'lodash/partition';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useDeviceState } from '../context/deviceState';
 import { findResultIds } from '../utils/recentSearches';
 import type { SearchResults } from './useSearchResults';
@@ -16,17 +18,21 @@ export function useLocalSearch(
   isServerUnavailable: boolean,
 ): SearchResults | undefined {
   const { catalystStore, recentSearchStore } = useDeviceState();
+  const catalystsById = useStore(catalystStore, (state) => request && state);
+  const resultIds = useStore(
+    recentSearchStore,
+    useShallow((searches) => (request ? findResultIds(searches, request) : [])),
+  );
   const results = useMemo(() => {
-    if (!request) return undefined;
-    const resultIds = findResultIds(recentSearchStore.getState(), request);
-    const catalysts = [...catalystStore.getState().values()].filter((item) => !item.isWithdrawn);
+    if (!request || !catalystsById) return undefined;
+    const catalysts = [...catalystsById.values()].filter((item) => !item.isWithdrawn);
     const outcome = searchInMemory(catalysts, request);
     const [items, unconfirmedItems] = partition(
       outcome.items,
       (item) => isDirectMatch(item) || resultIds.includes(item.id),
     );
     return { ...outcome, request, items, unconfirmedItems, hasMore: false, isLocal: true };
-  }, [request, catalystStore, recentSearchStore]);
+  }, [request, catalystsById, resultIds]);
 
   return results?.items.length === 0 && !isServerUnavailable ? undefined : results;
 }

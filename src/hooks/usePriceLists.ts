@@ -14,7 +14,7 @@ export type PriceLists = ReturnType<typeof usePriceLists>;
 /** At a limit, `createList` and `addUnit` return `null` and set `limitError`. */
 export function usePriceLists(sync: ListSync) {
   const { lists, confirmedLists, outbox } = useStore(sync.store);
-  const { isSyncing, isSynced, error, failedEdits } = useStore(sync.statusStore);
+  const { isSyncing, syncedDay, error, failedEdits } = useStore(sync.statusStore);
   const outdatedReason = useOutdatedReason({ error, isFetching: isSyncing });
   const market = useMarket();
   const [limitError, setLimitError] = useState<Error | null>(null);
@@ -35,7 +35,7 @@ export function usePriceLists(sync: ListSync) {
     lists,
     /** False until the phone has fetched this user's lists once. */
     isLoaded: confirmedLists !== null,
-    isSynced,
+    isSynced: syncedDay !== null,
     queuedCount: outbox.queue.length,
     failedEdits,
     rejections: outbox.rejections,

@@ -9,6 +9,8 @@ import { useCatalysts } from './useCatalysts';
 import { useOwnLists } from './useOwnLists';
 import { useServerDay } from './useServerDay';
 
+export type WatchStatuses = ReturnType<typeof useWatchStatuses>;
+
 /** Every watch that the viewer may see. A list's watch is hidden while its owner is signed out. */
 export function useWatchStatuses() {
   const viewerMarket = useMarket().value;
@@ -21,7 +23,8 @@ export function useWatchStatuses() {
   const hasListWatch = watchlist.some(
     (watch) => !isCatalystWatch(watch) && watch.ownerId === userId,
   );
-  const { lists, refresh: refreshLists } = useOwnLists({ isPolled: hasListWatch });
+  const ownLists = useOwnLists({ isPolled: hasListWatch });
+  const { lists } = ownLists;
 
   const statuses = useMemo(() => {
     function findSubject(watch: Watch): Subject | undefined {
@@ -40,8 +43,10 @@ export function useWatchStatuses() {
 
   return {
     statuses,
-    isListPending: hasListWatch && lists === null,
+    /** The phone's day on which the server last confirmed the subjects of each kind. */
+    confirmedDays: { catalyst: request.value?.fetchedDay ?? null, priceList: ownLists.syncedDay },
+    isListPending: hasListWatch && !ownLists.isSynced && !ownLists.error,
     outdatedReason: request.outdatedReason,
-    refresh: () => Promise.all([request.refresh(), refreshLists()]),
+    refresh: () => Promise.all([request.refresh(), ownLists.refresh()]),
   };
 }

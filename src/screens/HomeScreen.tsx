@@ -41,7 +41,7 @@ function Dashboard({ navigation }: ScreenProps<'Home'>) {
   const inbox = useMailbox(account, 'received');
   const { recentSearches, clearSearches } = useRecentSearches();
   // Home is the root of the stack, so this runs whichever screen is open.
-  useWatchMaintenance(watches.statuses);
+  useWatchMaintenance(watches);
 
   const header = (
     <HomeHeader>

@@ -15,16 +15,3 @@ export interface Resource<Value> {
   outdatedReason: OutdatedReason | null;
   refresh: () => Promise<unknown>;
 }
-
-/** A resource whose `value` is derived from `sources`. */
-export function deriveResource<Value>(
-  value: Value | undefined,
-  sources: Resource<unknown>[],
-): Resource<Value> {
-  return {
-    value,
-    error: sources.find((source) => source.value === undefined && source.error)?.error ?? null,
-    outdatedReason: sources.find((source) => source.outdatedReason)?.outdatedReason ?? null,
-    refresh: () => Promise.all(sources.map((source) => source.refresh())),
-  };
-}

@@ -15,7 +15,7 @@ import { WatchingSection } from './WatchingSection';
 
 interface MarketOverviewProps {
   statuses: WatchStatus[];
-  /** A list is watched, but the lists are still being read. */
+  /** A list is watched, but the lists are still being read or fetched. */
   isListPending: boolean;
 }
 

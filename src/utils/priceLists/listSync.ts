@@ -1,5 +1,6 @@
 import { sharePriceListEndpoint, unsharePriceListEndpoint } from '@troyline/domain/api/sharing';
 import type { Clock } from '@troyline/domain/clock';
+import { toDay, type Day } from '@troyline/domain/days';
 import { getNextEditTime } from '@troyline/domain/priceLists/merge';
 import without from 'lodash/without';
 import { createStore } from 'zustand/vanilla';
@@ -16,8 +17,8 @@ type WithoutTime<Edit> = Edit extends unknown ? Omit<Edit, 'updatedAt'> : never;
 
 interface SyncStatus {
   isSyncing: boolean;
-  /** No list is missing: the server has confirmed which exist, and the outbox has been read. */
-  isSynced: boolean;
+  /** The phone's day of the last sync that read the outbox and fetched every list. */
+  syncedDay: Day | null;
   /** Why the last sync stopped; `null` if it finished. */
   error: Error | null;
   /** The queued edits that got a 5xx in the last sync, although the server was up. */
@@ -41,7 +42,7 @@ export async function openListSync(dependencies: ListSyncDependencies) {
   const { fetchLists, sendEdit } = createListRequests(api, store, catalystStore);
   const statusStore = createStore<SyncStatus>(() => ({
     isSyncing: false,
-    isSynced: false,
+    syncedDay: null,
     error: null,
     failedEdits: [],
   }));
@@ -83,7 +84,7 @@ export async function openListSync(dependencies: ListSyncDependencies) {
       accountPricing.adoptPricing(await fetchLists());
       statusStore.setState({
         isSyncing: false,
-        isSynced: isOutboxLoaded,
+        syncedDay: isOutboxLoaded ? toDay(clock.now()) : null,
         error: null,
         failedEdits,
       });
