@@ -43,11 +43,15 @@ export function getNextEditTime(previousEditAt: Timestamp | undefined, now: Date
   return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
 }
 
-/** A deletion wins a tie. It revokes the link of its time even if a newer edit keeps the list. */
+/**
+ * A deletion wins a tie. One that wins always revokes the link, because a slow clock can stamp it
+ * before `sharedAt`. One that loses to a newer edit revokes only a link that is older than itself.
+ */
 function mergeDeletion(stored: ListRecord, updatedAt: Timestamp): ListRecord {
+  const unshared = { ...stored, shareToken: null, sharedAt: null };
+  if (updatedAt >= stored.updatedAt) return { ...unshared, updatedAt, isDeleted: true };
   const isSharedLater = stored.sharedAt !== null && stored.sharedAt > updatedAt;
-  const list = isSharedLater ? stored : { ...stored, shareToken: null, sharedAt: null };
-  return updatedAt >= stored.updatedAt ? { ...list, updatedAt, isDeleted: true } : list;
+  return isSharedLater ? stored : unshared;
 }
 
 /** An edit newer than the list's deletion restores the list. */

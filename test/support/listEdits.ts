@@ -3,7 +3,7 @@ import fc from 'fast-check';
 export const toTimestamp = (second) => new Date(second * 1000).toISOString();
 
 /** So few instants that ties are common. */
-export const editTimeArbitrary = fc.integer({ min: 1, max: 8 }).map(toTimestamp);
+const editTimeArbitrary = fc.integer({ min: 1, max: 8 }).map(toTimestamp);
 
 /** Some `edits`, and `deliveries`: the same edits in another order, some of them twice. */
 export function createDeliveryArbitrary(editArbitrary) {
