@@ -1,4 +1,4 @@
-import { toValueFigures, type ValueFigures } from './catalogValue';
+import { toValueAmounts, type ValueAmounts } from './catalogValue';
 import { Decimal, type DecimalString } from './decimal';
 import { scaleCost, toAmount, toOptionalAmount } from './exact';
 import { mapMetals, type Metal } from './metals';
@@ -26,7 +26,7 @@ export interface MetalRow {
 
 type DeductionLine = 'refining' | 'moisture' | 'recycling' | 'logistics';
 
-export interface CalculationTable extends ValueFigures {
+export interface CalculationTable extends ValueAmounts {
   metals: Record<Metal, MetalRow>;
   /** Adds up to the displayed `net`. `floor` brings a negative total back to zero. */
   lines: Record<Metal | DeductionLine | 'floor', DecimalString>;
@@ -69,7 +69,7 @@ export function buildCalculationTable(
   const afterRecycling = computeSubtotal(assay, withoutLogistics);
 
   return {
-    ...toValueFigures(afterLogistics),
+    ...toValueAmounts(afterLogistics),
     gross: toAmount(gross),
     monolithWeightKg: assay.monolithWeightKg,
     moisturePct: deductions.moisturePct,

@@ -7,20 +7,20 @@ import { clampToZero, computeUnclampedValue, type Payable } from './value';
 export const MIN_DISCOUNT_PCT = '5';
 export const MAX_DISCOUNT_PCT = '30';
 
-export interface ValueFigures {
+export interface ValueAmounts {
   net: DecimalString;
   offerLow: DecimalString;
   offerHigh: DecimalString;
   belowRecoveryCost: boolean;
 }
 
-interface CatalogValue extends ValueFigures {
+interface CatalogValue extends ValueAmounts {
   currency: string;
   /** The oldest quote used; `null` for a catalyst that contains no metal. */
   quotedAt: Timestamp | null;
 }
 
-export function toValueFigures(unclampedValue: ExactAmount): ValueFigures {
+export function toValueAmounts(unclampedValue: ExactAmount): ValueAmounts {
   const net = clampToZero(unclampedValue);
   return {
     net: toAmount(net),
@@ -38,6 +38,6 @@ export function computeCatalogValue(payable: Payable, prices: CurrentPrices): Ca
   return {
     currency: prices.currency,
     quotedAt: findOldestTimestamp(quoteTimes),
-    ...toValueFigures(value),
+    ...toValueAmounts(value),
   };
 }

@@ -2,7 +2,7 @@ import type { PricingInputs } from '../api/market';
 import type { PricedItem, PriceListItem } from '../api/priceLists';
 import type { SharedList } from '../api/sharing';
 import { attributeChange } from '../attribution';
-import { toValueFigures } from '../catalogValue';
+import { toValueAmounts } from '../catalogValue';
 import type { Timestamp } from '../days';
 import type { DecimalString } from '../decimal';
 import { HUNDRED_PERCENT, applyDiscount, scaleRemainder, toAmount } from '../exact';
@@ -131,7 +131,7 @@ export const removeMarkdowns = memoizeByIdentity((items: ItemInputs[]): ItemInpu
 /** `catalogAsset` is the list after `removeMarkdowns`. Returns `null` if it has no total. */
 export function computeListOfferRange(catalogAsset: Asset, prices: CurrentPrices) {
   const catalogValue = catalogAsset.computeValue(scalePrices(prices));
-  return catalogValue === null ? null : toValueFigures(catalogValue);
+  return catalogValue === null ? null : toValueAmounts(catalogValue);
 }
 
 export function priceItem(item: PriceListItem, { deductions, prices }: PricingInputs): PricedItem {

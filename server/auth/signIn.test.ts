@@ -85,7 +85,7 @@ test('neither the stored codes nor the logs hold a code, token or phone number',
 });
 
 describe('wrong codes', () => {
-  test('the third miss gives 429 with retryAfter 60', async () => {
+  test('the third failed attempt gives 429 with retryAfter 60', async () => {
     const { requestCode, verifyWrongCode } = await startSignIn();
     await requestCode();
     await verifyWrongCode();
@@ -93,7 +93,7 @@ describe('wrong codes', () => {
     expect(await verifyWrongCode()).toMatchObject({ status: 429, body: { retryAfter: 60 } });
   });
 
-  test('the third miss ends the code', async () => {
+  test('the third failed attempt ends the code', async () => {
     const { requestCode, verifyWrongCode, verifyCode, clock } = await startSignIn();
     await requestCode();
     await Promise.all(times(3, verifyWrongCode));

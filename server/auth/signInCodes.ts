@@ -91,14 +91,14 @@ export async function sendSignInCode(
   return {};
 }
 
-/** Uses up the phone's latest code if `code` matches it; otherwise records a miss and throws. */
+/** Consumes the phone's latest code if it equals `code`, else records a failed attempt and throws. */
 export async function consumeSignInCode(
   { db, clock, settings }: RouteContext,
   { phone, code }: { phone: string; code: string },
 ): Promise<void> {
   const phoneHash = computeKeyedHash(settings.AUTH_SECRET, 'phone', phone);
 
-  // A miss is returned, not thrown, so that the transaction that records it commits.
+  // A failed attempt is returned, not thrown, so the transaction that records it commits.
   const miss = await runExclusively(db, `sign-in:${phoneHash}`, async (transaction) => {
     const now = clock.now();
     const codes = await selectSentCodes(transaction, phoneHash);

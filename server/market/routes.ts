@@ -22,7 +22,7 @@ export function registerMarketRoutes(server: Server, { marketCache }: RouteConte
       const { extraCurrencies = [], knownVersion } = request.query;
       const inputs = await marketCache.getMarketInputs(request, extraCurrencies);
       const version = computeVersion(inputs);
-      return version === knownVersion ? response.code(204).send() : { ...inputs, version };
+      return version === knownVersion ? response.status(204).send() : { ...inputs, version };
     },
   });
 

@@ -36,7 +36,7 @@ test('an export restores the catalog, with its ids, in an empty database', async
   expect(await listCatalysts()).toEqual(catalysts);
 });
 
-test('an export whose figures all have three decimals imports without --decimal', async () => {
+test('an export whose numbers all have three decimals imports without --decimal', async () => {
   await importCsv(
     'catalog',
     ['code,weight,pt,pd,rh', 'K685,1.125,12.125,0,0'],

@@ -50,7 +50,8 @@ describe.each([
     ({ api, readCode } = await startApi());
   });
 
-  const expectStatus = (reply, statusCode) => expect(reply).rejects.toMatchObject({ statusCode });
+  const expectStatus = (response, statusCode) =>
+    expect(response).rejects.toMatchObject({ statusCode });
 
   async function signIn(phone = '+27821234567') {
     await api.request(requestSignInCodeEndpoint, { body: { phone } });

@@ -157,7 +157,7 @@ test('offline, search looks through the saved catalysts', async ({ phone }) => {
   await expect(phone.getByText(OFFLINE_MARK)).toBeVisible();
 });
 
-test('offline, a miss blames the connection and not the code', async ({ phone }) => {
+test('offline, an empty result blames the connection and not the code', async ({ phone }) => {
   await phone.disconnectApi();
   await phone.page.goto('/search?q=KT6043');
   await expect(phone.getByRole('button', 'Try again')).toBeVisible();

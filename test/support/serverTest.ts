@@ -23,7 +23,7 @@ export const test = baseTest.extend({
   db: ({ backend }, provide) => provide(backend.db),
 });
 
-/** How many of the replies have each HTTP status. */
-export async function countStatuses(pendingReplies) {
-  return countBy(await Promise.all(pendingReplies), 'status');
+/** How many of the responses have each HTTP status. */
+export async function countStatuses(pendingResponses) {
+  return countBy(await Promise.all(pendingResponses), 'status');
 }
