@@ -38,6 +38,7 @@ const renderLayout = compileTemplate(`<!doctype html>
   code { font: 600 17px "IBM Plex Mono", ui-monospace, monospace; }
   ul { list-style: none; }
   li { display: flex; flex-wrap: wrap; column-gap: 12px; padding: 12px 0; }
+  li > :first-child { flex: 1 1 110px; }
   li > :last-child { margin-left: auto; text-align: right; }
   li + li { border-top: 1px solid var(--line); }
   .card { margin: 12px 0; padding: 4px 16px; border: 1px solid var(--line); border-radius: 14px;

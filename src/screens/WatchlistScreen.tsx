@@ -11,7 +11,7 @@ import { WatchRow } from '../components/watchlist/WatchRow';
 import { useMarket } from '../context/market';
 import { usePeriod } from '../hooks/usePeriod';
 import { useWatchStatuses } from '../hooks/useWatchStatuses';
-import { describeMarketPeriod } from '../utils/describePeriod';
+import { describeChangePeriod } from '../utils/describePeriod';
 import { WATCH_SORT_KEYS, sortWatches, type WatchSortKey } from '../utils/watchlist/sortWatches';
 
 const SORT_LABELS = { value: 'Value', change: 'Change', target: 'Nearest target' };
@@ -26,10 +26,9 @@ export function WatchlistScreen() {
     () => sortWatches(statuses, sortKey, { market, period }),
     [statuses, sortKey, market, period],
   );
-  const periodText = describeMarketPeriod(market, period);
 
   return (
-    <Screen title="Watching" subtitle={periodText && `Change ${periodText}`}>
+    <Screen title="Watching" subtitle={describeChangePeriod(market, period)}>
       <ListBody
         sections={[{ key: 'watches', data: rows }]}
         renderItem={(status) => <WatchRow status={status} period={period} />}

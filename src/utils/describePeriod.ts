@@ -26,3 +26,11 @@ export function describeMarketPeriod(
     ? describePeriod(period, startDay, market.today)
     : undefined;
 }
+
+export function describeChangePeriod(
+  market: Market | undefined,
+  period: Period,
+): string | undefined {
+  const periodText = describeMarketPeriod(market, period);
+  return periodText && `Change ${periodText}`;
+}

@@ -11,7 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMarket } from '../../context/market';
 import type { CatalystSearch } from '../../hooks/useCatalystSearch';
-import { describeMarketPeriod } from '../../utils/describePeriod';
+import { describeChangePeriod } from '../../utils/describePeriod';
 import { ListBody } from '../ui/Body';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -100,7 +100,7 @@ export function SearchResultList(props: SearchResultListProps) {
   const directHeader = (
     <SectionHeader
       title={describeDirectMatches()}
-      caption={describeMarketPeriod(market, SPARKLINE_RANGE)}
+      caption={describeChangePeriod(market, SPARKLINE_RANGE)}
     />
   );
   const footer = (

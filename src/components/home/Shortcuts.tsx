@@ -19,7 +19,7 @@ type ShortcutScreen = (typeof SHORTCUTS)[number]['screen'];
 
 export function Shortcuts({ onOpen }: { onOpen: (screen: ShortcutScreen) => void }) {
   return (
-    <Row gap={6} style={styles.row}>
+    <Row gap={10} style={styles.row}>
       {SHORTCUTS.map(({ screen, icon, label }) => (
         <Touchable
           key={screen}

@@ -5,7 +5,7 @@ import { useMarket } from '../../context/market';
 import { usePeriod } from '../../hooks/usePeriod';
 import type { PriceLists } from '../../hooks/usePriceLists';
 import { useListTrend } from '../../hooks/useTrend';
-import { describeMarketPeriod, describePeriod } from '../../utils/describePeriod';
+import { describeChangePeriod, describePeriod } from '../../utils/describePeriod';
 import type { LocalItem, LocalList } from '../../utils/priceLists/localLists';
 import { ITEM_SORT_KEYS, sortItems, type ItemSortKey } from '../../utils/priceLists/sortItems';
 import { toListSubject } from '../../utils/watchlist/subjects';
@@ -62,7 +62,7 @@ export function ListEditor({ list, priceLists, onOpenHistory, onOpenCatalyst }: 
     <>
       <SectionHeader
         title={formatCount(items.length, 'item')}
-        caption={describeMarketPeriod(viewerMarket?.market, period)}
+        caption={describeChangePeriod(viewerMarket?.market, period)}
       />
       {items.length > 1 && (
         <SortChips

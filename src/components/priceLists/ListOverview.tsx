@@ -7,7 +7,7 @@ import { useMarket } from '../../context/market';
 import { usePeriod } from '../../hooks/usePeriod';
 import type { PriceLists } from '../../hooks/usePriceLists';
 import { useListTrend } from '../../hooks/useTrend';
-import { describeMarketPeriod } from '../../utils/describePeriod';
+import { describeChangePeriod } from '../../utils/describePeriod';
 import type { LocalList } from '../../utils/priceLists/localLists';
 import { TrendRow } from '../chart/TrendRow';
 import { ListBody } from '../ui/Body';
@@ -40,7 +40,7 @@ export function ListOverview({ priceLists, onChoose }: ListOverviewProps) {
   const header = (
     <SectionHeader
       title={formatCount(lists.length, 'list')}
-      caption={describeMarketPeriod(viewerMarket?.market, period)}
+      caption={describeChangePeriod(viewerMarket?.market, period)}
     />
   );
 

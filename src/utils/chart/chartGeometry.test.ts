@@ -163,6 +163,11 @@ describe('references on a curve from 930 to 1000', () => {
     expect(lower.labelY - upper.labelY).toBeGreaterThan(FONT_SIZES.caption);
   });
 
+  test('a label goes under its line where the curve runs just above it', () => {
+    const [{ lineY, labelY }] = placeMarks('927', '880').referenceMarks;
+    expect(labelY).toBeGreaterThan(lineY);
+  });
+
   test('an amount in another currency is not drawn', () => {
     expect(listReferences({ target: { amount: '950', currency: 'EUR' } }, 'USD')).toEqual([]);
   });

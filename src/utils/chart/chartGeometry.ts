@@ -102,6 +102,10 @@ export function buildChartGeometry(
   const unitHeight = (plot.bottom - plot.top) / (domain[1] - domain[0]);
   const getX = (dayIndex: number) => plot.left + dayIndex * dayWidth;
   const getY = (position: number) => plot.bottom - (position - domain[0]) * unitHeight;
+  const lines = plotted.map(({ key, style, positions }) => {
+    const ys = mapPositions(positions, getY);
+    return { key, style, ys, path: buildLinePath(ys, getX), lastPoint: findLastPoint(ys, getX) };
+  });
   const lastLabel = formatPointDay(model, model.today, 'short');
 
   return {
@@ -109,11 +113,8 @@ export function buildChartGeometry(
     height,
     plot,
     dayWidth,
-    lines: plotted.map(({ key, style, positions }) => {
-      const ys = mapPositions(positions, getY);
-      return { key, style, ys, path: buildLinePath(ys, getX), lastPoint: findLastPoint(ys, getX) };
-    }),
-    referenceMarks: placeReferences(references, getY, plot),
+    lines,
+    referenceMarks: placeReferences(references, lines[0]?.ys ?? [], getY, plot),
     bandPath: catalogValues
       ? buildBandPath(mapPositions(bandLow, getY), mapPositions(bandHigh, getY), getX)
       : null,

@@ -14,7 +14,7 @@ export const DATE_LABEL_OVERHANG = 8;
 const LABEL_GAP = 12;
 const MAX_DAYS_LABELLED_BY_DAY = 45;
 const SHORTEST_MONTH_DAYS = 28;
-const DAY_STRIDES = [1, 2, 3, 7, 14];
+const DAY_STRIDES = [1, 2, 3, 7, 10, 14];
 const MONTH_STRIDES = [1, 2, 3, 4, 6];
 
 const getLabelWidth = (label: string) => estimateTextWidth(label, FONT_SIZES.caption);

@@ -3,7 +3,7 @@ import { formatMoney } from '@troyline/domain/format';
 import sortBy from 'lodash/sortBy';
 import type { ColorName } from '../theme';
 import type { Watch } from '../watchlist/watches';
-import type { Extent } from './paths';
+import type { Extent, Positions } from './paths';
 
 /** An amount that the user has set, drawn across the chart. */
 export interface Reference {
@@ -49,18 +49,28 @@ export function extendToReferences(curveExtent: Extent, references: Reference[])
   return [min, max];
 }
 
-/** A label stands above its line, or lower if the label before it would touch it. */
+/** Above the line, unless fewer of the curve's points cross the label below it. */
+function chooseLabelY(lineY: number, curveYs: Positions): number {
+  const countCrossings = (labelY: number) =>
+    curveYs.filter((y) => y !== null && y > labelY - LABEL_HEIGHT && y < labelY + LABEL_GAP).length;
+  const [aboveY, belowY] = [lineY - LABEL_GAP, lineY + LABEL_HEIGHT];
+  return countCrossings(belowY) < countCrossings(aboveY) ? belowY : aboveY;
+}
+
+/** The labels stand at the left, inside the plot and clear of each other. */
 export function placeReferences(
   references: Reference[],
+  curveYs: Positions,
   getY: (position: number) => number,
   plot: { top: number; bottom: number },
 ): ReferenceMark[] {
+  const leftCurveYs = curveYs.slice(0, curveYs.length / 2);
   let minLabelY = plot.top - LABEL_GAP;
   const highestFirst = sortBy(references, ({ amount }) => -Number(amount));
   return highestFirst.map(({ label, amount, color }, index) => {
     const y = getY(Number(amount));
     const maxLabelY = plot.bottom - (references.length - 1 - index) * LABEL_HEIGHT;
-    const labelY = Math.min(Math.max(y - LABEL_GAP, minLabelY), maxLabelY);
+    const labelY = Math.min(Math.max(chooseLabelY(y, leftCurveYs), minLabelY), maxLabelY);
     minLabelY = labelY + LABEL_HEIGHT + LABEL_GAP;
     if (y < plot.top) return { label: `↑ ${label}`, color, lineY: null, labelY };
     if (y > plot.bottom) return { label: `↓ ${label}`, color, lineY: null, labelY };
