@@ -58,22 +58,17 @@ function buildOneDayMarket(
 
 type ResponseCaches = Awaited<ReturnType<typeof readResponseCaches>>;
 
-/** Home fetched the watched rows at every start, so their assays and withdrawals are the latest. */
-function collectCatalysts({
-  viewed,
-  watched,
-  withdrawnIds,
-  searches,
-}: ResponseCaches): CatalystsById {
+/** Home fetched the rows of `watchlist` at every start, so their assays and withdrawals win. */
+function collectCatalysts(
+  { viewed, watched, withdrawnIds, searches }: ResponseCaches,
+  watchlist: { id: string }[],
+): CatalystsById {
   const recentFirst = [...viewed, ...watched, ...searches.flatMap(({ items }) => items)];
-  const records = recentFirst.map((record): CatalystRecord => ({
-    ...record,
-    ...pick(
-      watched.find(({ id }) => id === record.id),
-      ASSAY_FIELDS,
-    ),
-    isWithdrawn: withdrawnIds.includes(record.id),
-  }));
+  const records = recentFirst.map((record): CatalystRecord => {
+    if (!watchlist.some(({ id }) => id === record.id)) return record;
+    const row = watched.find(({ id }) => id === record.id);
+    return { ...record, ...pick(row, ASSAY_FIELDS), isWithdrawn: withdrawnIds.includes(record.id) };
+  });
   return mergeCatalysts(new Map(), records.reverse());
 }
 
@@ -89,7 +84,8 @@ export async function migrateStorage(storage: DeviceStorage): Promise<void> {
   if (oldKeys.length === 0 && !needsListPrices) return;
 
   const caches = await readResponseCaches(storage);
-  const catalystsById = collectCatalysts(caches);
+  const watchlist = (await storage.readEntry(ENTRIES.watchlist)) ?? [];
+  const catalystsById = collectCatalysts(caches, watchlist);
   const toRecords = (items: { id: string }[]) =>
     pickCatalysts(
       catalystsById,
@@ -97,7 +93,6 @@ export async function migrateStorage(storage: DeviceStorage): Promise<void> {
     );
 
   const pricing = await storage.readEntry(ENTRIES.pricing);
-  const watchlist = (await storage.readEntry(ENTRIES.watchlist)) ?? [];
   const recentSearches = ((await storage.readEntry(ENTRIES.recentSearches)) ?? []).map((search) => {
     const searchKey = toSearchKey(search.mode + search.q);
     const page = caches.searches.find(({ subject = '' }) => toSearchKey(subject) === searchKey);
