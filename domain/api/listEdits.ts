@@ -6,20 +6,23 @@ import { listChangesSchema, markdownPctSchema, sinceQuerySchema, titleSchema } f
 
 const listEditSchema = z.object({ updatedAt: timestampSchema });
 const itemEditSchema = listEditSchema.extend({ itemId: idSchema });
+const quantityEditSchema = itemEditSchema.extend({
+  catalystId: idSchema,
+  /** The item's markdown on the client. It applies only if the item was deleted meanwhile. */
+  shownMarkdownPct: markdownPctSchema.optional(),
+});
 
 const editBodySchema = z.discriminatedUnion('type', [
   listEditSchema.extend({ type: z.literal('createList'), title: titleSchema }),
   listEditSchema.extend({ type: z.literal('renameList'), title: titleSchema }),
   listEditSchema.extend({ type: z.literal('deleteList') }),
-  itemEditSchema.extend({
+  quantityEditSchema.extend({
     type: z.literal('addUnit'),
-    catalystId: idSchema,
     /** Chosen by the client, so that a replay counts once. */
     additionId: idSchema,
   }),
-  itemEditSchema.extend({
+  quantityEditSchema.extend({
     type: z.literal('putItem'),
-    catalystId: idSchema,
     quantity: quantitySchema,
     /** If absent, the item keeps its markdown. */
     markdownPct: markdownPctSchema.optional(),

@@ -39,9 +39,11 @@ test('edits give the result of making them one after another on one phone', () =
     fc.property(fc.array(editArbitrary, { minLength: 1 }), (unstampedEdits) => {
       const edits = stampInOrder(unstampedEdits);
       const expected = { quantity: 0, markdownPct: '0' };
-      for (const { type, quantity, markdownPct } of edits) {
+      let typedMarkdownPct;
+      for (const { type, quantity, markdownPct, shownMarkdownPct } of edits) {
+        typedMarkdownPct = type === 'deleteItem' ? undefined : (markdownPct ?? typedMarkdownPct);
         expected.quantity = quantity ?? expected.quantity;
-        expected.markdownPct = markdownPct ?? expected.markdownPct;
+        expected.markdownPct = typedMarkdownPct ?? shownMarkdownPct ?? expected.markdownPct;
         if (type === 'addUnit') expected.quantity = Math.min(expected.quantity + 1, 9999);
         if (type === 'deleteItem') Object.assign(expected, { quantity: 0, markdownPct: '0' });
       }
@@ -83,4 +85,17 @@ test('a unit added after a deletion starts the item afresh', () => {
 
 test('a markdown does not restore a deleted item', () => {
   expect(mergeIntoStoredItem(DELETION, setMarkdown('15')).catalystId).toBeNull();
+});
+
+test.each([putItem({ quantity: 7 }), addUnit('a')])(
+  '$type restores a deleted item with the markdown that its phone showed',
+  (edit) => {
+    const item = mergeIntoStoredItem(DELETION, { ...edit, shownMarkdownPct: '5' });
+    expect(item.markdownPct).toBe('5');
+  },
+);
+
+test.each(['0', '15'])('a shown markdown does not replace a typed one of %s', (markdownPct) => {
+  const edit = putItem({ quantity: 7, shownMarkdownPct: '5' });
+  expect(mergeIntoStoredItem(setMarkdown(markdownPct), edit).markdownPct).toBe(markdownPct);
 });

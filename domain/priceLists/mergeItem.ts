@@ -1,6 +1,7 @@
 /**
  * An item's fields merge separately. Its quantity is the latest typed number plus the units added
- * after that. A deletion writes 0 to both fields, and an item of quantity 0 is a tombstone.
+ * after that. A deletion clears both fields, and an item of quantity 0 is a tombstone. Until a
+ * markdown is typed again, a restored item has the one that the restoring phone showed.
  */
 import { MAX_QUANTITY } from '../api/fields';
 import type { Edit } from '../api/listEdits';
@@ -15,7 +16,9 @@ interface Addition {
 
 export interface ItemMergeState {
   typedQuantity: Register<number>;
+  /** Its value is `CLEARED_MARKDOWN` after a deletion. */
   markdownPct: Register<DecimalString>;
+  shownMarkdownPct?: Register<DecimalString>;
   /** One for each unit added after `typedQuantity`, newest first. */
   additions: Addition[];
 }
@@ -31,16 +34,29 @@ export interface ItemRecord {
   mergeState: ItemMergeState | null;
 }
 
-const DELETED_FIELDS = { catalystId: null, quantity: 0, markdownPct: '0' };
+/** Sorts before every markdown, so that a deletion wins a tie. */
+const CLEARED_MARKDOWN = '';
+
+const DELETED_FIELDS = {
+  catalystId: null,
+  quantity: 0,
+  markdownPct: CLEARED_MARKDOWN,
+  shownMarkdownPct: '0',
+};
 
 /** Its `updatedAt` sorts before every timestamp. */
 const UNKNOWN_ITEM: ItemRecord = { ...DELETED_FIELDS, updatedAt: '', mergeState: null };
 
-function getMergeState({ quantity, markdownPct, updatedAt, mergeState }: ItemRecord) {
+function getMergeState({
+  quantity,
+  markdownPct,
+  updatedAt,
+  mergeState,
+}: ItemRecord): ItemMergeState {
   return (
     mergeState ?? {
       typedQuantity: { value: quantity, updatedAt },
-      markdownPct: { value: markdownPct, updatedAt },
+      markdownPct: { value: quantity > 0 ? markdownPct : CLEARED_MARKDOWN, updatedAt },
       additions: [],
     }
   );
@@ -58,7 +74,9 @@ function insertAddition(additions: Addition[], addition: Addition): Addition[] {
 export function mergeItem(stored: ItemRecord = UNKNOWN_ITEM, edit: Edit): ItemRecord {
   const { updatedAt } = edit;
   const fields = edit.type === 'deleteItem' ? DELETED_FIELDS : edit;
-  let { typedQuantity, markdownPct, additions } = getMergeState(stored);
+  const state = getMergeState(stored);
+  let { typedQuantity, markdownPct, additions } = state;
+  let shownMarkdownPct = state.shownMarkdownPct ?? { value: '0', updatedAt: '' };
   let { catalystId } = stored;
 
   if ('quantity' in fields) {
@@ -68,6 +86,10 @@ export function mergeItem(stored: ItemRecord = UNKNOWN_ITEM, edit: Edit): ItemRe
   }
   if ('markdownPct' in fields && fields.markdownPct !== undefined) {
     markdownPct = mergeRegister(markdownPct, { value: fields.markdownPct, updatedAt });
+  }
+  if ('shownMarkdownPct' in fields && fields.shownMarkdownPct !== undefined) {
+    const written = { value: fields.shownMarkdownPct, updatedAt };
+    shownMarkdownPct = mergeRegister(shownMarkdownPct, written);
   }
   if (edit.type === 'addUnit') {
     additions = insertAddition(additions, { id: edit.additionId, updatedAt });
@@ -79,8 +101,8 @@ export function mergeItem(stored: ItemRecord = UNKNOWN_ITEM, edit: Edit): ItemRe
   return {
     catalystId: quantity > 0 ? catalystId : null,
     quantity,
-    markdownPct: markdownPct.value,
+    markdownPct: (markdownPct.value === CLEARED_MARKDOWN ? shownMarkdownPct : markdownPct).value,
     updatedAt: updatedAt > stored.updatedAt ? updatedAt : stored.updatedAt,
-    mergeState: { typedQuantity, markdownPct, additions },
+    mergeState: { typedQuantity, markdownPct, shownMarkdownPct, additions },
   };
 }

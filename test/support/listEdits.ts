@@ -21,7 +21,9 @@ export function createItemEditArbitrary({ itemId, catalystId }) {
   const markdownPct = fc.constantFrom('0', '5', '12.5', '30');
   const fieldsByType = [
     ['addUnit', { additionId: fc.uuid() }],
+    ['addUnit', { additionId: fc.uuid(), shownMarkdownPct: markdownPct }],
     ['putItem', { quantity }],
+    ['putItem', { quantity, shownMarkdownPct: markdownPct }],
     ['putItem', { quantity, markdownPct }],
     ['setMarkdown', { markdownPct }],
     ['deleteItem', {}],

@@ -30,7 +30,13 @@ export function saveItem(sync: ListSync, listId: string, item: LocalItem, form: 
   const markdownPct = hasOwnMarkdown ? form.markdownPct : undefined;
 
   if (quantity !== item.quantity) {
-    const fields = { catalystId, catalyst, quantity, markdownPct };
+    const fields = {
+      catalystId,
+      catalyst,
+      quantity,
+      markdownPct,
+      shownMarkdownPct: item.markdownPct,
+    };
     sync.enqueueEdit({ type: 'putItem', listId, itemId, ...fields });
   } else if (markdownPct !== undefined) {
     const { code } = catalyst;
@@ -60,6 +66,7 @@ export function addUnit(sync: ListSync, listId: string, catalyst: CatalystRecord
     // A new item takes its catalyst's id, so that two phones that add one catalyst make one item.
     itemId: existing?.id ?? catalyst.id,
     additionId: randomUUID(),
+    shownMarkdownPct: existing?.markdownPct,
     catalystId: catalyst.id,
     catalyst: catalystRecordSchema.parse(catalyst),
   });

@@ -68,6 +68,19 @@ describe('two phones', () => {
     expect(describeItems(device)).toEqual(['50 × AB 1 at 15%']);
   });
 
+  test('a quantity restores a deleted item with its markdown', async ({
+    device,
+    otherDevice,
+    catalysts,
+  }) => {
+    await otherDevice.editOffline(
+      createListEdit({ type: 'deleteItem', itemId: catalysts[0].id, code: 'AB 1' }),
+    );
+    await device.editOffline(createFormEdit({ quantity: 50 }));
+    await reconnectInTurn(otherDevice, device);
+    expect(describeItems(otherDevice)).toEqual(['50 × AB 1 at 5%']);
+  });
+
   test("a quantity leaves the other phone's markdown", async ({ device, otherDevice }) => {
     await otherDevice.editOffline(createFormEdit({ markdownPct: '15' }));
     await device.editOffline(createFormEdit({ quantity: 50 }));

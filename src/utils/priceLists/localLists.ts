@@ -44,7 +44,7 @@ function upsertItem(items: LocalItem[], edit: QueuedEdit & { type: 'addUnit' | '
   // The server has merged this edit, but the edit has not left the queue yet.
   if (known?.updatedAt === updatedAt) return items;
 
-  const { quantity = 0, markdownPct = '0' } = known ?? {};
+  const { quantity = 0, markdownPct = edit.shownMarkdownPct ?? '0' } = known ?? {};
   const fields =
     edit.type === 'addUnit'
       ? { quantity: Math.min(quantity + 1, MAX_QUANTITY), markdownPct }

@@ -6,6 +6,7 @@ const itemEditSchema = listEditSchema.extend({
   itemId: z.string(),
   catalystId: z.string(),
   catalyst: catalystRecordSchema,
+  shownMarkdownPct: z.string().optional(),
 });
 
 /** An edit's request fields, and the `catalyst` or `code` with which the phone shows it. */
