@@ -144,6 +144,7 @@ export function addImportCommands(program: Command, context: OperatorContext): v
 
   addTableCommand(parent, 'catalog')
     .description('add and update catalysts')
+    .option('--brand <name>', 'the brand of every row, or "any" to match rows by code alone')
     .addHelpText('after', CATALOG_HELP)
     .action(createAction('Catalysts', importCatalog));
 

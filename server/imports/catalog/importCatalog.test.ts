@@ -2,7 +2,8 @@ import path from 'node:path';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpOperator } from '../../../test/support/setUpOperator';
 
-const { db, importCase, importCsv, listCatalysts, runCommand, setTime } = await setUpOperator();
+const { db, importCase, importCsv, importWorkbook, listCatalysts, runCommand, setTime } =
+  await setUpOperator();
 
 const ASSAY_HEADER = 'weight_kg,pt_gpt,pd_gpt,rh_gpt';
 const ASSAY = '1.2,850,3120,310';
@@ -139,7 +140,7 @@ describe('writing', () => {
   });
 });
 
-describe('faults', () => {
+describe('errors', () => {
   test.each([
     ['K685,1.2,850,,310', 'column "pd_gpt": "" is blank'],
     ['K685,1200,850,3120,310', 'column "weight_kg": "1200" reads as 1200 kg'],
@@ -147,11 +148,11 @@ describe('faults', () => {
     ['(),1.2,850,3120,310', 'column "code": "()" needs'],
     ['1.20E+46,1.2,850,3120,310', 'column "code": "1.20E+46" was turned into a number'],
     ['Total,1.2,850,3120,310', 'column "code": "Total" marks a summary row'],
-  ])('the row %s is a fault', async (row, expectedMessage) => {
+  ])('the row %s is an error', async (row, expectedMessage) => {
     expect((await importAssays([row])).stderr).toContain(`line 2, ${expectedMessage}`);
   });
 
-  test('one fault rejects the whole file', async () => {
+  test('one error rejects the whole file', async () => {
     const { exitCode } = await importAssays([`K685,${ASSAY}`, 'K686,1.2,,,']);
     expect(exitCode).toBe(1);
     expect(await listCatalysts()).toEqual([]);
@@ -250,6 +251,50 @@ describe('a row without a brand, for a branded catalyst', () => {
     expect(await listCatalysts()).toMatchObject([{ brand: 'Volvo', ptGpt: '850' }]);
   });
 
+  const importTitled = (...options) =>
+    importCsv('catalog', ['Fiat', `code,${ASSAY_HEADER}`, `EX 500,${ASSAY}`], ...options);
+
+  const importSheet = (sheetName) =>
+    importWorkbook('catalog', (workbook) => {
+      const lines = [`code,${ASSAY_HEADER}`, `EX 500,${ASSAY}`];
+      workbook.addWorksheet(sheetName).addRows(lines.map((line) => line.split(',')));
+    });
+
+  test('is refused under a title', async () => {
+    expect((await importTitled()).stderr).toContain('may be in "Fiat". Add --brand NAME');
+    expect(await listCatalysts()).toMatchObject([VOLVO]);
+  });
+
+  test('is refused on a named sheet', async () => {
+    expect((await importSheet('Fiat')).stderr).toContain('may be in "Fiat". Add --brand NAME');
+    expect(await listCatalysts()).toMatchObject([VOLVO]);
+  });
+
+  test('updates it from a sheet with the default name', async () => {
+    await importSheet('Sheet1');
+    expect(await listCatalysts()).toMatchObject([{ brand: 'Volvo', ptGpt: '850' }]);
+  });
+
+  test("updates it below Excel's sep= line", async () => {
+    await importCsv('catalog', ['sep=,', `code,${ASSAY_HEADER}`, `EX 500,${ASSAY}`]);
+    expect(await listCatalysts()).toMatchObject([{ brand: 'Volvo', ptGpt: '850' }]);
+  });
+
+  test('adds a catalyst of the brand that --brand names', async () => {
+    await importTitled('--brand', 'Fiat');
+    expect(await listCatalysts()).toMatchObject([{ brand: 'Fiat', ptGpt: '850' }, VOLVO]);
+  });
+
+  test('updates it with --brand any', async () => {
+    await importTitled('--brand', 'any');
+    expect(await listCatalysts()).toMatchObject([{ brand: 'Volvo', ptGpt: '850' }]);
+  });
+
+  test('--brand is refused for a file with a brand column', async () => {
+    const { stderr } = await importNames('code,Make', ['EX 500,Volvo'], '--brand', 'Fiat');
+    expect(stderr).toContain('Leave out --brand');
+  });
+
   test('updates it by id', async () => {
     const [{ id }] = await listCatalysts();
     await importNames('id,code,Note', [`${id},EX 500,rusty`]);
@@ -322,12 +367,12 @@ describe('identity', () => {
     expect(await listSearchKeys()).toEqual(['K685']);
   });
 
-  test('a row that fits several catalysts is a fault', async () => {
+  test('a row that fits several catalysts is an error', async () => {
     await importNames('code,brand', ['K685,Citroen', 'K685,Peugeot']);
     expect((await importNames('code', ['K685'])).stderr).toContain('"K685" fits 2 catalysts');
   });
 
-  test('the ref of a catalyst with another key is a fault', async () => {
+  test('the ref of a catalyst with another key is an error', async () => {
     await importNames('ref,code', ['7,K685']);
     expect((await importNames('ref,code', ['7,K635'])).stderr).toContain(
       '"7" is the ref of the catalyst K685',
@@ -342,7 +387,7 @@ describe('identity', () => {
     );
   });
 
-  test('a row that differs from an earlier one for the same catalyst is a fault', async () => {
+  test('a row that differs from an earlier one for the same catalyst is an error', async () => {
     const { stderr } = await importAssays(['K685,1.2,850,3120,310', 'K 685,1.2,900,3120,310']);
     expect(stderr).toContain('line 3, column "pt_gpt": "900" differs from "850" on line 2');
   });

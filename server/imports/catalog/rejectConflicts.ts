@@ -67,8 +67,7 @@ interface BrandCandidate {
 
 /** The trade also calls a car's brand its manufacturer. */
 function listBrandCandidates({ columns, ignoredTextColumns }: Table): BrandCandidate[] {
-  const { brand, manufacturer } = CATALOG_FIELDS;
-  if (columns.has(brand)) return [];
+  const { manufacturer } = CATALOG_FIELDS;
   const candidates = ignoredTextColumns.map((header) => ({
     header,
     fieldName: IGNORED_FIELD_NAME,
@@ -78,13 +77,26 @@ function listBrandCandidates({ columns, ignoredTextColumns }: Table): BrandCandi
   return [{ header: column.header, fieldName: manufacturer.name }, ...candidates];
 }
 
-/** Rows that match a branded catalyst by code alone. */
-function selectUnconfirmedBrands(candidates: BrandCandidate[]) {
+/** A text without letters, a sheet's default name, or Excel's `sep=` line. */
+const UNBRANDED_LABEL = /^(\P{L}*|sheet ?\d*|sep=.?)$/iu;
+
+/** Says where a file without a brand column may name its brand, and which option settles that. */
+function describeUnreadBrand(table: Table): string | undefined {
+  const { title, sheetName = '' } = table;
+  const labels = [title, sheetName].filter((text) => !UNBRANDED_LABEL.test(text));
+  const candidates = listBrandCandidates(table);
+  if (candidates.length === 0) {
+    if (labels.length === 0) return undefined;
+    return `${quoteTexts(labels)}. Add --brand NAME if it is, or --brand any if not`;
+  }
   const headers = candidates.map(({ header }) => header);
   const options = candidates.map(({ header, fieldName }) => `--column "${fieldName}=${header}"`);
-  const reason =
-    `but the file's brand may be in ${quoteTexts(headers)}. ` +
-    `Add --column "brand=${headers[0]}" if it is, or ${options.join(' ')} if not`;
+  return `${quoteTexts(headers)}. Add --column "brand=${headers[0]}" if it is, or ${options.join(' ')} if not`;
+}
+
+/** Rows that match a branded catalyst by code alone. */
+function selectUnconfirmedBrands(unreadBrand: string) {
+  const reason = `but the file's brand may be in ${unreadBrand}`;
   return sql<Conflict>`
     select line, 'code' column_name, staged.code as value,
       format('would update the %s catalyst, %s', stored.brand, ${reason}::text) reason
@@ -94,11 +106,15 @@ function selectUnconfirmedBrands(candidates: BrandCandidate[]) {
 }
 
 /** Moves the rows whose catalyst is in doubt from `matches` to `table.errors`. */
-export async function rejectConflicts(transaction: Database, table: Table): Promise<void> {
+export async function rejectConflicts(
+  transaction: Database,
+  table: Table,
+  isBrandStated: boolean,
+): Promise<void> {
   const { columns, errors } = table;
   const queries = [AMBIGUOUS_ROWS, REFS_OF_ANOTHER_KEY, REFS_OF_ANOTHER_ID, CONTRADICTING_ROWS];
-  const brandCandidates = listBrandCandidates(table);
-  if (brandCandidates.length > 0) queries.unshift(selectUnconfirmedBrands(brandCandidates));
+  const unreadBrand = isBrandStated ? undefined : describeUnreadBrand(table);
+  if (unreadBrand) queries.unshift(selectUnconfirmedBrands(unreadBrand));
   const headers = mapValues(CATALOG_FIELDS, (field) => columns.get(field)?.header ?? field.name);
   for (const query of queries) {
     await rejectRows(

@@ -26,17 +26,27 @@ const STAGED_COLUMN_TYPES = {
   vehicleWords: 'text',
 };
 
-async function* readCatalysts(table: Table) {
+async function* readCatalysts(table: Table, brand?: string) {
   for await (const row of table.readRows()) {
     const catalyst = parseCatalogRow(row, table.columns);
     if (!catalyst) continue;
+    if (brand) catalyst.brand = brand;
     const searchColumns = computeSearchColumns(catalyst);
     yield { line: row.line, key: toSearchKey(catalyst.code), ...catalyst, ...searchColumns };
   }
 }
 
 /** Fills the temporary table `staged_catalysts` with the valid rows of `table`. */
-export async function stageCatalog(transaction: Database, table: Table): Promise<void> {
-  await stageRows(transaction, 'staged_catalysts', STAGED_COLUMN_TYPES, readCatalysts(table));
+export async function stageCatalog(
+  transaction: Database,
+  table: Table,
+  brand?: string,
+): Promise<void> {
+  await stageRows(
+    transaction,
+    'staged_catalysts',
+    STAGED_COLUMN_TYPES,
+    readCatalysts(table, brand),
+  );
   await sql`analyze staged_catalysts (line, id, ref)`.execute(transaction);
 }

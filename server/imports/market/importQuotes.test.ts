@@ -273,7 +273,7 @@ describe('a day on which a later quote is stored', () => {
 });
 
 describe('jumps', () => {
-  test('only the spike is a fault, also in a file that is newest first', async () => {
+  test('only the spike is an error, also in a file that is newest first', async () => {
     const { stderr } = await importPlatinum([
       '2024-09-27,1010',
       '2024-09-26,10100',
@@ -282,14 +282,14 @@ describe('jumps', () => {
     expect(stderr.match(/line \d+/g)).toEqual(['line 3']);
   });
 
-  test('a jump from the replaced quote is a fault', async () => {
+  test('a jump from the replaced quote is an error', async () => {
     await importPlatinum(['2024-09-27,1000']);
     expect((await importPlatinum(['2024-09-27,499'])).stderr).toContain(
       'the 1000 that it replaces',
     );
   });
 
-  test("a jump from the feed's quote of 7 days before is a fault", async () => {
+  test("a jump from the feed's quote of 7 days before is an error", async () => {
     await insertFeedQuote('2024-09-20T00:00:00Z', '1000');
     expect((await importPlatinum(['2024-09-27,3800'])).stderr).toContain('the 1000 before it');
   });
@@ -328,6 +328,35 @@ describe('jumps', () => {
     );
     expect(stderr).toContain('line 3, column "Platinum": "1000" makes Pt jump to 1000 from the 32');
     expect(await listQuotes()).toEqual([]);
+  });
+
+  test.each([
+    ['two rows', ['2024-09-26,32', '2024-09-27,1000']],
+    ['two rows of one day', ['2024-09-27,32', '2024-09-27,1000']],
+    ['a repeated first row', ['2024-09-26,32', '2024-09-26,32', '2024-09-27,1000']],
+    ['a third row over a year earlier', ['2022-09-26,900', '2024-09-26,32', '2024-09-27,1000']],
+    ['a third row that fits both', ['2024-01-02,100', '2024-01-03,1000', '2024-09-27,1000']],
+  ])('--skip-invalid stores neither side of a jump with %s', async (_, rows) => {
+    const { stderr } = await importPlatinum(rows, '--skip-invalid');
+    expect(stderr).toContain('no other price shows which is right');
+    expect(await listQuotes()).toEqual([]);
+  });
+
+  test("another metal's prices do not decide a jump", async () => {
+    const lines = ['Date,Pd,Pt', '2024-09-26,1000,990', '2024-09-27,32,995'];
+    await importCsv('quotes', lines, '--skip-invalid');
+    expect(await listQuotes()).toEqual([]);
+  });
+
+  test('--skip-invalid skips a last row that jumps from the two before it', async () => {
+    await importPlatinum(['2024-09-25,1000', '2024-09-26,1010', '2024-09-27,32'], '--skip-invalid');
+    expect(await listQuotes()).toEqual(['Pt 1000 2024-09-25T12:00', 'Pt 1010 2024-09-26T12:00']);
+  });
+
+  test('a stored quote decides a jump between two rows', async () => {
+    await importPlatinum(['2024-09-25,1000']);
+    await importPlatinum(['2024-09-26,1010', '2024-09-27,32'], '--skip-invalid');
+    expect(await listQuotes()).toEqual(['Pt 1000 2024-09-25T12:00', 'Pt 1010 2024-09-26T12:00']);
   });
 
   test('--accept-jumps stores a jump', async () => {

@@ -173,3 +173,53 @@ test.each([
   expect((await importCsv('fx', lines, ...options)).stderr).toContain(expectedMessage);
   expect(await getRates()).toEqual({});
 });
+
+test.each(['100', '100.00', '1 000', 'per 10', '100 yen', 'Hundreds'])(
+  'the multiplier "%s" in an ignored column stops the import',
+  async (multiplier) => {
+    const { stderr } = await importCsv(
+      'fx',
+      [
+        'Date,Currency,Units,Rate',
+        '2024-09-30,EUR,1,1.12',
+        '2024-09-30,GBP,1,1.34',
+        `2024-09-30,JPY,${multiplier},0.7`,
+      ],
+      '--direction',
+      'in-base',
+    );
+    expect(stderr).toContain(`Column "Units" holds "${multiplier}"`);
+    expect(await getRates()).toEqual({});
+  },
+);
+
+test.each([
+  ['below the header', ['Units,100', '2024-09-30,0.7'], 'Line 2 holds "100"'],
+  ['without a label', [',100 JPY', '2024-09-30,0.7'], 'Line 2 holds "100 JPY"'],
+  ['in a footnote', ['2024-09-30,0.7', '1) per 100 yen'], 'Line 3 holds "1) per 100 yen"'],
+  ['beside a rate', ['2024-09-27,0.7 per 100', '2024-09-30,0.7'], 'Line 2 holds "0.7 per 100"'],
+])('--skip-invalid does not skip a multiplier %s', async (_, rows, expectedMessage) => {
+  const options = ['--base', 'USD', '--direction', 'in-base', '--skip-invalid'];
+  expect((await importCsv('fx', ['Date,JPY', ...rows], ...options)).stderr).toContain(
+    expectedMessage,
+  );
+  expect(await getRates()).toEqual({});
+});
+
+test.each([
+  ['a rate of 100', ['Date,JPY', '2024-09-30,100'], []],
+  ['a column of ones', ['Date,JPY,Units', '2024-09-30,100,1.0'], []],
+  [
+    'a 100 among other numbers',
+    ['Date,JPY,Low', '2024-09-26,100,98', '2024-09-27,100,99', '2024-09-30,100,100'],
+    [],
+  ],
+  [
+    'a column that --column ignores',
+    ['Date,JPY,Lot', '2024-09-30,100,10'],
+    ['--column', 'ignore=Lot'],
+  ],
+])('%s is not a multiplier', async (_, lines, options) => {
+  await importCsv('fx', lines, '--base', 'USD', ...options);
+  expect(await getRates()).toEqual({ JPY: '100' });
+});

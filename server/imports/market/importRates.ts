@@ -37,6 +37,7 @@ const RATE: Quantity = {
   storedUnit: 'against the base currency',
   neutralWords: ['rate'],
   hasFineDecimals: true,
+  isExchangeRate: true,
 };
 
 /** The words of a title that state the base, as in "per EUR" or "against the Swiss franc". */

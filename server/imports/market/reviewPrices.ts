@@ -7,6 +7,7 @@ import { ImportError } from '../errors';
 import type { ImportCounts } from '../importRun';
 import { readBatches } from '../readBatches';
 import { createRowError, type CellSource, type RowError, type RowErrors } from '../rowErrors';
+import { JumpEvidence, toTimedPrice } from './jumpEvidence';
 import type { PriceSeries } from './priceSeries';
 import type { PriceTime } from './priceTime';
 
@@ -88,9 +89,6 @@ function selectComparedPrices({ table, symbol, time, value }: PriceSeries) {
     order by symbol, period_start, period_end desc, line`;
 }
 
-const toTimedPrice = (value: DecimalString | null, pricedAt: Timestamp | null) =>
-  value === null || pricedAt === null ? undefined : { value, pricedAt };
-
 /** The later of the stored price and the file's own price before `price`. */
 function findPreviousPrice(price: ComparedPrice, fileBefore?: FilePrice): TimedPrice | undefined {
   const stored = toTimedPrice(price.previousValue, price.previousAt);
@@ -153,6 +151,7 @@ export async function reviewPrices(
   options: ReviewOptions,
 ): Promise<PriceReview> {
   const classifyPrice = createPriceClassifier(options);
+  const jumpEvidence = new JumpEvidence();
   const review: PriceReview = {
     counts: { added: 0, changed: 0, unchanged: 0 },
     latestPrices: new Map(),
@@ -163,9 +162,11 @@ export async function reviewPrices(
   function recordPrice(price: ComparedPrice): boolean {
     const outcome = classifyPrice(price);
     if (typeof outcome !== 'string') {
+      jumpEvidence.observeRejected(price, outcome);
       errors.add(outcome);
       return false;
     }
+    if (outcome !== 'repeated') jumpEvidence.observeAccepted(price);
     review.counts[outcome === 'repeated' ? 'unchanged' : outcome]++;
     review.latestPrices.set(price.symbol, price);
     if (options.replaceDays) return outcome !== 'repeated';
@@ -185,5 +186,6 @@ export async function reviewPrices(
       delete from staged_prices where ctid = any(array(select unnest(${discardedRowIds}::tid[])))
     `.execute(transaction);
   }
+  jumpEvidence.assertDecided();
   return review;
 }

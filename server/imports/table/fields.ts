@@ -10,6 +10,8 @@ export interface Quantity extends AcceptedRange {
   neutralWords?: string[];
   /** Whether `17.175` is an ordinary value, so that a comma-separated file needs no option. */
   hasFineDecimals?: boolean;
+  /** Banks publish some exchange rates per 10, 100 or 1,000 units. */
+  isExchangeRate?: boolean;
 }
 
 /** What an import reads from one column. */

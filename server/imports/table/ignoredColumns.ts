@@ -3,7 +3,8 @@ import sum from 'lodash/sum.js';
 import { ImportError } from '../errors';
 import { findForeignCurrency } from './currencies';
 import type { Columns } from './fields';
-import { getColumnName } from './matchColumns';
+import { getColumnName, IGNORED_FIELD_NAME } from './matchColumns';
+import { createMultiplierError, isMultiplier } from './multipliers';
 import { getCellText, type Cell } from './sheet';
 import { isOtherUnit, isUnitWord, RATE_UNITS, splitWords } from './units';
 
@@ -16,6 +17,10 @@ const WORD = /\p{L}[^\p{L}\d]*\p{L}/u;
 function isUnitText(text: string): boolean {
   const words = splitWords(text.replace(findForeignCurrency(text) ?? '', ''));
   return words.every((word) => word === 'per' || isUnitWord(word));
+}
+
+function countCells(textCounts: Map<string, number>, texts: string[]): number {
+  return sum(texts.map((text) => textCounts.get(text)));
 }
 
 /** Samples the columns that no field reads, to find those that would change the result if one did. */
@@ -55,9 +60,8 @@ export class IgnoredColumns {
   assertNoConflictingUnit(): void {
     for (const [index, textCounts] of this.textCountsByIndex) {
       const [unitTexts, otherTexts] = partition([...textCounts.keys()], isUnitText);
-      const countCells = (texts: string[]) => sum(texts.map((text) => textCounts.get(text)));
       // A grade "G" among other grades is not grams.
-      if (countCells(unitTexts) < countCells(otherTexts)) continue;
+      if (countCells(textCounts, unitTexts) < countCells(textCounts, otherTexts)) continue;
 
       const unit = unitTexts.find((text) => this.isConflictingUnit(text));
       if (unit === undefined) continue;
@@ -66,6 +70,21 @@ export class IgnoredColumns {
         `Column ${name} holds the unit or currency "${unit}", which would be ignored. ` +
           'Put it in the header of the figures that it applies to, and delete the column.',
       );
+    }
+  }
+
+  assertNoMultiplier(): void {
+    for (const [index, textCounts] of this.textCountsByIndex) {
+      const [multipliers, otherTexts] = partition([...textCounts.keys()], isMultiplier);
+      const [multiplier] = multipliers;
+      // A 100 among row numbers or daily lows is not a multiplier.
+      const otherNumbers = otherTexts.filter((text) => /[2-9]/.test(text));
+      if (!multiplier || countCells(textCounts, multipliers) < countCells(textCounts, otherNumbers))
+        continue;
+
+      const name = getColumnName(this.headers, index);
+      const remedy = `add --column "${IGNORED_FIELD_NAME}=${name}"`;
+      throw createMultiplierError(`Column "${name}"`, multiplier, remedy);
     }
   }
 

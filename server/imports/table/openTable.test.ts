@@ -115,7 +115,7 @@ describe('a CSV file', () => {
     expect((await listCatalysts())[0]).toMatchObject(EXPECTED);
   });
 
-  test('has a fault in each cell with the less frequent decimal mark', async () => {
+  test('has an error in each cell with the less frequent decimal mark', async () => {
     const rows = ['AB1,1.2,850,"3,120.5",310', 'AB2,1,850,"31,20",310'];
     const { stderr } = await importCsv('catalog', [HEADER, ...rows], '--skip-invalid');
     expect(stderr).toContain('line 3, column "pd_gpt": "31,20" does not fit the rest of the file');
@@ -169,7 +169,7 @@ describe('a CSV file', () => {
     expect(await listCatalysts()).toMatchObject([EXPECTED]);
   });
 
-  test('counts line breaks inside cells in the line of a fault', async () => {
+  test('counts line breaks inside cells in the line of an error', async () => {
     const { stderr } = await importCsv('catalog', [
       HEADER,
       '"K1\r',
@@ -298,7 +298,7 @@ describe('limits', () => {
     expect(stderr).toContain('Row 3 is longer than the limit of 1 MB');
   });
 
-  test('reading stops after 1,000 faults', async () => {
+  test('reading stops after 1,000 errors', async () => {
     const { stderr } = await importCsv('catalog', [HEADER, 'K1,x,0,0,0\n'.repeat(5000)]);
     expect(stderr.match(/^line /gm)).toHaveLength(1000);
     expect(stderr).not.toContain('Read 5,000');

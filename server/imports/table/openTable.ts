@@ -29,6 +29,7 @@ export interface TableOptions extends WriteOptions {
 
 export interface Table extends TableLog, Pick<Header, 'headers' | 'title'> {
   columns: Columns;
+  sheetName?: string;
   /** The names of the ignored columns that hold words. */
   ignoredTextColumns: string[];
   /** Without `skipInvalid`, stops once there are more errors than can be listed. */
@@ -127,6 +128,7 @@ export async function openTable(
   return {
     columns,
     title: header.title,
+    sheetName: header.sheet.name,
     headers: header.headers,
     ignoredTextColumns: ignoredColumns.listTextColumns(),
     errors,

@@ -5,6 +5,7 @@ import { MAX_ROW_COUNT } from '../limits';
 import { hasTimeOfDay, isSerialDay, listDayReadings } from './dates';
 import type { Header } from './findHeader';
 import { IgnoredColumns } from './ignoredColumns';
+import { createMultiplierError, hasExchangeRates, isMultiplier } from './multipliers';
 import { splitNumber } from './numbers';
 import { getCellText, isBlankCell, isDateCell, type Cell, type SheetRow } from './sheet';
 import type { TableFormat } from './tableRow';
@@ -41,6 +42,15 @@ function createAlignmentCheck(header: Header, cellCounts: Set<number>) {
     (cells.length === expectedCount && canBeAligned(header, cells));
 }
 
+/** A multiplier applies to other rows too, so its row cannot be skipped. A dated 100 is a rate. */
+function assertNoRowMultiplier({ line, cells }: SheetRow, hasDate: boolean): void {
+  const multiplier = cells
+    .map((cell) => getCellText(cell))
+    .find((text) => (!hasDate || /^\d.* per /i.test(text)) && isMultiplier(text));
+  if (multiplier)
+    throw createMultiplierError(`Line ${line}`, multiplier, 'correct or delete the line');
+}
+
 /**
  * The first pass: counts rows and cells, collects evidence in `format`, and checks whole columns.
  * Stops after more than `maxErrorCount` rows that are certain to be invalid.
@@ -48,6 +58,7 @@ function createAlignmentCheck(header: Header, cellCounts: Set<number>) {
 export async function scanRows(header: Header, format: TableFormat, maxErrorCount: number) {
   const ignoredColumns = new IgnoredColumns(header.headers, format.columns);
   const cellCounts = new Set<number>();
+  const isRateTable = hasExchangeRates(format.columns);
   let rowCount = 0;
   let errorCount = 0;
   let hasDateCell = false;
@@ -58,6 +69,7 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
     assertWithinRowLimit(++rowCount);
     cellCounts.add(row.cells.length);
     let isInvalid = !canBeAligned(header, row.cells);
+    let hasDate = false;
     ignoredColumns.observeRow(row.cells);
     for (const [field, { index }] of format.columns) {
       const cell = row.cells[index] ?? '';
@@ -76,11 +88,13 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
       }
       const readings = listDayReadings(text);
       if ((readings.dmy ?? readings.mdy) === null && /\d/.test(text)) isInvalid = true;
+      hasDate = Boolean(readings.dmy ?? readings.mdy);
       format.dateOrder.observeReadings(readings);
       format.hasTimesOfDay ||= hasTimeOfDay(text);
       hasDateCell ||= isDateCell(cell);
       if (readings.dmy !== readings.mdy) orderDependentDate ??= `"${text}" on line ${row.line}`;
     }
+    if (isRateTable) assertNoRowMultiplier(row, hasDate);
     if (isInvalid) errorCount++;
   }
   if (rowCount === 0) throw new ImportError('The file has a header but no rows.');
@@ -90,6 +104,7 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
         'spreadsheet may have swapped day and month in the date cells. Import the original CSV file.',
     );
   }
+  if (isRateTable) ignoredColumns.assertNoMultiplier();
   ignoredColumns.assertNoConflictingUnit();
   return { rowCount, ignoredColumns, isAligned: createAlignmentCheck(header, cellCounts) };
 }
