@@ -23,7 +23,7 @@ export function useStartStock() {
   const listSync = useListSync();
   const { lists, isSynced, error: syncError } = useOwnLists();
   const { saveWatch } = useWatchlist();
-  const isAwaitingSignIn = useRef(false);
+  const isRequested = useRef(false);
 
   const { mutate: openStock, error } = useMutation({
     mutationFn: (sync: ListSync) =>
@@ -38,14 +38,15 @@ export function useStartStock() {
 
   const hasSyncEnded = isSynced || syncError !== null;
   useEffect(() => {
-    if (!isAwaitingSignIn.current || !isFocused || (isSignedIn && !hasSyncEnded)) return;
-    isAwaitingSignIn.current = false;
+    if (!isRequested.current || !isFocused || (isSignedIn && !hasSyncEnded)) return;
+    isRequested.current = false;
     if (listSync) openStock(listSync);
   }, [isFocused, isSignedIn, hasSyncEnded, listSync, openStock]);
 
   function startStock(): void {
-    if (listSync) return openStock(listSync);
-    isAwaitingSignIn.current = true;
+    // A phone without any list waits for its first sync, which may bring "My stock".
+    if (listSync && (hasSyncEnded || lists?.length)) return openStock(listSync);
+    isRequested.current = true;
     if (!isSignedIn) navigation.navigate('SignIn');
   }
 

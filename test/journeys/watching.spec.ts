@@ -118,12 +118,29 @@ test.describe('"My stock"', () => {
     await expect(phone.getByTestId('stock-card')).toContainText('My stock0 converters');
   });
 
-  test('is not made again on a second phone', async ({ seed, openPhone }) => {
+  test('opens after a signed-out user has signed in', async ({ openPhone }) => {
+    const phone = await openPhone('/');
+    await phone.tapButton(/^Start “My stock”/);
+    await phone.getField('Phone number').fill('+27825551234');
+    await phone.tapButton('Send code');
+    const [code] = (await phone.getByText('Stand-in SMS').textContent()).match(/\d{6}/);
+    await phone.getField('6-digit code').fill(code);
+    await expect(phone.getByRole('heading', 'My stock')).toBeVisible();
+  });
+
+  test('is not made again on a second phone that has not synced yet', async ({
+    seed,
+    openPhone,
+  }) => {
     const session = await seed.addUser();
     const list = await seed.addPriceList(session, { title: 'My stock' });
-    const phone = await openPhone('/', { session });
-    await phone.waitUntilSaved(list.id);
+    const phone = await openPhone('about:blank', { session });
+    const firstSync = new Promise((resolve) =>
+      phone.context.route(/\/price-lists\?/, resolve, { times: 1 }),
+    );
+    await phone.page.goto('/');
     await phone.tapButton(/^Start “My stock”/);
+    await (await firstSync).continue();
     await expect(phone.page).toHaveURL(`/price-lists/${list.id}`);
   });
 });
