@@ -15,7 +15,7 @@ const USER_TABLES = [
 ];
 
 const PUBLIC_ROUTES =
-  /^(GET \/(health|operator|accounts\/|catalyst|price-guide|market|quotes|history|media|buyers|shared\/|s\/|b\/|dev\/sms)|POST \/auth\/)/;
+  /^(GET \/(health|operator|privacy|accounts\/|catalyst|price-guide|market|quotes|history|media|buyers|shared\/|s\/|b\/|dev\/sms)|POST \/auth\/)/;
 
 async function dumpUserTables(db) {
   return JSON.stringify(
