@@ -43,11 +43,17 @@ interface Holding {
   multiplier: bigint;
 }
 
+/** The phone values the same catalysts again after each edit, and once more without markdowns. */
+const getPayableCache = memoizeByIdentity((deductions: Deductions) =>
+  memoizeByIdentity((assay: Assay) => computePayable(assay, deductions)),
+);
+
 function listHoldings(items: ItemInputs[], deductions: Deductions): Holding[] {
+  const getPayable = getPayableCache(deductions);
   return items
     .filter((item) => !item.catalyst.isWithdrawn)
     .map((item) => ({
-      payable: computePayable(item.catalyst, deductions),
+      payable: getPayable(item.catalyst),
       multiplier: BigInt(item.quantity) * scaleRemainder(item.markdownPct),
     }));
 }
