@@ -48,16 +48,18 @@ export function useChartSelection({ route, navigation }: ScreenProps<'PriceHisto
       ),
     [navigation],
   );
-  useEffect(() => {
-    if (selection) updateLink(selection);
-    return () => updateLink.cancel();
-  }, [selection, updateLink]);
+  useEffect(() => () => updateLink.cancel(), [updateLink, route.params]);
+
+  function showSelection(next: Selection): void {
+    setSelection(next);
+    updateLink(next);
+  }
 
   function changeSelection(next: Selection): void {
     if (selection)
       chartStore.setState(rememberChange(chartStore.getState(), selection, next), true);
-    setSelection(next);
+    showSelection(next);
   }
 
-  return { selection, changeSelection, showSelection: setSelection };
+  return { selection, changeSelection, showSelection };
 }
