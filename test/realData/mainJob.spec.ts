@@ -57,7 +57,7 @@ for (const { code, today, range, currency, catalyst, deductions, shown } of hist
         pricing: { region: 'ZA', currency },
       });
       const formatDatedValue = ({ value, day }) =>
-        `${formatMoney(value, currency)}${Number(day.slice(-2))} `;
+        formatMoney(value, currency) + (day === today ? 'Now' : `${Number(day.slice(-2))} `);
 
       await expect(phone.getByTestId('hero-amount')).toHaveText(formatMoney(shown.last, currency));
       await expect(phone.getByTestId('statistic-High')).toContainText(formatDatedValue(shown.high));
