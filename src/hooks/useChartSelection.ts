@@ -48,18 +48,16 @@ export function useChartSelection({ route, navigation }: ScreenProps<'PriceHisto
       ),
     [navigation],
   );
-  useEffect(() => () => updateLink.cancel(), [updateLink, route.params]);
-
-  function showSelection(next: Selection): void {
-    setSelection(next);
-    updateLink(next);
-  }
+  useEffect(() => {
+    if (selection) updateLink(selection);
+    return () => updateLink.cancel();
+  }, [selection, updateLink]);
 
   function changeSelection(next: Selection): void {
     if (selection)
       chartStore.setState(rememberChange(chartStore.getState(), selection, next), true);
-    showSelection(next);
+    setSelection(next);
   }
 
-  return { selection, changeSelection, showSelection };
+  return { selection, changeSelection, showSelection: setSelection };
 }
