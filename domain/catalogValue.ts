@@ -1,7 +1,7 @@
 import type { Timestamp } from './days';
 import type { DecimalString } from './decimal';
 import { applyDiscount, toAmount, type ExactAmount } from './exact';
-import { findOldestTimestamp, scalePrices, type CurrentPrices } from './prices';
+import { findOldestQuoteTime, scalePrices, type CurrentPrices } from './prices';
 import { clampToZero, computeUnclampedValue, type Payable } from './value';
 
 export const MIN_DISCOUNT_PCT = '5';
@@ -34,10 +34,10 @@ export function toValueAmounts(unclampedValue: ExactAmount): ValueAmounts {
 export function computeCatalogValue(payable: Payable, prices: CurrentPrices): CatalogValue | null {
   const value = computeUnclampedValue(payable, scalePrices(prices));
   if (value === null) return null;
-  const quoteTimes = payable.metals.map(({ metal }) => prices.quotes[metal]?.quotedAt);
+  const metals = payable.metals.map(({ metal }) => metal);
   return {
     currency: prices.currency,
-    quotedAt: findOldestTimestamp(quoteTimes),
+    quotedAt: findOldestQuoteTime(prices, metals),
     ...toValueAmounts(value),
   };
 }
