@@ -89,7 +89,7 @@ async function findStoredDirections(
 /** Creates the temporary table `weekly_rates`, with each symbol's last staged rate of each week. */
 async function sampleColumns(
   transaction: Database,
-  { columns, title }: Table,
+  { columns, captions }: Table,
   base: string,
 ): Promise<SampledColumn[]> {
   await sql`
@@ -103,7 +103,7 @@ async function sampleColumns(
     ...price,
     currency: price.symbol === base ? BASE_CURRENCY : price.symbol,
     base,
-    title,
+    captionText: captions.map(({ text }) => text).join(' '),
     isMapped: [...columns.values()].some(
       ({ header, isMapped }) => isMapped && header === price.header,
     ),

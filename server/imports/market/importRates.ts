@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connect';
 import { ImportError } from '../errors';
 import type { ImportReport, ImportServices } from '../importRun';
+import type { Caption } from '../table/captions';
 import { CURRENCY_NAMES, findForeignCurrency, mentionsUsd } from '../table/currencies';
 import type { Field, Quantity, QuantityField } from '../table/fields';
 import { suggestMappings } from '../table/matchColumns';
@@ -40,9 +41,9 @@ const RATE: Quantity = {
   isExchangeRate: true,
 };
 
-/** The words of a title that state the base, as in "per EUR" or "against the Swiss franc". */
-const TITLE_BASE = /\b(per|against|base)\b\S*( \S+){0,3}/i;
-const USD_TITLE_BASE = /\b(per|against|base( currency)?)\W+(the |1 )?(usd|u\.?s)\b/i;
+/** The words of a caption that state the base, as in "per EUR" or "against the Swiss franc". */
+const BASE_PHRASE = /\b(per|against|base)\b\S*( \S+){0,3}/i;
+const USD_BASE_PHRASE = /\b(per|against|base( currency)?)\W+(the |1 )?(usd|u\.?s)\b/i;
 
 const DATE_FIELD = createDateField('asOf');
 const CURRENCY_FIELD: Field = {
@@ -132,26 +133,32 @@ function readRateColumns(row: TableRow, fields: QuantityField[], base: string): 
   );
 }
 
-/** Throws if `titleText` names a foreign currency, for rates that are about to be read as per USD. */
-function assertUsdTitle(titleText: string): void {
-  const currency = findForeignCurrency(titleText);
-  if (!currency || USD_TITLE_BASE.test(titleText)) return;
-  throw new ImportError(
-    `The title names the currency ${currency}, but the rates would be read as per USD. ` +
-      'If they are, write "per USD" in the title. Other rates need a column per currency and --base.',
-  );
+/** Throws if a caption names a foreign currency, for rates that are about to be read as per USD. */
+function assertUsdCaptions(captions: Caption[]): void {
+  for (const { location, text } of captions) {
+    const currency = findForeignCurrency(text);
+    if (!currency || USD_BASE_PHRASE.test(text)) continue;
+    throw new ImportError(
+      `${location} names the currency ${currency}, but the rates would be read as per USD. ` +
+        'If they are, write "per USD" there. Other rates need a column per currency and --base.',
+    );
+  }
+}
+
+function extractBasePhrase({ location, text }: Caption): Caption {
+  return { location, text: BASE_PHRASE.exec(text)?.[0] ?? '' };
 }
 
 function chooseLayout(
-  { columns, headers, title }: Table,
+  { columns, headers, captions }: Table,
   currencyFields: QuantityField[],
   base?: string,
 ): RowPriceReader {
-  const titleBase = TITLE_BASE.exec(title)?.[0] ?? '';
+  const basePhrases = captions.map(extractBasePhrase);
   const rateHeader = columns.get(PER_USD_FIELD)?.header;
   if (columns.has(CURRENCY_FIELD) && rateHeader !== undefined) {
     const isBaseExplicit = columns.has(BASE_FIELD) || mentionsUsd(rateHeader);
-    assertUsdTitle(isBaseExplicit ? titleBase : title);
+    assertUsdCaptions(isBaseExplicit ? basePhrases : captions);
     const statedBase = findForeignCurrency(rateHeader) ?? base;
     if (statedBase === undefined || statedBase === BASE_CURRENCY) return readSingleRate;
     throw new ImportError(
@@ -175,7 +182,8 @@ function chooseLayout(
   if (base !== BASE_CURRENCY && !fields.some(({ name }) => name === BASE_CURRENCY)) {
     throw new ImportError(`--base ${base} needs a USD column, to convert the rates to per USD.`);
   }
-  if (base === BASE_CURRENCY) assertUsdTitle(titleBase);
+  const hasUsdHeaders = fields.every((field) => mentionsUsd(columns.get(field)?.header ?? ''));
+  if (base === BASE_CURRENCY && !hasUsdHeaders) assertUsdCaptions(basePhrases);
   return (row) => readRateColumns(row, fields, base);
 }
 

@@ -19,12 +19,12 @@ export interface DirectionOption {
 export interface RateColumn extends Pick<Column, 'header' | 'isMapped'> {
   currency: string;
   base: string;
-  title: string;
+  captionText: string;
 }
 
 const HEADER_MULTIPLE = /(?<!\d)(10?,000|10{1,4})(?!\d)/;
 /** A 10 without "per" is usually part of a date or a time. */
-const TITLE_MULTIPLE = /(?<!\d)(10?,000|10{2,4}|(?<=per )10)(?!\d)/i;
+const CAPTION_MULTIPLE = /(?<!\d)(10?,000|10{2,4}|(?<=per )10)(?!\d)/i;
 const CURRENCY_PAIR = /\b[A-Z]{3} ?\/ ?[A-Z]{3}\b/;
 
 /** A slash does not count as "per", because EUR/USD is written for both directions. */
@@ -45,13 +45,13 @@ function readHeaderDirection({ header, currency, base }: RateColumn): Direction 
   return startsWithCurrency(denominator, currency) ? 'in-base' : undefined;
 }
 
-/** The title includes any descriptions below the header, so each of its phrases counts. */
-function mayBeInBase({ header, title, currency, base }: RateColumn): boolean {
+/** Captions can describe each column separately, so each of their phrases counts. */
+function mayBeInBase({ header, captionText, currency, base }: RateColumn): boolean {
   return (
     (header.includes('/') && header.toUpperCase().includes(currency)) ||
-    CURRENCY_PAIR.test(title) ||
-    listPhrasesAfter('per', title).some((phrase) => !startsWithCurrency(phrase, base)) ||
-    listPhrasesAfter('in', title).some((phrase) => startsWithCurrency(phrase, base))
+    CURRENCY_PAIR.test(captionText) ||
+    listPhrasesAfter('per', captionText).some((phrase) => !startsWithCurrency(phrase, base)) ||
+    listPhrasesAfter('in', captionText).some((phrase) => startsWithCurrency(phrase, base))
   );
 }
 
@@ -67,15 +67,15 @@ export function findStatedDirection(column: RateColumn, options: DirectionOption
 }
 
 /** Throws for a header such as "100 JPY" or, with the base USD, "ZAR per EUR": no direction fits. */
-export function assertPlainRate({ header, title, currency, base }: RateColumn): void {
+export function assertPlainRate({ header, captionText, currency, base }: RateColumn): void {
   const otherCurrency = header
     .match(/(?<![A-Z])[A-Z]{3}(?![A-Z])/g)
     ?.find((code) => isCurrencyCode(code) && code !== currency && code !== base);
   const conflict =
     otherCurrency ??
     HEADER_MULTIPLE.exec(header)?.[0] ??
-    TITLE_MULTIPLE.exec(title)?.[0] ??
-    /\bcents\b/i.exec(`${header} ${title}`)?.[0];
+    CAPTION_MULTIPLE.exec(captionText)?.[0] ??
+    /\bcents\b/i.exec(`${header} ${captionText}`)?.[0];
   if (!conflict) return;
   throw new ImportError(
     `The file names ${conflict}, but "${header}" would be read as the rate between ` +

@@ -5,7 +5,7 @@ import { ImportError } from '../errors';
 import type { WriteOptions } from '../importRun';
 import { MAX_FILE_BYTES, MAX_FILE_MB } from '../limits';
 import { MAX_LISTED_ERRORS, RowErrors } from '../rowErrors';
-import { checkTitle } from './checkTitle';
+import { checkCaption, type Caption } from './captions';
 import { estimateCsvRowCount, listCsvSheets } from './csvSheets';
 import { DATE_ORDERS, type DateOrder } from './dates';
 import type { Columns, Field } from './fields';
@@ -30,6 +30,8 @@ export interface TableOptions extends WriteOptions {
 export interface Table extends TableLog, Pick<Header, 'headers' | 'title'> {
   columns: Columns;
   sheetName?: string;
+  /** The title, then the footnotes. */
+  captions: Caption[];
   /** The names of the ignored columns that hold words. */
   ignoredTextColumns: string[];
   /** Without `skipInvalid`, stops once there are more errors than can be listed. */
@@ -84,7 +86,8 @@ export async function openTable(
   const sheets = await listSheets(filePath);
   const header = await findHeader(filterSheets(sheets, options.sheet), fields, mappedHeaders);
   const columns = matchColumns(header, union(fields, [...mappedHeaders.keys()]), mappedHeaders);
-  checkTitle(header.title, columns);
+  const titleCaption = { location: 'The title', text: header.title };
+  checkCaption(titleCaption, columns);
   if (!isWorkbookPath(filePath)) {
     assertWithinRowLimit(await estimateCsvRowCount(filePath, header.lastLine));
   }
@@ -97,7 +100,11 @@ export async function openTable(
     isCommaSeparated: header.sheet.delimiter === ',',
   };
   const maxErrorCount = options.skipInvalid ? Infinity : MAX_LISTED_ERRORS;
-  const { rowCount, ignoredColumns, isAligned } = await scanRows(header, format, maxErrorCount);
+  const { rowCount, ignoredColumns, footnotes, isAligned } = await scanRows(
+    header,
+    format,
+    maxErrorCount,
+  );
   const errors = new RowErrors();
   const otherSheetNames = listSheetNames(sheets.filter((sheet) => sheet !== header.sheet));
   const notes = new Set(describeIgnoredParts(ignoredColumns.listHeaders(), otherSheetNames));
@@ -128,6 +135,7 @@ export async function openTable(
   return {
     columns,
     title: header.title,
+    captions: [titleCaption, ...footnotes],
     sheetName: header.sheet.name,
     headers: header.headers,
     ignoredTextColumns: ignoredColumns.listTextColumns(),

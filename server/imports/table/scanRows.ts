@@ -2,6 +2,7 @@ import { formatNumber } from '@troyline/domain/format';
 import clamp from 'lodash/clamp.js';
 import { ImportError } from '../errors';
 import { MAX_ROW_COUNT } from '../limits';
+import { checkCaption, readFootnote, type Caption } from './captions';
 import { hasTimeOfDay, isSerialDay, listDayReadings } from './dates';
 import type { Header } from './findHeader';
 import { IgnoredColumns } from './ignoredColumns';
@@ -9,6 +10,9 @@ import { createMultiplierError, hasExchangeRates, isMultiplier } from './multipl
 import { splitNumber } from './numbers';
 import { getCellText, isBlankCell, isDateCell, type Cell, type SheetRow } from './sheet';
 import type { TableFormat } from './tableRow';
+
+/** Bounds memory. `checkCaption` still runs on every footnote. */
+const MAX_RETAINED_FOOTNOTES = 1000;
 
 export function assertWithinRowLimit(rowCount: number): void {
   if (rowCount <= MAX_ROW_COUNT) return;
@@ -59,6 +63,7 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
   const ignoredColumns = new IgnoredColumns(header.headers, format.columns);
   const cellCounts = new Set<number>();
   const isRateTable = hasExchangeRates(format.columns);
+  const footnotes: Caption[] = [];
   let rowCount = 0;
   let errorCount = 0;
   let hasDateCell = false;
@@ -69,6 +74,7 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
     assertWithinRowLimit(++rowCount);
     cellCounts.add(row.cells.length);
     let isInvalid = !canBeAligned(header, row.cells);
+    let hasNumber = false;
     let hasDate = false;
     ignoredColumns.observeRow(row.cells);
     for (const [field, { index }] of format.columns) {
@@ -76,7 +82,8 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
       if (field.quantity) {
         const { readings } = splitNumber(cell);
         format.decimalMark.observeReadings(readings);
-        if (field.isRequired && (readings.point ?? readings.comma) === null) isInvalid = true;
+        if ((readings.point ?? readings.comma) !== null) hasNumber = true;
+        else if (field.isRequired) isInvalid = true;
       }
       if (!field.isDate) continue;
       const text = getCellText(cell);
@@ -95,6 +102,11 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
       if (readings.dmy !== readings.mdy) orderDependentDate ??= `"${text}" on line ${row.line}`;
     }
     if (isRateTable) assertNoRowMultiplier(row, hasDate);
+    if (!hasNumber && !hasDate) {
+      const footnote = readFootnote(row, header.headers, format.columns);
+      checkCaption(footnote, format.columns);
+      if (footnote.text && footnotes.length < MAX_RETAINED_FOOTNOTES) footnotes.push(footnote);
+    }
     if (isInvalid) errorCount++;
   }
   if (rowCount === 0) throw new ImportError('The file has a header but no rows.');
@@ -106,5 +118,6 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
   }
   if (isRateTable) ignoredColumns.assertNoMultiplier();
   ignoredColumns.assertNoConflictingUnit();
-  return { rowCount, ignoredColumns, isAligned: createAlignmentCheck(header, cellCounts) };
+  const isAligned = createAlignmentCheck(header, cellCounts);
+  return { rowCount, ignoredColumns, footnotes, isAligned };
 }
