@@ -42,22 +42,42 @@ function selectComparedValue(tableName: string, column: CatalogColumn): RawBuild
 const COMPARED_VALUES = CATALOG_COLUMNS.filter((column) => column !== 'id' && column !== 'ref').map(
   (column) => sql`(
     ${sql.lit(column)},
-    ${selectComparedValue('later', column)},
-    ${selectComparedValue('earlier', column)}
+    ${selectComparedValue('staged', column)},
+    ${selectComparedValue('other', column)}
   )`,
 );
 
+/** For each `line` and `other_line` in `tableName`, the first column in which the two rows differ. */
+function selectDifferences(tableName: string) {
+  return sql`
+    select pair.line, other_line, difference.* from ${sql.table(tableName)} pair
+    join staged_catalysts staged on staged.line = pair.line
+    join staged_catalysts other on other.line = other_line,
+    lateral (
+      select * from (values ${sql.join(COMPARED_VALUES)}) compared (column_name, value, other_value)
+      where value is distinct from other_value limit 1
+    ) difference
+    where pair.line <> other_line`;
+}
+
+/**
+ * Every row of a catalyst whose rows differ, since any may be the wrong one. A row is paired with
+ * the catalyst's first row or, if it equals that one, with the first row that does not.
+ */
 const CONTRADICTING_ROWS = sql<Conflict>`
-  select later.line, column_name, value,
-    format('differs from "%s" on line %s, which is the same catalyst', earlier_value, first_line) reason
-  from (select line, min(line) over (partition by catalyst_id) first_line from matches) repeats
-  join staged_catalysts later on later.line = repeats.line
-  join staged_catalysts earlier on earlier.line = first_line,
-  lateral (
-    select * from (values ${sql.join(COMPARED_VALUES)}) pair (column_name, value, earlier_value)
-    where value is distinct from earlier_value limit 1
-  ) difference
-  where repeats.line > first_line`;
+  with first_pairs as (
+    select line, min(line) over (partition by catalyst_id) other_line from matches
+  ), differences as (
+    ${selectDifferences('first_pairs')}
+  ), remaining_pairs as (
+    select line, differing_line other_line
+    from (table first_pairs except select line, other_line from differences) equal_pairs
+    join (select other_line, min(line) differing_line from differences group by other_line) conflicts
+      using (other_line)
+  )
+  select line, column_name, value,
+    format('differs from "%s" on line %s, which is the same catalyst', other_value, other_line) reason
+  from (table differences union all ${selectDifferences('remaining_pairs')}) all_differences`;
 
 /** A column that may hold the brand, with the field that `--column` would confirm it as. */
 interface BrandCandidate {

@@ -4,6 +4,7 @@ import { METAL_NAMES, METALS, type Metal } from '@troyline/domain/metals';
 import { DEFAULT_REGION, isRegionCode } from '@troyline/domain/regions';
 import type { Deductions } from '@troyline/domain/value';
 import mapValues from 'lodash/mapValues.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { runExclusively } from '../../database/locks';
 import { CellError } from '../errors';
 import { shouldWrite, type ImportReport, type ImportServices } from '../importRun';
@@ -117,28 +118,42 @@ function describeRegion(regionCode: string, deductions: Deductions): string {
   );
 }
 
+interface RegionRow {
+  row: TableRow;
+  deductions: Deductions;
+}
+
+/** Rejects all of a region's `rows` if any two differ, since either may be the wrong one. */
+function rejectConflictingRows(regionCode: string, rows: RegionRow[]): void {
+  const distinctRows = uniqBy(rows, ({ deductions }) => JSON.stringify(deductions));
+  for (const { row, deductions } of rows) {
+    for (const other of distinctRows) {
+      const differentKey = findDifferentKey(deductions, other.deductions);
+      if (!differentKey) continue;
+      row.rejectCell(
+        DEDUCTION_FIELDS[differentKey],
+        `differs from line ${other.row.line}, which is also for ${regionCode}`,
+      );
+      break;
+    }
+  }
+}
+
 async function readRegions(table: Table) {
-  const regions = new Map<string, { line: number; deductions: Deductions }>();
-  let repeatCount = 0;
+  const rowsByRegion: Record<string, RegionRow[]> = {};
   for await (const row of table.readRows()) {
     const regionCode = row.readCell(REGION_FIELD, parseRegion);
     const deductions = readDeductions(row);
-    if (!regionCode || !deductions) continue;
+    if (regionCode && deductions) (rowsByRegion[regionCode] ??= []).push({ row, deductions });
+  }
 
-    const earlier = regions.get(regionCode);
-    if (!earlier) {
-      regions.set(regionCode, { line: row.line, deductions });
-      continue;
-    }
-    const differentKey = findDifferentKey(earlier.deductions, deductions);
-    if (differentKey) {
-      row.rejectCell(
-        DEDUCTION_FIELDS[differentKey],
-        `differs from line ${earlier.line}, which is also for ${regionCode}`,
-      );
-    } else {
-      repeatCount++;
-    }
+  const regions = new Map<string, Deductions>();
+  let repeatCount = 0;
+  for (const [regionCode, rows] of Object.entries(rowsByRegion)) {
+    rejectConflictingRows(regionCode, rows);
+    if (!rows[0]?.row.isValid) continue;
+    regions.set(regionCode, rows[0].deductions);
+    repeatCount += rows.length - 1;
   }
   return { regions, repeatCount };
 }
@@ -155,7 +170,7 @@ export async function importDeductions(
   return runExclusively(db, 'market', async (transaction) => {
     const storedRows = await transaction.selectFrom('deductionSettings').selectAll().execute();
     const counts = { added: 0, changed: 0, unchanged: repeatCount };
-    for (const [regionCode, { deductions }] of regions) {
+    for (const [regionCode, deductions] of regions) {
       const stored = storedRows.find((row) => row.regionCode === regionCode);
       if (stored && !findDifferentKey(stored, deductions)) {
         counts.unchanged++;
@@ -169,7 +184,7 @@ export async function importDeductions(
         .onConflict((conflict) => conflict.column('regionCode').doUpdateSet(deductions))
         .execute();
     }
-    const summary = [...regions].map(([code, { deductions }]) => describeRegion(code, deductions));
+    const summary = [...regions].map(([code, deductions]) => describeRegion(code, deductions));
     return { counts, errors: table.errors, notes: table.notes, summary };
   });
 }

@@ -9,6 +9,7 @@ import type { Table, TableOptions } from '../table/openTable';
 import type { TableRow } from '../table/tableRow';
 import type { PriceSeries } from './priceSeries';
 import { readPriceTime } from './priceTime';
+import { rejectConflictingPrices } from './rejectConflictingPrices';
 import { reviewPrices, type FilePrice, type ReviewOptions } from './reviewPrices';
 import { summarizePrices } from './summarizePrices';
 
@@ -30,6 +31,8 @@ interface PriceFile {
   series: PriceSeries;
   dateField: Field;
   readRowPrices: RowPriceReader;
+  /** For exchange rates, the currency that the file's rates are against. */
+  base?: string;
   /** Updates `staged_prices`, if its values are not yet in the stored unit. */
   convertPrices?: (transaction: Database) => Promise<void>;
 }
@@ -100,6 +103,7 @@ export function importPrices(
     table.reportStep('Comparing with the stored prices');
     await file.convertPrices?.(transaction);
     const { errors, notes } = table;
+    await rejectConflictingPrices(transaction, errors, file.base);
     const review = await reviewPrices(transaction, series, errors, options);
     const { counts } = review;
 

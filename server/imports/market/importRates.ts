@@ -219,7 +219,7 @@ export async function importRates(
 
   return importPrices(
     services,
-    { table, series: RATE_SERIES, dateField: DATE_FIELD, readRowPrices, convertPrices },
+    { table, series: RATE_SERIES, dateField: DATE_FIELD, readRowPrices, base, convertPrices },
     options,
   );
 }

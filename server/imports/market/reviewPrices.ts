@@ -116,11 +116,7 @@ function createPriceClassifier({ acceptJumps, replaceDays }: ReviewOptions) {
 
   return (price: ComparedPrice): keyof ImportCounts | 'repeated' | RowError => {
     const fileBefore = lastAccepted?.symbol === price.symbol ? lastAccepted : undefined;
-    if (fileBefore && price.periodStart <= fileBefore.periodEnd) {
-      if (price.value === fileBefore.value) return 'repeated';
-      const reason = `differs from line ${fileBefore.line}, which gives ${price.symbol} for the same date`;
-      return createRowError(price, reason);
-    }
+    if (fileBefore && price.periodStart <= fileBefore.periodEnd) return 'repeated';
 
     const isUnchanged = price.value === price.replacedValue;
     const jump = isUnchanged || acceptJumps ? undefined : describeJump(price, fileBefore);
@@ -143,7 +139,10 @@ function createPriceClassifier({ acceptJumps, replaceDays }: ReviewOptions) {
   };
 }
 
-/** Compares `staged_prices` with the stored ones, and leaves in it only the prices to write. */
+/**
+ * Compares `staged_prices` with the stored ones, and leaves in it only the prices to write.
+ * `rejectConflictingPrices` must have run, so that prices with overlapping periods are equal.
+ */
 export async function reviewPrices(
   transaction: Database,
   series: PriceSeries,

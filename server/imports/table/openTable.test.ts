@@ -305,10 +305,10 @@ describe('limits', () => {
   });
 
   test.each([
-    ['invalid', 'K1,x,0,0,0\n'],
-    ['conflicting', 'K685,1,900,0,0\n'],
-  ])('--skip-invalid counts more %s rows than it lists', async (_, row) => {
-    const lines = [HEADER, ROW, row.repeat(1500), 'K2,1,900,0,0'];
+    ['invalid', 'K1,x,0,0,0\n'.repeat(1500)],
+    ['conflicting', 'K1,1,900,0,0\nK1,1,950,0,0\n'.repeat(750)],
+  ])('--skip-invalid counts more %s rows than it lists', async (_, rows) => {
+    const lines = [HEADER, ROW, rows, 'K2,1,900,0,0'];
     expect((await importCsv('catalog', lines, '--skip-invalid')).stdout).toContain(
       '2 added, 0 changed, 0 unchanged, 1500 skipped',
     );
