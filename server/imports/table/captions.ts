@@ -13,7 +13,7 @@ export interface Caption {
 
 /** Distinguishes "Weights in lb" from an identifier, such as the code "GR 86" or the region "LB". */
 const FOOTNOTE_MARKER =
-  /[*:]|\p{L}\/\p{L}|\b(in|per|against|base|currency|(unit|price|rate|cost|weight|assay|content|value)s?)\b/iu;
+  /^\*[^*]|:|\p{L}\/\p{L}|\b(in|per|against|base|currency|(unit|price|rate|cost|weight|assay|content|value)s?)\b/iu;
 
 /** A word with its denominators, so that `g per kg` is neither grams nor kilograms. */
 const PHRASE = /(in )?\S+( per (troy |metric )?\S+)*/g;

@@ -63,6 +63,7 @@ describe('with --skip-invalid', () => {
     ['2024-09-26,closed in the euro area', QUOTES],
     ['K686,2 oz,,,', CATALOG],
     ['GR 86 LB,,,,', CATALOG],
+    ['**GR 86**,,,,', CATALOG],
     ['LB,tbd,tbd,tbd,tbd,tbd,tbd', DEDUCTIONS],
     ['EUR,N/A,', RATES_BY_ROW],
   ])('the data row "%s" is not a footnote', async (row, file) => {
