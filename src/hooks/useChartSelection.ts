@@ -1,6 +1,6 @@
-import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
-import { useEffect, useMemo, useState } from 'react';
+import pickBy from 'lodash/pickBy';
+import { useEffect, useState } from 'react';
 import { useDeviceState } from '../context/deviceState';
 import { LINK_UPDATE_DELAY_MS, type ScreenProps } from '../navigation/routes';
 import {
@@ -40,18 +40,13 @@ export function useChartSelection({ route, navigation }: ScreenProps<'PriceHisto
     if (!isShown) setSelection(linked);
   }
 
-  const updateLink = useMemo(
-    () =>
-      debounce(
-        (next: Selection) => navigation.setParams(toSelectionParams(next)),
-        LINK_UPDATE_DELAY_MS,
-      ),
-    [navigation],
-  );
+  const params = selection && toSelectionParams(selection);
+  const isLinkCurrent = isEqual(pickBy(params), pickBy(route.params));
   useEffect(() => {
-    if (selection) updateLink(selection);
-    return () => updateLink.cancel();
-  }, [selection, updateLink]);
+    if (!params || isLinkCurrent) return;
+    const timeout = setTimeout(() => navigation.setParams(params), LINK_UPDATE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [navigation, params, isLinkCurrent]);
 
   function changeSelection(next: Selection): void {
     if (selection)

@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { MAX_COLUMN_WIDTH, SCREEN_PADDING } from '../utils/theme';
+import { CARD_PADDING, MAX_COLUMN_WIDTH, SCREEN_PADDING } from '../utils/theme';
+
+const CARD_BORDER_WIDTH = 1;
 
 /** The width of a screen's content. */
 export function useColumnWidth(): number {
@@ -9,4 +11,9 @@ export function useColumnWidth(): number {
 /** The same width divided by the user's font scale: the room that text has. */
 export function useTextColumnWidth(): number {
   return useColumnWidth() / useWindowDimensions().fontScale;
+}
+
+/** The width inside a card that spans the column. */
+export function useCardContentWidth(): number {
+  return useColumnWidth() - 2 * (CARD_PADDING + CARD_BORDER_WIDTH);
 }

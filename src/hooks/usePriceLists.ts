@@ -1,6 +1,7 @@
 import type { CatalystRecord } from '@troyline/domain/api/catalog';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useMarket } from '../context/market';
 import { useOutdatedReason } from '../context/outdatedReason';
 import { isRejection } from '../utils/errors';
@@ -13,8 +14,14 @@ export type PriceLists = ReturnType<typeof usePriceLists>;
 
 /** At a limit, `createList` and `addUnit` return `null` and set `limitError`. */
 export function usePriceLists(sync: ListSync) {
-  const { lists, confirmedLists, outbox } = useStore(sync.store);
-  const { isSyncing, syncedDay, error, failedEdits } = useStore(sync.statusStore);
+  const lists = useStore(sync.store, (state) => state.lists);
+  const outbox = useStore(sync.store, (state) => state.outbox);
+  const isLoaded = useStore(sync.store, (state) => state.confirmedLists !== null);
+  const { isSyncing, syncedDay, error } = useStore(sync.statusStore);
+  const failedEdits = useStore(
+    sync.statusStore,
+    useShallow((status) => status.failedEdits),
+  );
   const outdatedReason = useOutdatedReason({ error, isFetching: isSyncing });
   const market = useMarket();
   const [limitError, setLimitError] = useState<Error | null>(null);
@@ -34,7 +41,7 @@ export function usePriceLists(sync: ListSync) {
   return {
     lists,
     /** False until the phone has fetched this user's lists once. */
-    isLoaded: confirmedLists !== null,
+    isLoaded,
     isSynced: syncedDay !== null,
     queuedCount: outbox.queue.length,
     failedEdits,

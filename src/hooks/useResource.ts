@@ -39,7 +39,8 @@ async function catchRejection<Value>(load: () => Promise<Value>): Promise<LoadRe
 /** Loads while the screen is focused, and again on reconnecting and on returning. */
 export function useResource<Value>(options: ResourceOptions<Value>): Resource<Value> {
   const { queryKey, load, isPolled = true, canShowPrevious } = options;
-  const query = useQuery<LoadResult<Value>>({
+  const isEnabled = load !== null;
+  const { data, error, isFetching, refetch } = useQuery<LoadResult<Value>>({
     queryKey,
     queryFn: load ? () => catchRejection(load) : skipToken,
     subscribed: useIsFocused(),
@@ -49,10 +50,10 @@ export function useResource<Value>(options: ResourceOptions<Value>): Resource<Va
   });
 
   return {
-    value: query.data?.value,
-    error: query.data?.rejection ?? query.error,
-    outdatedReason: useOutdatedReason(query),
-    refresh: async () => load && (await query.refetch()),
+    value: data?.value,
+    error: data?.rejection ?? error,
+    outdatedReason: useOutdatedReason({ error, isFetching }),
+    refresh: async () => isEnabled && (await refetch()),
   };
 }
 

@@ -66,6 +66,7 @@ export function useSearchResults(request: SearchRequest): SearchResource {
   });
 
   const { data, hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData } = query;
+  const { fetchNextPage, refetch } = query;
   // The end of the list reports on the next page; the rows above it are still current.
   const outdatedReason = useOutdatedReason({
     error: isFetchNextPageError ? null : query.error,
@@ -89,9 +90,9 @@ export function useSearchResults(request: SearchRequest): SearchResource {
     value: localResults ?? serverResults,
     error: query.error,
     outdatedReason,
-    refresh: async () => isEnabled && (await query.refetch()),
+    refresh: async () => isEnabled && (await refetch()),
     loadNextPage: () => {
-      if (hasNextPage && !isPlaceholderData) void query.fetchNextPage({ cancelRefetch: false });
+      if (hasNextPage && !isPlaceholderData) void fetchNextPage({ cancelRefetch: false });
     },
     hasNextPageFailed: isFetchNextPageError && !isFetching,
   };

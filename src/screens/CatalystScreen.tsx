@@ -1,3 +1,5 @@
+import type { BuyerSummary } from '@troyline/domain/api/buyers';
+import type { CatalystDetail, CatalystRecord } from '@troyline/domain/api/catalog';
 import { describeVehicle } from '@troyline/domain/search/vehicleWords';
 import { RegionBuyers } from '../components/buyers/RegionBuyers';
 import { GALLERY_HEIGHT, PhotoGallery } from '../components/catalog/PhotoGallery';
@@ -16,6 +18,7 @@ import { useWatchlist } from '../context/watchlist';
 import { useBuyers } from '../hooks/useBuyers';
 import { useCatalyst } from '../hooks/useCatalyst';
 import type { ScreenProps } from '../navigation/routes';
+import type { OutdatedReason, Resource } from '../utils/resource';
 import { toCatalystSubject } from '../utils/watchlist/subjects';
 import { isCatalystWatch } from '../utils/watchlist/watches';
 
@@ -51,45 +54,58 @@ export function CatalystScreen({ route, navigation }: ScreenProps<'Catalyst'>) {
       <Body onRefresh={() => Promise.all([resource.refresh(), buyers.refresh()])}>
         <ResourceView resource={resource} skeletonHeights={[GALLERY_HEIGHT, 204, 48, 280]}>
           {(catalyst) => (
-            <>
-              <PriceNotices
-                quotedAt={catalyst.value?.quotedAt}
-                outdatedReason={resource.outdatedReason}
-              />
-              <PhotoGallery photoIds={catalyst.photoIds} />
-              <ValueCard
-                catalyst={catalyst}
-                onOpenHistory={() =>
-                  navigation.navigate('PriceHistory', { catalystId, range: '30' })
-                }
-              />
-              <Row wrap>
-                {catalyst.value && (
-                  <Button
-                    fill
-                    label="How it's calculated"
-                    onPress={() => navigation.navigate('Calculation', { id: catalystId })}
-                  />
-                )}
-                <Button
-                  fill
-                  variant="primary"
-                  label="Add to price list"
-                  onPress={() => navigation.navigate('AddToPriceList', { catalystId })}
-                />
-              </Row>
-              <WatchCard subject={toCatalystSubject(catalyst)} />
-              <RegionBuyers
-                resource={buyers}
-                catalyst={catalyst}
-                onOpenBuyer={(id) => navigation.navigate('Buyer', { id, catalystId })}
-                onSeeAll={() => navigation.navigate('Buyers', { catalystId })}
-              />
-              <SpecificationTable catalyst={catalyst} />
-            </>
+            <CatalystBlocks
+              catalyst={catalyst}
+              outdatedReason={resource.outdatedReason}
+              buyers={buyers}
+              navigation={navigation}
+            />
           )}
         </ResourceView>
       </Body>
     </Screen>
+  );
+}
+
+interface CatalystBlocksProps extends Pick<ScreenProps<'Catalyst'>, 'navigation'> {
+  catalyst: CatalystRecord & CatalystDetail;
+  outdatedReason: OutdatedReason | null;
+  buyers: Resource<BuyerSummary[]>;
+}
+
+function CatalystBlocks({ catalyst, outdatedReason, buyers, navigation }: CatalystBlocksProps) {
+  const catalystId = catalyst.id;
+  return (
+    <>
+      <PriceNotices quotedAt={catalyst.value?.quotedAt} outdatedReason={outdatedReason} />
+      <PhotoGallery photoIds={catalyst.photoIds} />
+      <ValueCard
+        catalyst={catalyst}
+        onOpenHistory={() => navigation.navigate('PriceHistory', { catalystId, range: '30' })}
+      />
+      <Row wrap>
+        {catalyst.value && (
+          <Button
+            fill
+            label="How it's calculated"
+            onPress={() => navigation.navigate('Calculation', { id: catalystId })}
+          />
+        )}
+        <Button
+          fill
+          variant="primary"
+          label="Add to price list"
+          onPress={() => navigation.navigate('AddToPriceList', { catalystId })}
+        />
+      </Row>
+      <WatchCard subject={toCatalystSubject(catalyst)} />
+      <RegionBuyers
+        resource={buyers}
+        catalyst={catalyst}
+        onOpenBuyer={(id) => navigation.navigate('Buyer', { id, catalystId })}
+        onSeeAll={() => navigation.navigate('Buyers', { catalystId })}
+      />
+      <SpecificationTable catalyst={catalyst} />
+    </>
   );
 }

@@ -13,7 +13,6 @@ import { useMarket } from '../context/market';
 import { usePreferences } from '../context/preferences';
 import { useAccount } from '../context/session';
 import { useMailbox } from '../hooks/useContactRequests';
-import { useRecentSearches } from '../hooks/useRecentSearches';
 import { useWatchMaintenance } from '../hooks/useWatchMaintenance';
 import { useWatchStatuses } from '../hooks/useWatchStatuses';
 import type { ScreenProps } from '../navigation/routes';
@@ -39,7 +38,6 @@ function Dashboard({ navigation }: ScreenProps<'Home'>) {
   const market = useMarket();
   const watches = useWatchStatuses();
   const inbox = useMailbox(account, 'received');
-  const { recentSearches, clearSearches } = useRecentSearches();
   // Home is the root of the stack, so this runs whichever screen is open.
   useWatchMaintenance(watches);
 
@@ -55,10 +53,8 @@ function Dashboard({ navigation }: ScreenProps<'Home'>) {
     <Frame header={header}>
       <Body onRefresh={() => Promise.all([market.refresh(), watches.refresh(), inbox.refresh()])}>
         <SearchLauncher
-          recentSearches={recentSearches}
-          isNewUser={watches.statuses.length === 0 && recentSearches.length === 0}
+          hasWatches={watches.statuses.length > 0}
           onSearch={(request) => navigation.navigate('Search', request)}
-          onClearRecent={clearSearches}
         />
         <Shortcuts onOpen={(screen) => navigation.navigate(screen)} />
         <PriceNotices

@@ -1,5 +1,6 @@
 import type { SearchRequest } from '@troyline/domain/api/search';
 import { toQueryKey } from '@troyline/domain/search/keys';
+import isEqual from 'lodash/isEqual';
 import type { z } from 'zod';
 import type { ENTRIES } from './storage/entries';
 
@@ -15,7 +16,10 @@ export function findResultIds(searches: RecentSearch[], { q, mode }: SearchReque
   return search?.resultIds ?? [];
 }
 
-/** Puts `search` first, in place of the same query in either mode, and of `replacedQuery`. */
+/**
+ * Puts `search` first, in place of the same query in either mode, and of `replacedQuery`. Returns
+ * `searches` itself if nothing changes.
+ */
 export function addRecentSearch(
   searches: RecentSearch[],
   search: RecentSearch,
@@ -23,5 +27,6 @@ export function addRecentSearch(
 ): RecentSearch[] {
   const resultIds = search.resultIds ?? findResultIds(searches, search);
   const others = searches.filter(({ q }) => q !== replacedQuery && !isSameQuery(q, search.q));
-  return [{ ...search, resultIds }, ...others].slice(0, MAX_RECENT_SEARCHES);
+  const nextSearches = [{ ...search, resultIds }, ...others].slice(0, MAX_RECENT_SEARCHES);
+  return isEqual(nextSearches, searches) ? searches : nextSearches;
 }

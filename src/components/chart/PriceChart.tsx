@@ -2,6 +2,7 @@ import { YEAR_RANGE } from '@troyline/domain/ranges';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useCardContentWidth } from '../../hooks/useColumnWidth';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Scrub } from '../../hooks/useScrub';
 import { useScrubGesture } from '../../hooks/useScrubGesture';
@@ -24,18 +25,20 @@ interface PriceChartProps extends ChartOverlays {
 
 export function PriceChart({ model, scrub, height, hasOfferBand, references }: PriceChartProps) {
   const [size, handleLayout] = useLayoutSize();
-  const width = size?.width;
+  // With an expected width the chart is in the screen's first frame, before it is measured.
+  const expectedWidth = useCardContentWidth();
+  const width = size?.width ?? expectedWidth;
   const geometry = useMemo(
-    () =>
-      width
-        ? buildChartGeometry(model, { width, height }, { hasOfferBand, references })
-        : undefined,
+    () => buildChartGeometry(model, { width, height }, { hasOfferBand, references }),
     [model, width, height, hasOfferBand, references],
   );
   return (
     <View onLayout={handleLayout} style={{ minHeight: height }} testID="price-chart">
-      {geometry && <ScrubbableChart model={model} scrub={scrub} geometry={geometry} />}
-      {geometry === null && <EmptyChart model={model} />}
+      {geometry ? (
+        <ScrubbableChart model={model} scrub={scrub} geometry={geometry} />
+      ) : (
+        <EmptyChart model={model} />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { SearchRequest } from '@troyline/domain/api/search';
+import { useRecentSearches } from '../../hooks/useRecentSearches';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { useFieldStyles } from '../ui/Field';
 import { Icon } from '../ui/Icon';
@@ -9,19 +10,13 @@ import { Touchable } from '../ui/Touchable';
 const EXAMPLE_CODE = '1K0\u00a0178\u00a0EA';
 
 interface SearchLauncherProps {
-  recentSearches: SearchRequest[];
-  /** Shows an example of what to type. */
-  isNewUser: boolean;
+  hasWatches: boolean;
   onSearch: (request?: SearchRequest) => void;
-  onClearRecent: () => void;
 }
 
-export function SearchLauncher({
-  recentSearches,
-  isNewUser,
-  onSearch,
-  onClearRecent,
-}: SearchLauncherProps) {
+export function SearchLauncher({ hasWatches, onSearch }: SearchLauncherProps) {
+  const { recentSearches, clearSearches } = useRecentSearches();
+  const isNewUser = !hasWatches && recentSearches.length === 0;
   return (
     <>
       <Touchable onPress={() => onSearch()} style={useFieldStyles().box}>
@@ -57,7 +52,7 @@ export function SearchLauncher({
               </Text>
             </Chip>
           ))}
-          <Touchable aria-label="Clear recent searches" onPress={onClearRecent}>
+          <Touchable aria-label="Clear recent searches" onPress={clearSearches}>
             <Text size="caption" font="bold" color="brand" align="center">
               Clear
             </Text>

@@ -81,6 +81,7 @@ export function ListBody<Item>({
 }: ListBodyProps<Item>) {
   const listRef = useRef<SectionList<Item, (typeof sections)[number]>>(null);
   useEffect(() => {
+    if (contentKey === undefined) return;
     listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [contentKey]);
 
@@ -103,11 +104,24 @@ export function ListBody<Item>({
       renderSectionHeader={({ section }) => <Blocks>{section.header}</Blocks>}
       renderSectionFooter={() => <View style={styles.sectionGap} />}
       renderItem={({ item, index, section }) => (
-        <CardSlice index={index} count={section.data.length}>
-          {renderItem(item)}
-        </CardSlice>
+        <ListCell item={item} index={index} count={section.data.length} renderItem={renderItem} />
       )}
     />
+  );
+}
+
+interface ListCellProps<Item> extends Pick<ListBodyProps<Item>, 'renderItem'> {
+  item: Item;
+  index: number;
+  count: number;
+}
+
+/** A component, so that its row is memoized: the list renders every cell for each new batch. */
+function ListCell<Item>({ item, index, count, renderItem }: ListCellProps<Item>) {
+  return (
+    <CardSlice index={index} count={count}>
+      {renderItem(item)}
+    </CardSlice>
   );
 }
 

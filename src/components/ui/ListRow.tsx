@@ -34,18 +34,20 @@ export function ListRow(props: ListRowProps) {
             </Text>
           )}
         </SplitRow>
-        <SplitRow>
-          {caption ? (
-            <Text size="caption" color="muted" style={styles.label}>
-              {caption}
-            </Text>
-          ) : null}
-          {valueCaption ? (
-            <Text size="caption" color="muted" style={styles.value}>
-              {valueCaption}
-            </Text>
-          ) : null}
-        </SplitRow>
+        {caption || valueCaption ? (
+          <SplitRow>
+            {caption ? (
+              <Text size="caption" color="muted" style={styles.label}>
+                {caption}
+              </Text>
+            ) : null}
+            {valueCaption ? (
+              <Text size="caption" color="muted" style={styles.value}>
+                {valueCaption}
+              </Text>
+            ) : null}
+          </SplitRow>
+        ) : null}
       </Column>
       {onPress && <Icon name="chevron-right" size={18} color="muted" />}
     </Row>
@@ -56,17 +58,20 @@ export function ListRow(props: ListRowProps) {
 /** A row of a table of facts: a quiet label and a plain value. */
 export function FactRow({ label, value }: { label: string; value: string }) {
   return (
-    <ListRow
-      title={label}
-      titleProps={{ color: 'muted' }}
-      value={value}
-      valueProps={{ font: 'regular' }}
-    />
+    <SplitRow style={[styles.row, styles.centredLines]}>
+      <Text color="muted" style={styles.label}>
+        {label}
+      </Text>
+      <Text align="right" style={styles.value}>
+        {value}
+      </Text>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, paddingVertical: 8 },
+  centredLines: { alignContent: 'center' },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   value: { maxWidth: '100%', marginLeft: 'auto' },
 });
