@@ -32,6 +32,9 @@ const SORT_LABELS: Record<ItemSortKey, string> = {
   change: 'Change',
 };
 
+/** The total and its cards take most of the first screen. */
+const INITIAL_CELL_COUNT = 6;
+
 interface ListEditorProps {
   list: LocalList;
   priceLists: PriceLists;
@@ -79,6 +82,7 @@ export function ListEditor({ list, priceLists, onOpenHistory, onOpenCatalyst }: 
     <>
       <ListBody
         sections={[{ key: 'items', data: sortedItems, header: itemsHeader }]}
+        initialCellCount={INITIAL_CELL_COUNT}
         renderItem={(item) => (
           <OwnItemRow item={item} period={period} onPress={() => setEditedItem(item)} />
         )}

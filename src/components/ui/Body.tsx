@@ -67,6 +67,8 @@ interface ListBodyProps<Item> extends BodyProps {
   onEndReached?: () => void;
   /** The list returns to its top when this changes. */
   contentKey?: string;
+  /** The section headers and rows in the first frame. By default, enough to fill a screen. */
+  initialCellCount?: number;
 }
 
 /** A `Body` for lists of any length. `children` stand above the rows; an item's `id` is its key. */
@@ -76,6 +78,7 @@ export function ListBody<Item>({
   footer,
   onEndReached,
   contentKey,
+  initialCellCount,
   onRefresh,
   children,
 }: ListBodyProps<Item>) {
@@ -93,6 +96,7 @@ export function ListBody<Item>({
       stickySectionHeadersEnabled={false}
       onEndReached={onEndReached}
       onEndReachedThreshold={0.5}
+      initialNumToRender={initialCellCount}
       windowSize={7}
       ListHeaderComponent={
         <Blocks>
