@@ -10,6 +10,8 @@ import type { FieldName, FieldTexts } from '../utils/calculator/fields';
 import {
   DEDUCTION_FIELDS,
   adaptSettingsToCurrency,
+  restoreIgnoredCosts,
+  type CalculatorSettings,
   type CalculatorUnits,
 } from '../utils/calculator/settings';
 
@@ -18,18 +20,20 @@ export type CalculatorForm = ReturnType<typeof useCalculator>;
 /** Units and typed deductions are stored on the phone. A typed assay or price ends with the screen. */
 export function useCalculator(catalogAssay: Assay | undefined, pricingInputs: PricingInputs) {
   const { calculatorStore } = useDeviceState();
-  const settings = adaptSettingsToCurrency(
-    useStore(calculatorStore),
-    pricingInputs.prices.currency,
-  );
+  const { currency } = pricingInputs.prices;
+  const settings = adaptSettingsToCurrency(useStore(calculatorStore), currency);
   const { deductionTexts, ...units } = settings;
   const [transientTexts, setTransientTexts] = useState<FieldTexts>({});
   const texts: FieldTexts = { ...transientTexts, ...deductionTexts };
 
+  function saveSettings(edited: CalculatorSettings): void {
+    calculatorStore.setState((stored) => restoreIgnoredCosts(edited, stored, currency));
+  }
+
   function setTexts(nextTexts: FieldTexts): void {
     setTransientTexts(omit(nextTexts, DEDUCTION_FIELDS));
     if (DEDUCTION_FIELDS.some((name) => nextTexts[name] !== texts[name])) {
-      calculatorStore.setState({ ...units, deductionTexts: pick(nextTexts, DEDUCTION_FIELDS) });
+      saveSettings({ ...units, deductionTexts: pick(nextTexts, DEDUCTION_FIELDS) });
     }
   }
 
@@ -40,7 +44,7 @@ export function useCalculator(catalogAssay: Assay | undefined, pricingInputs: Pr
     hasOverride: (names: readonly FieldName[]) =>
       names.some((name) => evaluation.fields[name].isOverridden),
     setUnits: (changedUnits: Partial<CalculatorUnits>) =>
-      calculatorStore.setState({ ...settings, ...changedUnits }),
+      saveSettings({ ...settings, ...changedUnits }),
     setText: (name: FieldName, text: string) => setTexts({ ...texts, [name]: text }),
     resetFields: (names: readonly FieldName[]) => setTexts(omit(texts, names)),
   };

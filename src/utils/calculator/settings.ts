@@ -1,5 +1,6 @@
 import { BASE_CURRENCY } from '@troyline/domain/market';
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import { z } from 'zod';
 
 export const WEIGHT_UNITS = ['kg', 'lb'] as const;
@@ -27,12 +28,30 @@ export const DEFAULT_CALCULATOR_SETTINGS: CalculatorSettings = {
   deductionTexts: {},
 };
 
+function areCostsShown({ costCurrency }: CalculatorSettings, viewerCurrency: string): boolean {
+  return costCurrency === BASE_CURRENCY || costCurrency === viewerCurrency;
+}
+
 /** Costs typed in a currency that the viewer has since left are ignored, never relabelled. */
 export function adaptSettingsToCurrency(
   settings: CalculatorSettings,
   viewerCurrency: string,
 ): CalculatorSettings {
-  if ([BASE_CURRENCY, viewerCurrency].includes(settings.costCurrency)) return settings;
+  if (areCostsShown(settings, viewerCurrency)) return settings;
   const deductionTexts = omit(settings.deductionTexts, COST_FIELDS);
   return { ...settings, costCurrency: BASE_CURRENCY, deductionTexts };
+}
+
+/** Adds the ignored costs of `stored` to `edited`, unless that sets a cost or a cost currency. */
+export function restoreIgnoredCosts(
+  edited: CalculatorSettings,
+  stored: CalculatorSettings,
+  viewerCurrency: string,
+): CalculatorSettings {
+  const hasNewCosts =
+    edited.costCurrency !== BASE_CURRENCY ||
+    COST_FIELDS.some((name) => name in edited.deductionTexts);
+  if (hasNewCosts || areCostsShown(stored, viewerCurrency)) return edited;
+  const deductionTexts = { ...edited.deductionTexts, ...pick(stored.deductionTexts, COST_FIELDS) };
+  return { ...edited, costCurrency: stored.costCurrency, deductionTexts };
 }
