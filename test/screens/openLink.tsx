@@ -68,9 +68,7 @@ export async function openLink(path) {
 
 export async function openChart(query) {
   await openLink(`history?${query}`);
-  fireEvent(await screen.findByTestId('price-chart'), 'layout', {
-    nativeEvent: { layout: { width: 332, height: 280 } },
-  });
+  await screen.findByTestId('price-chart');
 }
 
 /** Opens the buyer's inbox with one received offer. */

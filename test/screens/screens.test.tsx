@@ -1,7 +1,8 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, RefreshControl } from 'react-native';
+import Svg from 'react-native-svg';
 import { PRICES } from '../support/fixtures';
 import { openChart, openLink } from './openLink';
 
@@ -34,6 +35,13 @@ test.each([
 test('the chart draws a line for each series', async () => {
   await openChart('metal=Pt,Pd,Rh&catalystId=:catalyst&range=365');
   expect(screen.getAllByTestId('chart-line', { hidden: true })).toHaveLength(4);
+});
+
+test('the chart takes its measured width', async () => {
+  await openChart('metal=Pt&range=7');
+  const chart = screen.getByTestId('price-chart');
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 251, height: 280 } } });
+  expect(within(chart).UNSAFE_getByType(Svg).props.width).toBe(251);
 });
 
 test("a screen reader's swipe steps the chart back a day", async () => {
