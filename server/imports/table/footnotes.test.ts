@@ -25,6 +25,8 @@ describe('with --skip-invalid', () => {
     ['All prices in EUR', QUOTES, 'The footnote on line 3 names the currency EUR'],
     ['Prices per gram,', QUOTES, 'The footnote on line 3 names the unit "gram"'],
     ['1) Source: 2024 report, EUR/oz', QUOTES, 'names the currency EUR'],
+    ['Prices in EUR, 2024', QUOTES, 'names the currency EUR'],
+    ['Weights in lb, 2024 survey', CATALOG, 'names the unit "lb"'],
     [',EUR', QUOTES, 'names the currency EUR'],
     ['Date,Platinum EUR', QUOTES, 'names the currency EUR'],
     ['All prices in EUR', QUOTES_BY_ROW, 'names the currency EUR'],

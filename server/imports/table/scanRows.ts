@@ -74,7 +74,7 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
     assertWithinRowLimit(++rowCount);
     cellCounts.add(row.cells.length);
     let isInvalid = !canBeAligned(header, row.cells);
-    let hasNumber = false;
+    const numberIndexes: number[] = [];
     let hasDate = false;
     ignoredColumns.observeRow(row.cells);
     for (const [field, { index }] of format.columns) {
@@ -82,7 +82,7 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
       if (field.quantity) {
         const { readings } = splitNumber(cell);
         format.decimalMark.observeReadings(readings);
-        if ((readings.point ?? readings.comma) !== null) hasNumber = true;
+        if ((readings.point ?? readings.comma) !== null) numberIndexes.push(index);
         else if (field.isRequired) isInvalid = true;
       }
       if (!field.isDate) continue;
@@ -102,8 +102,10 @@ export async function scanRows(header: Header, format: TableFormat, maxErrorCoun
       if (readings.dmy !== readings.mdy) orderDependentDate ??= `"${text}" on line ${row.line}`;
     }
     if (isRateTable) assertNoRowMultiplier(row, hasDate);
-    if (!hasNumber && !hasDate) {
-      const footnote = readFootnote(row, header.headers, format.columns);
+    // A comma can put one number of a footnote into a numeric column: `Prices in EUR, 2024`.
+    if (!hasDate && numberIndexes.length <= 1) {
+      const cells = row.cells.slice(0, numberIndexes[0]);
+      const footnote = readFootnote({ ...row, cells }, header.headers, format.columns);
       checkCaption(footnote, format.columns);
       if (footnote.text && footnotes.length < MAX_RETAINED_FOOTNOTES) footnotes.push(footnote);
     }
