@@ -1,7 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { CARD_PADDING, MAX_COLUMN_WIDTH, SCREEN_PADDING } from '../utils/theme';
-
-const CARD_BORDER_WIDTH = 1;
+import { CARD_BORDER_WIDTH, CARD_PADDING, MAX_COLUMN_WIDTH, SCREEN_PADDING } from '../utils/theme';
 
 /** The width of a screen's content. */
 export function useColumnWidth(): number {

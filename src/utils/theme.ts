@@ -61,6 +61,7 @@ export const FONT_SIZES = { caption: 13, body: 15, heading: 17, title: 22, hero:
 export const RADIUS = 14;
 export const SCREEN_PADDING = 16;
 export const CARD_PADDING = 12;
+export const CARD_BORDER_WIDTH = 1;
 export const TOUCH_TARGET = 44;
 export const MAX_COLUMN_WIDTH = 520;
 

@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../../context/theme';
-import { CARD_PADDING, RADIUS } from '../../utils/theme';
+import { CARD_BORDER_WIDTH, CARD_PADDING, RADIUS } from '../../utils/theme';
 
 export function Card({ gap = 4, style, ...props }: ViewProps & { gap?: number }) {
   const styles = useStyles();
@@ -46,13 +46,21 @@ export function CardList({ children, ...props }: ViewProps) {
 const useStyles = createThemedStyles((colors) => ({
   sides: {
     paddingHorizontal: CARD_PADDING,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
+    borderLeftWidth: CARD_BORDER_WIDTH,
+    borderRightWidth: CARD_BORDER_WIDTH,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  top: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  bottom: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+  top: {
+    borderTopWidth: CARD_BORDER_WIDTH,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
+  bottom: {
+    borderBottomWidth: CARD_BORDER_WIDTH,
+    borderBottomLeftRadius: RADIUS,
+    borderBottomRightRadius: RADIUS,
+  },
   padded: { paddingVertical: CARD_PADDING },
   separator: { height: 1, backgroundColor: colors.line },
 }));
